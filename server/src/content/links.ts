@@ -1,0 +1,3 @@
+export function isAllowedLink(href: string): boolean {
+  return /^(https?:\/\/|mailto:)\S/i.test(href);
+}

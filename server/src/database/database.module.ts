@@ -1,0 +1,28 @@
+import { Global, Module, type OnApplicationShutdown } from '@nestjs/common';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { SETTINGS, type Settings } from '../config/settings.ts';
+import { createPool, Database } from './database.ts';
+
+const MAX_CONNECTION_COUNT = 12;
+
+@Global()
+@Module({
+  providers: [
+    {
+      provide: Database,
+      inject: [SETTINGS],
+      useFactory: (settings: Settings) =>
+        drizzle(createPool(settings.DATABASE_URL, MAX_CONNECTION_COUNT), {
+          casing: 'snake_case',
+        }),
+    },
+  ],
+  exports: [Database],
+})
+export class DatabaseModule implements OnApplicationShutdown {
+  constructor(private readonly database: Database) {}
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.database.$client.end();
+  }
+}

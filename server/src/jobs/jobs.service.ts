@@ -1,0 +1,114 @@
+import {
+  type BeforeApplicationShutdown,
+  Inject,
+  Injectable,
+  Logger,
+  type OnApplicationBootstrap,
+} from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import {
+  type JobHelpers,
+  Logger as JobLogger,
+  run,
+  type Runner,
+  type TaskList,
+} from 'graphile-worker';
+import type pg from 'pg';
+import type { z } from 'zod';
+import { SETTINGS, type Settings } from '../config/settings.ts';
+import { createPool, type Executor } from '../database/database.ts';
+import { describeError } from '../logging/describe-error.ts';
+
+const JOB_CONCURRENCY = 4;
+
+export interface JobDefinition<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+interface EnqueueOptions {
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+  runAt?: Date;
+  maxAttempts?: number;
+}
+
+/** Durable jobs and schedules; each runs on one of the processes that share the database. */
+@Injectable()
+export class JobsService
+  implements OnApplicationBootstrap, BeforeApplicationShutdown
+{
+  private readonly logger = new Logger(JobsService.name);
+  private readonly taskList: TaskList = {};
+  private readonly crontabLines: string[] = [];
+  private readonly pool: pg.Pool;
+  private runner?: Runner;
+
+  constructor(@Inject(SETTINGS) settings: Settings) {
+    this.pool = createPool(settings.DATABASE_URL, JOB_CONCURRENCY);
+  }
+
+  /** Call from `onModuleInit`. */
+  registerJob<Payload>(
+    job: JobDefinition<Payload>,
+    handler: (payload: Payload, helpers: JobHelpers) => Promise<void>,
+  ): void {
+    this.registerTask(job.name, (payload, helpers) =>
+      handler(job.payloadSchema.parse(payload), helpers),
+    );
+  }
+
+  /** Call from `onModuleInit`. `cronPattern` is in UTC. */
+  registerSchedule(
+    name: string,
+    cronPattern: string,
+    handler: () => Promise<void>,
+  ): void {
+    this.registerTask(name, handler);
+    this.crontabLines.push(`${cronPattern} ${name}`);
+  }
+
+  /** When `executor` is a transaction, the job exists only if it commits. */
+  async enqueueJob<Payload>(
+    executor: Executor,
+    job: JobDefinition<Payload>,
+    payload: Payload,
+    { key, runAt, maxAttempts }: EnqueueOptions = {},
+  ): Promise<void> {
+    await executor.execute(sql`
+      select graphile_worker.add_job(
+        ${job.name}, ${JSON.stringify(payload)}::json,
+        job_key := ${key ?? null}, run_at := ${runAt ?? null}, max_attempts := ${maxAttempts ?? null})`);
+  }
+
+  async onApplicationBootstrap(): Promise<void> {
+    this.runner = await run({
+      pgPool: this.pool,
+      concurrency: JOB_CONCURRENCY,
+      taskList: this.taskList,
+      crontab: this.crontabLines.join('\n'),
+      noHandleSignals: true,
+      logger: new JobLogger(() => (level: string, message) => {
+        if (level === 'error') {
+          this.logger.error(message);
+        }
+      }),
+    });
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+
+  private registerTask(
+    name: string,
+    handler: (payload: unknown, helpers: JobHelpers) => Promise<void>,
+  ): void {
+    // The runner stores and logs the error's message, which must hold no query parameters.
+    this.taskList[name] = (payload, helpers) =>
+      handler(payload, helpers).catch((error: unknown) => {
+        throw new Error(describeError(error));
+      });
+  }
+}

@@ -1,0 +1,30 @@
+import { Body, Controller, Get, Patch } from '@nestjs/common';
+import type { UserActor } from '../access/actor.ts';
+import { CurrentActor } from '../auth/auth.decorators.ts';
+import { Returns } from '../http/decorators.ts';
+import {
+  type UpdateUserInput,
+  updateUserSchema,
+  userSchema,
+} from './users.schemas.ts';
+import { UsersService } from './users.service.ts';
+
+@Controller('users/me')
+export class UsersController {
+  constructor(private readonly users: UsersService) {}
+
+  @Get()
+  @Returns(userSchema)
+  getCurrentUser(@CurrentActor() actor: UserActor) {
+    return this.users.getUser(actor.id);
+  }
+
+  @Patch()
+  @Returns(userSchema)
+  updateCurrentUser(
+    @CurrentActor() actor: UserActor,
+    @Body({ schema: updateUserSchema }) input: UpdateUserInput,
+  ) {
+    return this.users.updateUser(actor.id, input);
+  }
+}

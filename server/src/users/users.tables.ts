@@ -1,0 +1,25 @@
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  createIdColumn,
+  createInsertTimeColumn,
+  createTimestampColumn,
+} from '../database/columns.ts';
+
+export const users = pgTable('users', {
+  id: createIdColumn(),
+  email: text().notNull().unique(),
+  /** Empty until the user completes the name step of the first sign-in. */
+  displayName: text().notNull().default(''),
+  avatarUrl: text(),
+  passkeyEnabled: boolean().notNull().default(false),
+  disabledAt: createTimestampColumn(),
+  createdAt: createInsertTimeColumn(),
+});
+
+export function createUserIdColumn() {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}
+
+export type User = typeof users.$inferSelect;

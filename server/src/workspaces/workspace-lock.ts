@@ -1,0 +1,17 @@
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../database/database.ts';
+import { requireFound } from '../http/api-error.ts';
+import { type WorkspaceRow, workspaces } from './workspaces.tables.ts';
+
+/** Serializes the transactions that count a workspace's rows against a limit. */
+export async function lockWorkspace(
+  transaction: Executor,
+  workspaceId: string,
+): Promise<WorkspaceRow> {
+  const [workspace] = await transaction
+    .select()
+    .from(workspaces)
+    .where(eq(workspaces.id, workspaceId))
+    .for('no key update');
+  return requireFound(workspace, 'workspace');
+}

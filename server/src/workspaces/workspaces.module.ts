@@ -1,0 +1,18 @@
+import { Module } from '@nestjs/common';
+import { InvitesService } from './invites.service.ts';
+import { MembershipsService } from './memberships.service.ts';
+import { ParticipantsService } from './participants.service.ts';
+import { WorkspacesController } from './workspaces.controller.ts';
+import { WorkspacesService } from './workspaces.service.ts';
+
+@Module({
+  controllers: [WorkspacesController],
+  providers: [
+    InvitesService,
+    MembershipsService,
+    ParticipantsService,
+    WorkspacesService,
+  ],
+  exports: [MembershipsService, WorkspacesService],
+})
+export class WorkspacesModule {}
