@@ -1,0 +1,72 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+
+const SHARED_RESTRICTIONS = [
+  {
+    regex: '^\\.{1,2}/(.*/)?server/',
+    message: 'Import shared code as #content/….',
+  },
+  {
+    regex: '^lib0/buffer',
+    message: 'It needs Buffer, which Hermes lacks. Use base64-js.',
+  },
+];
+const ENTRY_POINT_ONLY = {
+  regex: '^\\.{1,2}/(.*/)?(dev|web|services/native)/',
+  message: 'Only an entry point imports an implementation of a service.',
+};
+
+function restrictImports(files, forbiddenLayers = []) {
+  const layerRestrictions = forbiddenLayers.map(layer => ({
+    regex: `^(\\.\\./)+${layer}/`,
+    message: `This layer must not depend on ${layer}/. See docs/architecture.md.`,
+  }));
+  const patterns = [
+    ...SHARED_RESTRICTIONS,
+    ENTRY_POINT_ONLY,
+    ...layerRestrictions,
+  ];
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+module.exports = [
+  {
+    ignores: [
+      'server/',
+      '**/dist/',
+      '**/build/',
+      'editor/generated/',
+      'src/api/schema.d.ts',
+      'test-results/',
+    ],
+  },
+  ...reactNativeConfig,
+  {
+    rules: {
+      'no-empty': 'error',
+      'react/react-in-jsx-scope': 'off',
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+
+  restrictImports(['App.tsx', 'src/**']),
+  restrictImports(
+    ['src/{api,hooks,session,store,sync}/**'],
+    ['screens', 'navigation'],
+  ),
+  restrictImports(
+    ['src/{components,services,theme}/**'],
+    ['screens', 'navigation', 'api', 'store', 'sync', 'session'],
+  ),
+];

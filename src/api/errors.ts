@@ -1,0 +1,40 @@
+import type { ErrorBody } from './types';
+
+/** The server answered with an error, over REST or the socket. */
+export class ApiError extends Error {
+  constructor(readonly body: ErrorBody) {
+    super(body.message);
+  }
+}
+
+/** The server did not answer. */
+export class NetworkError extends Error {}
+
+export function hasErrorCode(error: unknown, code: ErrorBody['code']): boolean {
+  return error instanceof ApiError && error.body.code === code;
+}
+
+export function hasErrorReason(error: unknown, reason: string): boolean {
+  return error instanceof ApiError && error.body.reason === reason;
+}
+
+/** The text for users, where a screen has nothing more specific to say. */
+export function describeError(error: unknown): string {
+  if (error instanceof NetworkError) {
+    return 'You’re offline. Try again when you’re connected.';
+  }
+  switch (error instanceof ApiError ? error.body.code : undefined) {
+    case 'rate_limited':
+      return 'Too many tries. Wait a few minutes, then try again.';
+    case 'forbidden':
+      return 'You don’t have permission to do that.';
+    case 'not_found':
+      return 'That’s no longer available.';
+    case 'payload_too_large':
+      return 'That’s too large to save.';
+    case 'item_limit_reached':
+      return 'This workspace has used all the items in its plan.';
+    default:
+      return 'Something went wrong on our side. Your work is safe.';
+  }
+}

@@ -1,0 +1,142 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CARD_GAP, gutters, MAX_FORM_WIDTH, radii } from '../theme/layout';
+import type { Theme } from '../theme/theme';
+import { useStyles } from '../theme/ThemeProvider';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { useBottomInset } from './useBottomInset';
+import { useDismissHandler } from './useDismissHandler';
+import { useResponsiveLayout } from './useResponsiveLayout';
+
+const DIALOG_BOTTOM_INSET = 96;
+
+interface BottomSheetProps extends SheetHeaderProps {
+  /** A fixed height such as `'92%'`, for children that scroll themselves. By default the sheet fits its children. */
+  height?: string;
+  children: ReactNode;
+}
+
+/** A modal sheet, or a dialog in a wide window. Open while it is mounted. */
+export function BottomSheet({
+  height,
+  children,
+  ...headerProps
+}: BottomSheetProps) {
+  const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
+  const { isWide } = useResponsiveLayout();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  useDismissHandler(headerProps.onClose);
+  useEffect(() => {
+    isMountedRef.current = true;
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': headerProps.title,
+  } as const;
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An unmounted sheet reports its dismissal after the animation, when another may be open.
+      onDismiss={() => isMountedRef.current && headerProps.onClose()}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      enableDynamicSizing={!height}
+      snapPoints={height ? [height] : undefined}
+      topInset={insets.top + 8}
+      detached={isWide}
+      bottomInset={isWide ? DIALOG_BOTTOM_INSET : 0}
+      style={isWide && { marginHorizontal: (width - MAX_FORM_WIDTH) / 2 }}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      {height ? (
+        <View style={styles.fixedContent} {...dialogProps}>
+          <SheetHeader {...headerProps} />
+          {children}
+        </View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View {...dialogProps}>
+            <SheetHeader {...headerProps} />
+            <View style={[styles.content, { paddingBottom }]}>{children}</View>
+          </View>
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel="Dismiss"
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+export function SheetBackground() {
+  const styles = useStyles(createStyles);
+  const { isWide } = useResponsiveLayout();
+  return (
+    <View style={[styles.background, isWide && styles.dialogBackground]} />
+  );
+}
+
+export function SheetHandle() {
+  const styles = useStyles(createStyles);
+  return <View style={styles.handle} />;
+}
+
+function createStyles({ colors, shadows }: Theme) {
+  return StyleSheet.create({
+    backdrop: { backgroundColor: colors.scrim },
+    background: {
+      ...StyleSheet.absoluteFill,
+      pointerEvents: 'none',
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      borderCurve: 'continuous',
+      backgroundColor: colors.background,
+      ...shadows.sheet,
+    },
+    dialogBackground: { borderRadius: radii.sheet },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginTop: 8,
+      borderRadius: 2,
+      opacity: 0.5,
+      backgroundColor: colors.controlBorder,
+    },
+    fixedContent: { flex: 1 },
+    content: { paddingHorizontal: gutters.list, gap: CARD_GAP },
+  });
+}

@@ -1,0 +1,72 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useServices } from '../services/ServicesContext';
+import { radii, TAP_TARGET_SIZE } from '../theme/layout';
+import type { Theme } from '../theme/theme';
+import { useStyles } from '../theme/ThemeProvider';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles(createStyles);
+  const { triggerHaptic } = useServices();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => (
+        <Pressable
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          style={styles.segment}
+          onPress={() => {
+            triggerHaptic('selection');
+            onChange(option.value);
+          }}
+        >
+          <View
+            style={[
+              styles.thumb,
+              option.value === value && styles.selectedThumb,
+            ]}
+          >
+            <Text
+              variant="label"
+              color={option.value === value ? 'text' : 'textMetadata'}
+              isCentered
+            >
+              {option.label}
+            </Text>
+          </View>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+function createStyles({ colors, shadows }: Theme) {
+  return StyleSheet.create({
+    track: {
+      flexDirection: 'row',
+      borderRadius: radii.capsule,
+      backgroundColor: colors.selectedFill,
+    },
+    segment: { flex: 1, minHeight: TAP_TARGET_SIZE, padding: 3 },
+    thumb: {
+      flexGrow: 1,
+      paddingHorizontal: 8,
+      justifyContent: 'center',
+      borderRadius: radii.capsule,
+    },
+    selectedThumb: { backgroundColor: colors.surface, ...shadows.card },
+  });
+}

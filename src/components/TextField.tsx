@@ -1,0 +1,110 @@
+import {
+  useBottomSheetInternal,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
+import { countCodePoints } from '#content/text';
+import { radii } from '../theme/layout';
+import type { Theme } from '../theme/theme';
+import { useStyles, useTheme } from '../theme/ThemeProvider';
+import { typography } from '../theme/typography';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+  /** Shows a counter. Longer text can be typed, and fails validation. */
+  lengthLimit?: number;
+}
+
+export function TextField({
+  label,
+  error,
+  lengthLimit,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  // BottomSheetTextInput moves its sheet above the keyboard; on the web it throws on blur.
+  const isInNativeSheet =
+    useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
+  const Input = isInNativeSheet ? BottomSheetTextInput : TextInput;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" color="textSubtle" aria-hidden style={styles.label}>
+        {label}
+      </Text>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          Boolean(error) && styles.invalidBox,
+        ]}
+      >
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.textMetadata}
+          selectionColor={colors.document}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          style={styles.input}
+          onFocus={() => setIsFocused(true)}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {lengthLimit !== undefined && (
+          <Text variant="caption" color="textMetadata" style={styles.counter}>
+            {countCodePoints(props.value ?? '')}/{lengthLimit}
+          </Text>
+        )}
+      </View>
+      {error && <Notice tone="error" message={error} />}
+    </View>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  const { lineHeight: _lineHeight, ...inputTypography } = typography.body;
+  return StyleSheet.create({
+    field: { gap: 8 },
+    label: { paddingHorizontal: 4 },
+    box: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: 1,
+      borderWidth: 1,
+      borderColor: colors.controlBorder,
+      borderRadius: radii.input,
+      borderCurve: 'continuous',
+      backgroundColor: colors.surface,
+    },
+    focusedBox: {
+      padding: 0,
+      borderWidth: 2,
+      borderColor: colors.actionBackground,
+    },
+    invalidBox: { padding: 0, borderWidth: 2, borderColor: colors.error },
+    input: {
+      ...inputTypography,
+      flex: 1,
+      minWidth: 0,
+      minHeight: 52,
+      paddingHorizontal: 14,
+      color: colors.text,
+    },
+    counter: { paddingRight: 14 },
+  });
+}

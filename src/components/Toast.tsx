@@ -1,0 +1,94 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import {
+  gutters,
+  MAX_FORM_WIDTH,
+  radii,
+  TAP_TARGET_SIZE,
+} from '../theme/layout';
+import type { Theme } from '../theme/theme';
+import { useStyles } from '../theme/ThemeProvider';
+import { fonts } from '../theme/typography';
+import { Text } from './Text';
+import { useTabBarClearance } from './useBottomInset';
+
+const VISIBILITY_MS = 4000;
+
+interface ToastContent {
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  capsule: ({ props, isVisible }) =>
+    isVisible ? <ToastCapsule {...props} /> : null,
+};
+
+export function showToast(
+  message: string,
+  action?: ToastContent['action'],
+): void {
+  Toast.show({ type: 'capsule', props: { message, action } });
+}
+
+export function ToastHost() {
+  const bottomOffset = useTabBarClearance();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="capsule"
+      position="bottom"
+      bottomOffset={bottomOffset}
+      visibilityTime={VISIBILITY_MS}
+    />
+  );
+}
+
+function ToastCapsule({ message, action }: ToastContent) {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="alert" aria-live="polite" style={styles.capsule}>
+      <Text variant="secondary" color="textOnAction" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          style={styles.action}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="button" color="textOnAction">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+function createStyles({ colors, shadows }: Theme) {
+  return StyleSheet.create({
+    capsule: {
+      minHeight: 52,
+      maxWidth: MAX_FORM_WIDTH,
+      marginHorizontal: gutters.list,
+      paddingHorizontal: 20,
+      borderRadius: radii.menu,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 20,
+      backgroundColor: colors.actionBackground,
+      ...shadows.menu,
+    },
+    message: { flexShrink: 1, paddingVertical: 12, fontFamily: fonts.medium },
+    action: {
+      minWidth: TAP_TARGET_SIZE,
+      minHeight: TAP_TARGET_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  });
+}

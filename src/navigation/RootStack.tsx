@@ -1,0 +1,92 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CodeScreen } from '../screens/auth/CodeScreen';
+import { NameScreen } from '../screens/auth/NameScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { UpdateRequiredScreen } from '../screens/connection/UpdateRequiredScreen';
+import { ItemScreen } from '../screens/item/ItemScreen';
+import { CreateWorkspaceScreen } from '../screens/workspaces/CreateWorkspaceScreen';
+import { JoinWorkspaceScreen } from '../screens/workspaces/JoinWorkspaceScreen';
+import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScreen';
+import { homeScreens } from '../screens/home/homeScreens';
+import { settingsScreens } from '../screens/settings/settingsScreens';
+import { chatScreens } from '../screens/chat/chatScreens';
+import { historyScreens } from '../screens/history/historyScreens';
+import { MainTabs } from './MainTabs';
+import { OverlayHosts } from './OverlayHosts';
+import { createStageCondition } from './useNavigationStage';
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => <OverlayHosts>{children}</OverlayHosts>,
+  groups: {
+    UpdateRequired: {
+      if: createStageCondition('updateRequired'),
+      screens: {
+        UpdateRequired: { screen: UpdateRequiredScreen, linking: 'update' },
+      },
+    },
+    SignIn: {
+      if: createStageCondition('signIn'),
+      screens: {
+        SignIn: {
+          screen: SignInScreen,
+          linking: 'sign-in',
+          options: { title: 'Sign in' },
+        },
+        Code: {
+          screen: CodeScreen,
+          linking: 'sign-in/code',
+          options: { title: 'Sign in' },
+        },
+      },
+    },
+    Name: {
+      if: createStageCondition('name'),
+      screens: {
+        Name: {
+          screen: NameScreen,
+          linking: 'welcome',
+          options: { title: 'Welcome' },
+        },
+      },
+    },
+    WorkspacePicker: {
+      if: createStageCondition('workspacePicker'),
+      screens: {
+        WorkspacePicker: {
+          screen: WorkspacePickerScreen,
+          linking: 'workspaces',
+          options: { title: 'Your workspaces' },
+        },
+        CreateWorkspace: {
+          screen: CreateWorkspaceScreen,
+          linking: 'workspaces/new',
+          options: { title: 'New workspace' },
+        },
+        JoinWorkspace: {
+          screen: JoinWorkspaceScreen,
+          linking: 'join/:code?',
+          options: { title: 'Join a workspace' },
+        },
+      },
+    },
+    Workspace: {
+      if: createStageCondition('workspace'),
+      screens: {
+        Tabs: MainTabs,
+        Item: { screen: ItemScreen, linking: 'items/:itemId' },
+        ...historyScreens,
+        ...chatScreens,
+        ...settingsScreens,
+        ...homeScreens,
+      },
+    },
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

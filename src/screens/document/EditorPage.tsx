@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LoadError } from '../../components/LoadError';
+import { SkeletonPage } from '../../components/Skeleton';
+import { useServices } from '../../services/ServicesContext';
+import { useTheme } from '../../theme/ThemeProvider';
+import { usePageMessage, usePageState } from './bridgeHooks';
+import type { EditorBridge } from './EditorBridge';
+
+const HANDSHAKE_TIMEOUT_MS = 15_000;
+
+/** Shows the editor page, covered until it has the content, and replaces it when its process ends. */
+export function EditorPage({ bridge }: { bridge: EditorBridge }) {
+  const { EditorHost } = useServices();
+  const { colors, isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [mountCount, setMountCount] = useState(0);
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>(
+    'loading',
+  );
+
+  useEffect(() => bridge.forwardUpdates(), [bridge]);
+  usePageMessage(bridge, 'loaded', () => setStatus('loaded'));
+  usePageState(bridge, { type: 'appearance', colors, isDark, fontScale });
+  useEffect(() => {
+    const timer =
+      status === 'loading'
+        ? setTimeout(() => setStatus('timedOut'), HANDSHAKE_TIMEOUT_MS)
+        : undefined;
+    return () => clearTimeout(timer);
+  }, [status]);
+
+  function remountPage() {
+    setStatus('loading');
+    setMountCount(count => count + 1);
+  }
+
+  return (
+    <View style={styles.container}>
+      <EditorHost
+        key={mountCount}
+        ref={bridge.hostRef}
+        onMessage={bridge.receiveMessage}
+        onTerminate={remountPage}
+      />
+      {status !== 'loaded' && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.surfaceEditor },
+          ]}
+        >
+          {status === 'loading' ? (
+            <SkeletonPage />
+          ) : (
+            <LoadError subject="the editor" onRetry={remountPage} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

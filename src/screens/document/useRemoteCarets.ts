@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { getShortName, useParticipants } from '../../api/participants';
+import { useObservableValue } from '../../sync/ObservableValue';
+import type { Replica } from '../../sync/Replica';
+import { getPresenceColor } from '../../theme/theme';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { EditorBridge } from './EditorBridge';
+
+/** Forwards teammates' cursors to the page without rendering the editor again. */
+export function useRemoteCarets(
+  bridge: EditorBridge,
+  { presence }: Replica,
+): void {
+  const theme = useTheme();
+  const { getParticipant } = useParticipants();
+  const pageLoadCount = useObservableValue(bridge.pageLoadCount);
+  useEffect(() => {
+    function sendCarets() {
+      const carets = presence.entries
+        .getValue()
+        .flatMap(({ connectionId, actorId, cursor }) => {
+          const participant = getParticipant(actorId);
+          const color = participant.isAgent
+            ? theme.colors.agent
+            : getPresenceColor(theme, actorId);
+          return cursor
+            ? [{ connectionId, cursor, color, name: getShortName(participant) }]
+            : [];
+        });
+      bridge.sendMessage({ type: 'carets', carets });
+    }
+    sendCarets();
+    return presence.entries.subscribe(sendCarets);
+  }, [bridge, presence, theme, getParticipant, pageLoadCount]);
+}

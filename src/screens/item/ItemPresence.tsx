@@ -1,0 +1,23 @@
+import { useParticipants } from '../../api/participants';
+import { ButtonGroup } from '../../components/ButtonGroup';
+import { PresenceGroup } from '../../components/PresenceGroup';
+import { useCurrentUser } from '../../store/hooks';
+import { useObservableValue } from '../../sync/ObservableValue';
+import type { Replica } from '../../sync/Replica';
+
+export function ItemPresence({ replica }: { replica: Replica }) {
+  const user = useCurrentUser();
+  const { getParticipant } = useParticipants();
+  const entries = useObservableValue(replica.presence.entries);
+  const actorIds = [...new Set(entries.map(entry => entry.actorId))].filter(
+    id => id !== user.id,
+  );
+  if (actorIds.length === 0) {
+    return null;
+  }
+  return (
+    <ButtonGroup>
+      <PresenceGroup subjects={actorIds.map(getParticipant)} />
+    </ButtonGroup>
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { hasErrorCode, hasErrorReason } from '../../api/errors';
+import { useItem, useRecordItemView } from '../../api/items';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadError } from '../../components/LoadError';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonPage } from '../../components/Skeleton';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useObservableValue } from '../../sync/ObservableValue';
+import type { Replica } from '../../sync/Replica';
+import { useReplica } from '../../sync/useReplica';
+import { DocumentEditor } from '../document/DocumentEditor';
+import { SheetEditor } from '../sheet/SheetEditor';
+import type { ItemRouteParams } from './itemEditor';
+
+/** Loads an item and its replica, then shows the editor of its type. */
+export function ItemScreen({
+  route: { params },
+}: StaticScreenProps<ItemRouteParams>) {
+  const replica = useReplica(params.itemId);
+  const { mutate: recordView } = useRecordItemView();
+  useEffect(() => recordView(params.itemId), [recordView, params.itemId]);
+  return replica ? (
+    <ItemContent key={params.itemId} replica={replica} params={params} />
+  ) : null;
+}
+
+function ItemContent({
+  replica,
+  params,
+}: {
+  replica: Replica;
+  params: ItemRouteParams;
+}) {
+  const navigation = useNavigation();
+  const { data: item, error, refetch } = useItem(params.itemId);
+  const loadStatus = useObservableValue(replica.loadStatus);
+  useEffect(
+    () => navigation.setOptions({ title: item?.title }),
+    [navigation, item?.title],
+  );
+
+  if (loadStatus === 'unavailable' || hasErrorCode(error, 'not_found')) {
+    return (
+      <ItemStatusScreen>
+        {hasErrorReason(error, 'item_trashed') ? (
+          <EmptyState
+            icon="trash-outline"
+            title="This item was deleted"
+            message="Look for it in Trash."
+          />
+        ) : (
+          <EmptyState
+            icon="lock-closed-outline"
+            title="No access"
+            message="Ask the person who shared this."
+          />
+        )}
+      </ItemStatusScreen>
+    );
+  }
+  if (item && loadStatus === 'ready') {
+    const Editor = item.type === 'sheet' ? SheetEditor : DocumentEditor;
+    return <Editor item={item} replica={replica} params={params} />;
+  }
+  return (
+    <ItemStatusScreen>
+      {error || loadStatus === 'failed' ? (
+        <LoadError
+          subject="this item"
+          onRetry={() => Promise.all([refetch(), replica.synchronize()])}
+        />
+      ) : (
+        <SkeletonPage />
+      )}
+    </ItemStatusScreen>
+  );
+}
+
+function ItemStatusScreen({ children }: { children: ReactNode }) {
+  const goBack = useGoBack();
+  return (
+    <Screen
+      background="surfaceEditor"
+      header={<ScreenHeader onBack={goBack} />}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** The title of a new item. An editor shows it as a placeholder. */
+export const UNTITLED = 'Untitled';

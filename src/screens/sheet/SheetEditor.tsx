@@ -1,0 +1,5 @@
+import type { ItemEditorProps } from '../item/itemEditor';
+
+export function SheetEditor(_props: ItemEditorProps) {
+  return null;
+}

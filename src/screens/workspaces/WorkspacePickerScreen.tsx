@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useWorkspaces } from '../../api/workspaces';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { LoadError } from '../../components/LoadError';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonList } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { WorkspaceTile } from '../../components/Tile';
+import { formatCount } from '../../formatting/formatCount';
+import { useSignOut } from '../../session/useSignOut';
+import { useAppDispatch, useCurrentUser } from '../../store/hooks';
+import { workspaceSelected } from '../../store/preferencesSlice';
+import { gutters } from '../../theme/layout';
+import { PLAN_NAMES } from './planNames';
+
+export function WorkspacePickerScreen() {
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  const header = (
+    <ScreenHeader
+      actions={
+        <Button
+          label="Sign out"
+          variant="outline"
+          isSmall
+          isPending={signOut.isPending}
+          onPress={signOut.mutate}
+        />
+      }
+    >
+      <Logo size={36} />
+    </ScreenHeader>
+  );
+  return (
+    <Screen header={header}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <WorkspaceList />
+      </ScrollView>
+      <ScreenFooter>
+        <Button
+          label="Create workspace"
+          icon="add"
+          onPress={() => navigation.navigate('CreateWorkspace')}
+        />
+        <Button
+          label="Join with invite code"
+          variant="outline"
+          onPress={() => navigation.navigate('JoinWorkspace')}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+function WorkspaceList() {
+  const dispatch = useAppDispatch();
+  const { email } = useCurrentUser();
+  const { data: workspaces, isError, refetch } = useWorkspaces();
+  if (!workspaces && isError) {
+    return <LoadError subject="your workspaces" onRetry={refetch} />;
+  }
+  if (workspaces?.length === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="A place for your team"
+        message="Start a workspace, or join one with a code from a teammate."
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.introduction}>
+        <Text variant="largeTitle" role="heading">
+          Your workspaces
+        </Text>
+        <Text color="textMetadata">Signed in as {email}</Text>
+      </View>
+      {workspaces ? (
+        <Card>
+          {workspaces.map(({ id, name, plan, memberCount }, index) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={`${formatCount(memberCount, 'member')} · ${PLAN_NAMES[plan]} plan`}
+              leading={<WorkspaceTile name={name} isCurrent={index === 0} />}
+              minHeight={80}
+              hasChevron
+              onPress={() => dispatch(workspaceSelected(id))}
+            />
+          ))}
+        </Card>
+      ) : (
+        <SkeletonList rowCount={3} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: gutters.list },
+  introduction: {
+    paddingTop: 16,
+    paddingBottom: 24,
+    paddingHorizontal: 4,
+    gap: 8,
+  },
+});

@@ -1,0 +1,26 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { EditorHost } from './EditorHost';
+
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export type HapticType =
+  'selection' | 'impactLight' | 'impactMedium' | 'notificationError';
+
+/** Everything that differs between the phone, the browser and the tests. An entry point hands it in. */
+export interface Services {
+  serverUrl: string;
+  tokenStore: TokenStore;
+  storage: AsyncStorage;
+  EditorHost: EditorHost;
+  triggerHaptic(type: HapticType): void;
+  copyText(text: string): Promise<void>;
+  /** Opens the system's share sheet. Where there is none, it copies `text` and returns `copied`. */
+  shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
+  /** Android's back button or the Escape key; only the newest listener runs. Returns its removal. */
+  addDismissListener(listener: () => void): () => void;
+  hideLaunchScreen(): Promise<void>;
+}

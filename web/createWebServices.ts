@@ -1,0 +1,27 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Services } from '../src/services/services';
+import { addDismissListener } from './dismissListeners';
+import { IframeEditorHost } from './IframeEditorHost';
+
+const TOKEN_KEY = 'sheaf.token';
+
+export function createWebServices(serverUrl: string): Services {
+  return {
+    serverUrl,
+    tokenStore: {
+      getToken: async () => localStorage.getItem(TOKEN_KEY),
+      setToken: async token => localStorage.setItem(TOKEN_KEY, token),
+      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    storage: createAsyncStorage('sheaf'),
+    EditorHost: IframeEditorHost,
+    triggerHaptic: () => undefined,
+    copyText: text => navigator.clipboard.writeText(text),
+    shareText: async text => {
+      await navigator.clipboard.writeText(text);
+      return 'copied';
+    },
+    addDismissListener,
+    hideLaunchScreen: async () => undefined,
+  };
+}

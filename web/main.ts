@@ -1,0 +1,4 @@
+import { createWebServices } from './createWebServices';
+import { renderApp } from './renderApp';
+
+renderApp(createWebServices(location.origin));
