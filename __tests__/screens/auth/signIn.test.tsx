@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  renderApp,
+  submitSignInCode,
+  typeInto,
+} from '../../support/renderApp';
+import { createErrorResponse } from '../../support/testBackend';
+import { TEST_USER } from '../../support/testData';
+
+describe('sign-in', () => {
+  it('shows an invalid address as a field error', async () => {
+    await renderApp();
+
+    await typeInto('E-mail', 'maya@');
+    await pressButton('E-mail me a code');
+
+    expect(
+      await screen.findByText('Enter a valid e-mail address.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows a wrong code beside the code boxes', async () => {
+    await renderApp({
+      routes: {
+        'POST /auth/verify': createErrorResponse(
+          400,
+          'validation_failed',
+          'code_incorrect',
+        ),
+      },
+    });
+
+    await submitSignInCode();
+
+    expect(
+      await screen.findByText('That code isn’t right. Try again.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks a new user for a name', async () => {
+    const user = { ...TEST_USER, displayName: '' };
+    await renderApp({
+      routes: {
+        'POST /auth/verify': { token: 'test-token', user },
+        'GET /users/me': user,
+      },
+    });
+
+    await submitSignInCode();
+
+    expect(
+      await screen.findByText('What should your team call you?'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the token in the token store', async () => {
+    const { services } = await renderApp();
+
+    await submitSignInCode();
+    await screen.findByText('Your workspaces');
+
+    expect(await services.tokenStore.getToken()).toBe('test-token');
+  });
+});

@@ -1,0 +1,45 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { useImperativeHandle } from 'react';
+import { v4 as generateUuid } from 'uuid';
+
+/** Plays the editor page: `messages` is what the app sent, and `sendMessage` answers it. */
+export function createTestEditorPage() {
+  const page = {
+    messages: [],
+    props: undefined,
+    sendMessage: message => page.props.onMessage(JSON.stringify(message)),
+    EditorHost: function TestEditorHost(props) {
+      page.props = props;
+      useImperativeHandle(props.ref, () => ({
+        postMessage: json => page.messages.push(JSON.parse(json)),
+        requestFocus: jest.fn(),
+      }));
+      return null;
+    },
+  };
+  return page;
+}
+
+export function createTestServices(overrides = {}) {
+  let storedToken = null;
+  return {
+    serverUrl: 'http://127.0.0.1:9',
+    tokenStore: {
+      getToken: async () => storedToken,
+      setToken: async token => {
+        storedToken = token;
+      },
+      deleteToken: async () => {
+        storedToken = null;
+      },
+    },
+    storage: createAsyncStorage(generateUuid()),
+    EditorHost: createTestEditorPage().EditorHost,
+    triggerHaptic: jest.fn(),
+    copyText: jest.fn(async () => undefined),
+    shareText: jest.fn(async () => 'shared'),
+    addDismissListener: jest.fn(() => jest.fn()),
+    hideLaunchScreen: jest.fn(async () => undefined),
+    ...overrides,
+  };
+}

@@ -1,0 +1,48 @@
+import { typeAtEnd } from '../support/editor';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+import { requestCode } from '../support/signIn';
+
+test('sign-in to the first document', async ({ page, backend }) => {
+  const email = 'maya@harborgoods.example';
+  await page.goto('');
+  await expect(page.getByText('Welcome to Sheaf')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  await requestCode(page, email);
+  await page.getByLabel('Six-digit code').fill('4819');
+  await captureScreen(page, 'sign-in-code');
+  await page.getByLabel('Six-digit code').fill('481903');
+  await expect(page.getByText('That code isn’t right')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-error');
+  await page.getByLabel('Six-digit code').fill(backend.codes.get(email));
+
+  await page.getByLabel('Your name').fill('Maya Chen');
+  await captureScreen(page, 'sign-in-name');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText('A place for your team')).toBeVisible();
+  await captureScreen(page, 'workspace-picker-empty');
+
+  await page.getByRole('button', { name: 'Create workspace' }).click();
+  await page.getByLabel('Workspace name').fill('Harbor Ops');
+  await captureScreen(page, 'workspace-create');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Create your first document')).toBeVisible();
+  await captureScreen(page, 'home-empty');
+
+  await page.getByRole('tab', { name: 'Workspace' }).click();
+  await page.getByRole('button', { name: 'Invite teammates' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Share code' }),
+  ).toBeInViewport();
+  await captureScreen(page, 'invite-code');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await page.getByRole('button', { name: 'New doc' }).click();
+  await typeAtEnd(page, 'We leave Pier 9 on February 20.');
+  await captureScreen(page, 'document-new');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await captureScreen(page, 'home-create-menu');
+});
