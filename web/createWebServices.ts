@@ -22,6 +22,7 @@ export function createWebServices(serverUrl: string): Services {
       return 'copied';
     },
     addDismissListener,
+    readClipboardText: () => navigator.clipboard.readText(),
     hideLaunchScreen: async () => undefined,
   };
 }

@@ -7,7 +7,6 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="../assets/app-icon.svg" />
     <title>Sheaf</title>
   </head>
   <body>

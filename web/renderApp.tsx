@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
+import iconUrl from '../assets/app-icon.svg';
 import type { Services } from '../src/services/services';
 import './styles.css';
 
@@ -8,5 +9,10 @@ export function renderApp(services: Services): void {
   if (!container) {
     throw new Error('index.html has no element with id "root"');
   }
-  createRoot(container).render(<App services={services} />);
+  createRoot(container).render(
+    <>
+      <link rel="icon" href={iconUrl} />
+      <App services={services} />
+    </>,
+  );
 }

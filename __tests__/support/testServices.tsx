@@ -39,6 +39,7 @@ export function createTestServices(overrides = {}) {
     copyText: jest.fn(async () => undefined),
     shareText: jest.fn(async () => 'shared'),
     addDismissListener: jest.fn(() => jest.fn()),
+    readClipboardText: jest.fn(async () => ''),
     hideLaunchScreen: jest.fn(async () => undefined),
     ...overrides,
   };

@@ -6,7 +6,6 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
-    <link rel="icon" href="../../assets/app-icon.svg" />
     <title>Sheaf</title>
   </head>
   <body>

@@ -5,10 +5,11 @@ import { Text } from './Text';
 
 interface SectionHeaderProps {
   title: string;
+  count?: number;
   action?: { label: string; onPress(): void };
 }
 
-export function SectionHeader({ title, action }: SectionHeaderProps) {
+export function SectionHeader({ title, count, action }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
       <Text
@@ -19,6 +20,11 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
       >
         {title}
       </Text>
+      {count !== undefined && (
+        <Text variant="secondary" color="textMetadata" style={styles.count}>
+          {count}
+        </Text>
+      )}
       {action && (
         <Pressable
           role="button"
@@ -46,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
   },
   title: { flex: 1, paddingBottom: 8 },
+  count: { paddingBottom: 8 },
   action: {
     minWidth: TAP_TARGET_SIZE,
     minHeight: TAP_TARGET_SIZE,

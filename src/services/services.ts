@@ -22,5 +22,6 @@ export interface Services {
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
   /** Android's back button or the Escape key; only the newest listener runs. Returns its removal. */
   addDismissListener(listener: () => void): () => void;
+  readClipboardText(): Promise<string>;
   hideLaunchScreen(): Promise<void>;
 }

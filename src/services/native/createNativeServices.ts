@@ -30,6 +30,7 @@ export function createNativeServices(serverUrl: string): Services {
       );
       return () => subscription.remove();
     },
+    readClipboardText: () => Clipboard.getString(),
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
   };
 }
