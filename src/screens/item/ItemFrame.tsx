@@ -1,19 +1,38 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
+import type { MenuAction } from '../../components/ContextMenu';
+import { MenuButton } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { useGoBack } from '../../hooks/useGoBack';
-import type { MenuAction } from '../../components/ContextMenu';
+import { radii } from '../../theme/layout';
 import type { CommentAnchor, ItemEditorProps } from './itemEditor';
+import { type HeaderSubtitle, ItemHeaderTitle } from './ItemHeaderTitle';
+import { COLLAPSED_HEIGHT_RATIO } from './ItemPanel';
 import { ItemPresence } from './ItemPresence';
+import {
+  HeaderItemToolbar,
+  ItemToolbar,
+  type ItemToolbarProps,
+  ToolbarOverlay,
+  useIsToolbarInHeader,
+} from './ItemToolbar';
 import { SaveStatusLabel } from './SaveStatusLabel';
+import { type ItemPanelState, useItemPanel } from './useItemPanel';
 
 interface ItemFrameProps extends ItemEditorProps {
-  /** While true, the header offers Done. */
+  /** The result of the editor's `useItemPanel` call. */
+  panel?: ItemPanelState;
+  /** While true, the header offers Done and the floating toolbar is hidden. */
   isEditing: boolean;
   onDone(): void;
   /** The current selection, for a new comment thread. */
   getCommentAnchor?(): CommentAnchor | undefined;
+  /** The toolbar's @ button. Without it, the button starts a comment. */
+  onMention?(): void;
   /** The editor's own entries in the item menu. */
   menuActions?: MenuAction[];
   /** The editor's own header buttons. */
@@ -21,32 +40,103 @@ interface ItemFrameProps extends ItemEditorProps {
   /** Shows the title in the header; a document has it in its page instead. */
   hasHeaderTitle?: boolean;
   /** Replaces the save status under the title, such as the name of a sheet's tab. */
-  subtitle?: { label: string; onPress(): void };
+  subtitle?: HeaderSubtitle;
+  /** Floats above the toolbar, such as a sheet's summary bar. */
+  toolbarAccessory?: ReactNode;
   children: ReactNode;
 }
 
-/** What the three editors share around their content. */
+/** What the three editors share around their content. It keeps its children above the keyboard. */
 export function ItemFrame({
+  item,
   replica,
+  params,
+  panel: editorPanel,
   isEditing,
   onDone,
+  getCommentAnchor,
+  onMention,
+  menuActions = [],
+  headerActions,
+  hasHeaderTitle,
+  subtitle,
+  toolbarAccessory,
   children,
 }: ItemFrameProps) {
+  const ownPanel = useItemPanel(params);
+  const panel = editorPanel ?? ownPanel;
   const goBack = useGoBack();
+  const { isWide } = useResponsiveLayout();
+  const { height: windowHeight } = useWindowDimensions();
+  const isToolbarInHeader = useIsToolbarInHeader();
+  const openPanelKind = panel.content?.kind;
+  const isSheetVisible = Boolean(panel.content) && !isWide && !isEditing;
+
+  const finishEditing = useEffectEvent(() => isEditing && !isWide && onDone());
+  useEffect(() => {
+    if (panel.content) {
+      finishEditing();
+    }
+  }, [panel.content]);
+
+  function openComments() {
+    const anchor = getCommentAnchor?.();
+    return anchor ? panel.startThread(anchor) : panel.openComments();
+  }
+
+  const toolbarProps: ItemToolbarProps = {
+    openPanelKind,
+    openThreadCount: 0,
+    onComment: openComments,
+    onMention: onMention ?? openComments,
+    onHistory: () => undefined,
+    onShare: () => undefined,
+    onChat: openPanelKind === 'chat' ? panel.closePanel : panel.openChat,
+  };
   const actions = (
     <>
       <ItemPresence replica={replica} />
-      {isEditing && <Button label="Done" isSmall onPress={onDone} />}
+      {headerActions}
+      {isToolbarInHeader && <HeaderItemToolbar {...toolbarProps} />}
+      {isEditing && !isToolbarInHeader ? (
+        <Button label="Done" isSmall onPress={onDone} />
+      ) : (
+        <MenuButton label="More" actions={menuActions} />
+      )}
     </>
   );
   const header = (
     <ScreenHeader onBack={goBack} actions={actions}>
-      <SaveStatusLabel replica={replica} />
+      {hasHeaderTitle ? (
+        <ItemHeaderTitle item={item} replica={replica} subtitle={subtitle} />
+      ) : (
+        <SaveStatusLabel replica={replica} />
+      )}
     </ScreenHeader>
   );
+  // The content ends under the sheet's rounded corners, so that an anchor can scroll into view above it.
+  const marginBottom = isSheetVisible
+    ? windowHeight * COLLAPSED_HEIGHT_RATIO - radii.sheet
+    : 0;
+
   return (
-    <Screen background="surfaceEditor" isFullWidth header={header}>
-      {children}
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.columns}>
+        <Screen background="surfaceEditor" isFullWidth header={header}>
+          <View style={[styles.fill, { marginBottom }]}>{children}</View>
+          {!isEditing && !isSheetVisible && (
+            <ToolbarOverlay>
+              {toolbarAccessory}
+              {!isToolbarInHeader && <ItemToolbar {...toolbarProps} />}
+            </ToolbarOverlay>
+          )}
+        </Screen>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+});
