@@ -1,3 +1,4 @@
+import './push/push.schemas.ts';
 import { Module } from '@nestjs/common';
 
 @Module({})

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { registerSocketPayload } from '../../realtime/socket-payloads.ts';
+
+export const pushMessageSchema = registerSocketPayload(
+  'PushMessage',
+  z.object({
+    title: z.string(),
+    body: z.string(),
+    userId: z
+      .string()
+      .describe('The recipient; the app ignores a push for another account.'),
+    workspaceId: z.string(),
+    notificationId: z
+      .string()
+      .nullable()
+      .describe('Null for a direct message.'),
+    target: z.object({
+      itemId: z.string().nullable(),
+      anchorId: z.string().nullable(),
+      threadId: z.string().nullable(),
+      versionId: z.string().nullable(),
+      roomId: z.string().nullable(),
+      messageId: z.string().nullable(),
+    }),
+  }),
+);
+
+export const registerDeviceSchema = z.object({
+  token: z
+    .string()
+    .regex(/^[!-~]{1,2048}$/, 'expected 1 to 2048 printable ASCII characters'),
+});
+
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+export type RegisterDeviceInput = z.infer<typeof registerDeviceSchema>;
