@@ -2,6 +2,8 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../src/services/services';
 import { addDismissListener } from './dismissListeners';
 import { IframeEditorHost } from './IframeEditorHost';
+import { unavailablePush } from '../src/services/Push';
+import { browserKeyboard } from './browserKeyboard';
 
 const TOKEN_KEY = 'sheaf.token';
 
@@ -23,6 +25,8 @@ export function createWebServices(serverUrl: string): Services {
     },
     addDismissListener,
     readClipboardText: () => navigator.clipboard.readText(),
+    push: unavailablePush,
+    hardwareKeyboard: browserKeyboard,
     hideLaunchScreen: async () => undefined,
   };
 }

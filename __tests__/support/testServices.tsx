@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useImperativeHandle } from 'react';
 import { v4 as generateUuid } from 'uuid';
+import { FakePush } from '../../dev/fakes/FakePush';
 
 /** Plays the editor page: `messages` is what the app sent, and `sendMessage` answers it. */
 export function createTestEditorPage() {
@@ -40,6 +41,7 @@ export function createTestServices(overrides = {}) {
     shareText: jest.fn(async () => 'shared'),
     addDismissListener: jest.fn(() => jest.fn()),
     readClipboardText: jest.fn(async () => ''),
+    push: new FakePush(),
     hideLaunchScreen: jest.fn(async () => undefined),
     ...overrides,
   };

@@ -1,6 +1,7 @@
 import { createWebServices } from '../../web/createWebServices';
 import { renderApp } from '../../web/renderApp';
 import { SERVER_PORT, WEB_PORT } from '../ports';
+import { FakePush } from '../fakes/FakePush';
 
 // Vite serves this entry point in development; in browser tests the server itself does.
 const isServedByVite = location.port === String(WEB_PORT);
@@ -8,4 +9,12 @@ const serverUrl = isServedByVite
   ? `http://${location.hostname}:${SERVER_PORT}`
   : location.origin;
 
-renderApp(createWebServices(serverUrl));
+// The query string chooses the fakes' outcomes, such as ?push=denied.
+const query = new URLSearchParams(location.search);
+const push = new FakePush(
+  query.get('push') === 'denied' ? 'denied' : undefined,
+);
+// Lets a browser test or the console emit a push.
+Object.assign(window, { fakePush: push });
+
+renderApp({ ...createWebServices(serverUrl), push });

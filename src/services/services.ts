@@ -1,5 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { EditorHost } from './EditorHost';
+import type { HardwareKeyboard } from './HardwareKeyboard';
+import type { Push } from './Push';
 
 export interface TokenStore {
   getToken(): Promise<string | null>;
@@ -23,5 +25,8 @@ export interface Services {
   /** Android's back button or the Escape key; only the newest listener runs. Returns its removal. */
   addDismissListener(listener: () => void): () => void;
   readClipboardText(): Promise<string>;
+  push: Push;
+  /** Only the browser has one. */
+  hardwareKeyboard?: HardwareKeyboard;
   hideLaunchScreen(): Promise<void>;
 }

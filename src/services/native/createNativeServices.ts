@@ -7,6 +7,7 @@ import Share from 'react-native-share';
 import type { Services } from '../services';
 import { keychainTokenStore } from './keychainTokenStore';
 import { WebViewEditorHost } from './WebViewEditorHost';
+import { unavailablePush } from '../Push';
 
 export function createNativeServices(serverUrl: string): Services {
   return {
@@ -31,6 +32,7 @@ export function createNativeServices(serverUrl: string): Services {
       return () => subscription.remove();
     },
     readClipboardText: () => Clipboard.getString(),
+    push: unavailablePush,
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
   };
 }
