@@ -1,4 +1,17 @@
 import { Module } from '@nestjs/common';
+import { ReactionsModule } from '../reactions/reactions.module.ts';
+import { WorkspacesModule } from '../workspaces/workspaces.module.ts';
+import { ChatGateway } from './chat.gateway.ts';
+import { MessagesController } from './messages.controller.ts';
+import { MessagesService } from './messages.service.ts';
+import { RoomAccessService } from './room-access.service.ts';
+import { RoomsController } from './rooms.controller.ts';
+import { RoomsService } from './rooms.service.ts';
 
-@Module({})
+@Module({
+  imports: [ReactionsModule, WorkspacesModule],
+  controllers: [RoomsController, MessagesController],
+  providers: [ChatGateway, MessagesService, RoomAccessService, RoomsService],
+  exports: [MessagesService, RoomAccessService, RoomsService],
+})
 export class ChatModule {}
