@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import * as Y from 'yjs';
 import type { Actor } from '../access/actor.ts';
 import { MAX_ITEM_STATE_BYTES } from '../content/limits.ts';
 import { Database, type Executor } from '../database/database.ts';
@@ -10,7 +11,7 @@ import { encodeBase64 } from './base64.ts';
 import { ItemBroadcaster } from './item-broadcaster.ts';
 import { type MergedContent, mergeContentTask } from './merge-content.task.ts';
 import { getContentLockKey, readStoredContent } from './stored-content.ts';
-import { itemUpdates } from './sync.tables.ts';
+import { itemStates, itemUpdates } from './sync.tables.ts';
 import { createItemTooLargeError } from './validation.ts';
 
 const AGENT_PRESENCE_TTL_MS = 15_000;
@@ -34,6 +35,10 @@ export interface AppliedEdit {
 export class ContentService {
   /** Emitted in the transaction of each `editContent` call that changes something. */
   readonly editApplied = new EventHook<AppliedEdit>();
+  readonly initialContentStored = new EventHook<{
+    item: Item;
+    state: Uint8Array;
+  }>();
 
   constructor(
     private readonly database: Database,
@@ -81,11 +86,10 @@ export class ContentService {
       const result = await createEdit(previousState, transaction);
       const { update } = result;
       if (update) {
-        await this.appendUpdate(
-          transaction,
-          { itemId: item.id, actorId: actor.id, update },
-          previousState.byteLength,
-        );
+        requireStateSize(previousState.byteLength + update.byteLength);
+        await transaction
+          .insert(itemUpdates)
+          .values({ itemId: item.id, actorId: actor.id, update });
         await this.editApplied.emit(
           { actor, item, previousState, update },
           transaction,
@@ -108,15 +112,26 @@ export class ContentService {
     return edit;
   }
 
-  /** Stores an update without a broadcast. Use it directly for the first content of a new item. */
-  async appendUpdate(
+  /** Stores the content of a duplicated or imported item, which is not an edit: `contentChanged` is not emitted. */
+  async storeInitialContent(
     transaction: Executor,
-    row: Pick<typeof itemUpdates.$inferInsert, 'itemId' | 'actorId' | 'update'>,
-    stateBytes = 0,
+    item: Item,
+    state: Uint8Array,
   ): Promise<void> {
-    if (stateBytes + row.update.byteLength > MAX_ITEM_STATE_BYTES) {
-      throw createItemTooLargeError();
-    }
-    await transaction.insert(itemUpdates).values(row);
+    requireStateSize(state.byteLength);
+    await transaction
+      .insert(itemStates)
+      .values({
+        itemId: item.id,
+        state,
+        stateVector: Y.encodeStateVectorFromUpdate(state),
+      });
+    await this.initialContentStored.emit({ item, state }, transaction);
+  }
+}
+
+function requireStateSize(stateBytes: number): void {
+  if (stateBytes > MAX_ITEM_STATE_BYTES) {
+    throw createItemTooLargeError();
   }
 }
