@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { SyncModule } from '../sync/sync.module.ts';
+import { BlocksController } from './blocks.controller.ts';
+import { BlocksService } from './blocks.service.ts';
 
-@Module({})
+@Module({
+  imports: [SyncModule],
+  controllers: [BlocksController],
+  providers: [BlocksService],
+  exports: [BlocksService],
+})
 export class DocumentsModule {}

@@ -1,7 +1,7 @@
 import * as Y from 'yjs';
-import { isAllowedLink } from '../links.ts';
 import { sanitizeText } from '../text.ts';
-import { type Inline, type Marks, STYLE_MARKS } from './block-types.ts';
+import type { Inline, TextInline } from './block-types.ts';
+import { appendInline, createMarks } from './inlines.ts';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
@@ -15,59 +15,49 @@ export function isUuid(value: unknown): value is string {
 }
 
 export function readInlines(element: Y.XmlElement): Inline[] {
-  return element.toArray().flatMap((child): Inline[] => {
+  const inlines: Inline[] = [];
+  for (const child of element.toArray()) {
     if (child instanceof Y.XmlText) {
-      return readTextRuns(child).map(run => ({
-        type: 'text',
-        text: sanitizeText(run.text),
-        marks: run.marks,
-      }));
+      for (const run of readTextRuns(child)) {
+        appendInline(inlines, { ...run, text: sanitizeText(run.text) });
+      }
+    } else if (child instanceof Y.XmlElement) {
+      inlines.push(...readInlineElement(child));
     }
-    if (!(child instanceof Y.XmlElement)) {
-      return [];
-    }
-    if (child.nodeName === 'hardBreak') {
-      return [{ type: 'hardBreak' }];
-    }
-    const { kind, targetId } = child.getAttributes();
-    return child.nodeName === 'mention' && isUuid(targetId)
-      ? [
-          {
-            type: 'mention',
-            kind: kind === 'agent' || kind === 'item' ? kind : 'member',
-            targetId,
-          },
-        ]
-      : [];
-  });
+  }
+  return inlines;
 }
 
-export function readTextRuns(
-  text: Y.XmlText,
-): { text: string; marks: Marks }[] {
+export function readTextRuns(text: Y.XmlText): TextInline[] {
   const delta: DeltaOperation[] = text.toDelta();
   return delta.flatMap(({ insert, attributes = {} }) =>
     typeof insert === 'string'
-      ? [{ text: insert, marks: readMarks(attributes) }]
+      ? [
+          {
+            type: 'text',
+            text: insert,
+            marks: createMarks(
+              name => Boolean(attributes[name]),
+              attributes.link?.href,
+            ),
+          },
+        ]
       : [],
   );
 }
 
-function readMarks(
-  attributes: NonNullable<DeltaOperation['attributes']>,
-): Marks {
-  if (attributes.code) {
-    return { code: true };
+function readInlineElement(element: Y.XmlElement): Inline[] {
+  if (element.nodeName === 'hardBreak') {
+    return [{ type: 'hardBreak' }];
   }
-  const marks: Marks = {};
-  for (const name of STYLE_MARKS) {
-    if (attributes[name]) {
-      marks[name] = true;
-    }
-  }
-  const href = attributes.link?.href;
-  if (typeof href === 'string' && isAllowedLink(href)) {
-    marks.href = sanitizeText(href);
-  }
-  return marks;
+  const { kind, targetId } = element.getAttributes();
+  return element.nodeName === 'mention' && isUuid(targetId)
+    ? [
+        {
+          type: 'mention',
+          kind: kind === 'agent' || kind === 'item' ? kind : 'member',
+          targetId,
+        },
+      ]
+    : [];
 }
