@@ -4,6 +4,8 @@ import { idSchema, timestampSchema } from '../http/common.schemas.ts';
 import { createPageSchema, timeCursorSchema } from '../http/pagination.ts';
 import { ITEM_TYPES, VISIBILITIES } from './items.tables.ts';
 
+const MAX_REORDERED_FAVORITE_COUNT = 5000;
+
 export const itemSchema = z
   .object({
     id: z.string(),
@@ -50,6 +52,26 @@ export const updateItemSchema = createItemSchema
   .partial()
   .meta({ id: 'UpdateItem' });
 
+export const listTrashSchema = listItemsSchema.pick({
+  workspaceId: true,
+  cursor: true,
+});
+
+export const duplicateItemSchema = z
+  .object({
+    id: idSchema
+      .optional()
+      .describe('The id of the copy; it makes a retry safe.'),
+  })
+  .default({});
+
+export const reorderFavoritesSchema = z.object({
+  itemIds: z.array(idSchema).max(MAX_REORDERED_FAVORITE_COUNT),
+});
+
+export type ListTrashQuery = z.infer<typeof listTrashSchema>;
+export type DuplicateItemInput = z.infer<typeof duplicateItemSchema>;
+export type ReorderFavoritesInput = z.infer<typeof reorderFavoritesSchema>;
 export type ListItemsQuery = z.infer<typeof listItemsSchema>;
 export type CreateItemInput = z.infer<typeof createItemSchema>;
 export type UpdateItemInput = z.infer<typeof updateItemSchema>;

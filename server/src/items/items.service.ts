@@ -79,7 +79,7 @@ export class ItemsService {
       this.insertItem(transaction, actor.id, { id, ...input }),
     );
     if (!item) {
-      return this.getRepeatedItem(actor, id);
+      return this.getCreatedItem(actor, id);
     }
     this.realtime.invalidateForWorkspace(item.workspaceId, ['items']);
     return item;
@@ -151,7 +151,8 @@ export class ItemsService {
     return item;
   }
 
-  private async getRepeatedItem(actor: Actor, itemId: string): Promise<Item> {
+  /** Throws `conflict` when `itemId` names an item that another actor created. */
+  async getCreatedItem(actor: Actor, itemId: string): Promise<Item> {
     if (
       (await this.database.$count(
         items,

@@ -1,4 +1,11 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   createIdColumn,
   createInsertTimeColumn,
@@ -60,5 +67,24 @@ export const itemViews = pgTable(
     index().on(table.itemId),
   ],
 );
+
+export const favorites = pgTable(
+  'favorites',
+  {
+    userId: createUserIdColumn(),
+    itemId: createItemIdColumn(),
+    position: integer().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.itemId] }),
+    index().on(table.itemId),
+  ],
+);
+
+/** Restricted items that no member can open. */
+export const orphanedItems = pgTable('orphaned_items', {
+  itemId: createItemIdColumn().primaryKey(),
+  orphanedAt: createInsertTimeColumn(),
+});
 
 export type Item = typeof items.$inferSelect;

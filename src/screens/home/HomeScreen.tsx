@@ -55,6 +55,7 @@ export function HomeScreen() {
 }
 
 function HomeContent({ onCreateDocument }: { onCreateDocument(): void }) {
+  const navigation = useNavigation();
   const { data: items, isError, refetch, fetchNextPage } = useItems();
   const { data: recentItems = [] } = useRecentItems();
   if (!items) {
@@ -96,7 +97,13 @@ function HomeContent({ onCreateDocument }: { onCreateDocument(): void }) {
               <SectionHeader title="Recent" />
               <Card>
                 {recentItems.map(item => (
-                  <ItemRow key={item.id} item={item} />
+                  <ItemRow
+                    key={item.id}
+                    item={item}
+                    onPress={() =>
+                      navigation.navigate('Item', { itemId: item.id })
+                    }
+                  />
                 ))}
               </Card>
             </>
@@ -106,7 +113,10 @@ function HomeContent({ onCreateDocument }: { onCreateDocument(): void }) {
       }
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-          <ItemRow item={item} />
+          <ItemRow
+            item={item}
+            onPress={() => navigation.navigate('Item', { itemId: item.id })}
+          />
         </CardSegment>
       )}
     />

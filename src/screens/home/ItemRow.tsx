@@ -1,19 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { getShortName, useParticipants } from '../../api/participants';
 import type { Item } from '../../api/types';
-import { ListRow } from '../../components/ListRow';
+import { Icon } from '../../components/Icon';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { ItemTile } from '../../components/Tile';
 import { formatRelativeTime } from '../../formatting/formatTime';
 
-export function ItemRow({ item }: { item: Item }) {
-  const navigation = useNavigation();
+interface ItemRowProps extends Pick<ListRowProps, 'onPress' | 'onOpenMenu'> {
+  item: Item;
+}
+
+export function ItemRow({ item, ...handlers }: ItemRowProps) {
   const { getParticipant } = useParticipants();
   return (
     <ListRow
       title={item.title}
       subtitle={`${getShortName(getParticipant(item.updatedBy))} · ${formatRelativeTime(item.updatedAt)}`}
       leading={<ItemTile type={item.type} />}
-      onPress={() => navigation.navigate('Item', { itemId: item.id })}
+      trailing={
+        item.visibility === 'restricted' && (
+          <View role="img" aria-label="Restricted">
+            <Icon name="lock-closed" size={16} color="textMetadata" />
+          </View>
+        )
+      }
+      {...handlers}
     />
   );
 }

@@ -1,0 +1,44 @@
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useWorkspaceId } from '../store/hooks';
+import { useApi } from './client';
+import { unwrapResponse } from './unwrapResponse';
+import { useInvalidateQueries } from './useInvalidateQueries';
+
+export function useTrashedItems() {
+  const api = useApi();
+  const workspaceId = useWorkspaceId();
+  return useInfiniteQuery({
+    queryKey: ['items', 'trash', workspaceId],
+    queryFn: ({ pageParam }) =>
+      unwrapResponse(
+        api.GET('/items/trash', {
+          params: { query: { workspaceId, cursor: pageParam || undefined } },
+        }),
+      ),
+    initialPageParam: '',
+    getNextPageParam: page => page.nextCursor,
+    select: ({ pages }) => pages.flatMap(page => page.data),
+  });
+}
+
+export function useTrashItem() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (itemId: string) =>
+      unwrapResponse(
+        api.DELETE('/items/{id}', { params: { path: { id: itemId } } }),
+      ),
+    onSuccess: useInvalidateQueries(['items']),
+  });
+}
+
+export function useRestoreItem() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (itemId: string) =>
+      unwrapResponse(
+        api.POST('/items/{id}/restore', { params: { path: { id: itemId } } }),
+      ),
+    onSuccess: useInvalidateQueries(['items']),
+  });
+}

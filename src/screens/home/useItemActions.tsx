@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { MAX_TITLE_LENGTH } from '#content/limits';
+import { truncateText } from '#content/text';
+import { useDuplicateItem } from '../../api/duplication';
+import { describeError } from '../../api/errors';
+import { useUpdateItem } from '../../api/items';
+import { useRestoreItem, useTrashItem } from '../../api/trash';
+import type { Item } from '../../api/types';
+import type { MenuAction } from '../../components/ContextMenu';
+import { TextPromptSheet } from '../../components/TextPromptSheet';
+import { showToast } from '../../components/Toast';
+import { useFavoriteAction } from './FavoriteButton';
+import { MoveSheet } from './MoveSheet';
+
+const MAX_QUOTED_TITLE_LENGTH = 40;
+
+export function quoteTitle(title: string): string {
+  return `“${truncateText(title, MAX_QUOTED_TITLE_LENGTH)}”`;
+}
+
+interface ItemActionOptions {
+  /** Listed before Delete. */
+  extraActions?: MenuAction[];
+  onTrashed?(): void;
+}
+
+/** The entries of an item's menu. The caller renders `sheets`. */
+export function useItemActions(
+  item: Item,
+  { extraActions = [], onTrashed }: ItemActionOptions = {},
+) {
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'move'>();
+  const updateItem = useUpdateItem();
+  const duplicateItem = useDuplicateItem();
+  const trashItem = useTrashItem();
+  const restoreItem = useRestoreItem();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  function createCopy() {
+    duplicateItem.mutate(item.id, {
+      onSuccess: copy =>
+        showToast(`Created ${quoteTitle(copy.title)}`, {
+          label: 'Open',
+          onPress: () => navigation.navigate('Item', { itemId: copy.id }),
+        }),
+    });
+  }
+
+  // Trashing can unmount an editor's menu before the response arrives, which drops the callbacks of `mutate`.
+  async function moveToTrash() {
+    const isTrashed = await trashItem.mutateAsync(item.id).then(
+      () => true,
+      () => false,
+    );
+    if (isTrashed) {
+      showToast(`Deleted ${quoteTitle(item.title)}`, {
+        label: 'Undo',
+        onPress: () => restoreItem.mutate(item.id),
+      });
+      onTrashed?.();
+    }
+  }
+
+  const actions: MenuAction[] = [
+    useFavoriteAction(item),
+    {
+      label: 'Rename',
+      icon: 'pencil-outline',
+      onPress: () => setOpenSheet('rename'),
+    },
+    {
+      label: 'Move to…',
+      icon: 'folder-open-outline',
+      onPress: () => setOpenSheet('move'),
+    },
+    { label: 'Duplicate', icon: 'copy-outline', onPress: createCopy },
+    ...extraActions,
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: moveToTrash,
+    },
+  ];
+  const sheets = (
+    <>
+      {openSheet === 'rename' && (
+        <TextPromptSheet
+          title="Rename"
+          label="Title"
+          submitLabel="Save"
+          lengthLimit={MAX_TITLE_LENGTH}
+          initialValue={item.title}
+          onSubmit={title => updateItem.mutateAsync({ itemId: item.id, title })}
+          describeError={describeError}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'move' && (
+        <MoveSheet
+          name={item.title}
+          currentFolderId={item.folderId}
+          onMove={folderId =>
+            updateItem.mutateAsync({ itemId: item.id, folderId })
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+  return { actions, sheets };
+}

@@ -1,0 +1,41 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useWorkspaces } from '../../api/workspaces';
+import { showToast } from '../../components/Toast';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { workspaceSelected } from '../../store/preferencesSlice';
+
+/** What belongs to the current workspace as a whole and to none of its screens. */
+export function WorkspaceHost() {
+  const workspaceId = useAppSelector(
+    ({ auth, preferences }) => auth.session && preferences.workspaceId,
+  );
+  return workspaceId ? (
+    <CurrentWorkspaceHost key={workspaceId} workspaceId={workspaceId} />
+  ) : null;
+}
+
+function CurrentWorkspaceHost({ workspaceId }: { workspaceId: string }) {
+  useExitLostWorkspace(workspaceId);
+  return null;
+}
+
+/** Returns to the picker when the user was removed from the workspace or it was deleted. */
+function useExitLostWorkspace(workspaceId: string): void {
+  const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
+  const { data: workspaces, isSuccess, isFetching } = useWorkspaces();
+  const isLost =
+    isSuccess &&
+    !isFetching &&
+    !workspaces.some(({ id }) => id === workspaceId);
+  useEffect(() => {
+    if (isLost) {
+      dispatch(workspaceSelected(null));
+      queryClient.removeQueries({
+        predicate: ({ queryKey }) => queryKey.includes(workspaceId),
+      });
+      showToast('You’re no longer in that workspace.');
+    }
+  }, [isLost, workspaceId, dispatch, queryClient]);
+}
