@@ -38,7 +38,7 @@ export class DuplicationService {
     const title =
       truncateText(source.title, MAX_TITLE_LENGTH - COPY_SUFFIX.length) +
       COPY_SUFFIX;
-    const update = await this.content.readState(itemId);
+    const state = await this.content.readState(itemId);
     await this.database.transaction(async transaction => {
       const copy = await this.items.insertItem(transaction, actor.id, {
         id,
@@ -49,11 +49,7 @@ export class DuplicationService {
         visibility,
       });
       if (copy) {
-        await this.content.appendUpdate(transaction, {
-          itemId: id,
-          actorId: actor.id,
-          update,
-        });
+        await this.content.storeInitialContent(transaction, copy, state);
         await this.itemDuplicated.emit({ source, copy }, transaction);
       }
     });
