@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch } from '@nestjs/common';
 import type { UserActor } from '../access/actor.ts';
 import { CurrentActor } from '../auth/auth.decorators.ts';
-import { Returns } from '../http/decorators.ts';
+import { Returns, ReturnsNoContent } from '../http/decorators.ts';
+import { AccountsService } from './accounts.service.ts';
 import {
   type UpdateUserInput,
   updateUserSchema,
@@ -11,7 +12,10 @@ import { UsersService } from './users.service.ts';
 
 @Controller('users/me')
 export class UsersController {
-  constructor(private readonly users: UsersService) {}
+  constructor(
+    private readonly users: UsersService,
+    private readonly accounts: AccountsService,
+  ) {}
 
   @Get()
   @Returns(userSchema)
@@ -26,5 +30,11 @@ export class UsersController {
     @Body({ schema: updateUserSchema }) input: UpdateUserInput,
   ) {
     return this.users.updateUser(actor.id, input);
+  }
+
+  @Delete()
+  @ReturnsNoContent()
+  deleteCurrentUser(@CurrentActor() actor: UserActor) {
+    return this.accounts.deleteAccount(actor.id);
   }
 }

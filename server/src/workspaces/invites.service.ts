@@ -4,16 +4,20 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { INVITE_CODE_LENGTH } from '../content/limits.ts';
-import { Database } from '../database/database.ts';
+import { Database, type Executor } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
+import { createSinglePage, type Page } from '../http/pagination.ts';
 import { AttemptsService } from '../rate-limits/attempts.service.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { MembershipsService } from './memberships.service.ts';
+import { lockWorkspace } from './workspace-lock.ts';
 import type { Workspace } from './workspaces.schemas.ts';
 import { WorkspacesService } from './workspaces.service.ts';
 import { type Invite, invites } from './workspaces.tables.ts';
 
 // Omits 0, O, 1, I and L.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const IS_UNEXPIRED = gt(invites.expiresAt, sql`now()`);
 const WRONG_CODE_LIMIT = { description: 'wrong invite codes', maxCount: 10 };
 
 @Injectable()
@@ -23,8 +27,20 @@ export class InvitesService {
     private readonly access: AccessService,
     private readonly attempts: AttemptsService,
     private readonly members: MembershipsService,
+    private readonly realtime: RealtimeService,
     private readonly workspaces: WorkspacesService,
   ) {}
+
+  async listInvites(actor: Actor, workspaceId: string): Promise<Page<Invite>> {
+    await this.access.requireAdmin(actor, workspaceId);
+    return createSinglePage(
+      await this.database
+        .select()
+        .from(invites)
+        .where(and(eq(invites.workspaceId, workspaceId), IS_UNEXPIRED))
+        .orderBy(invites.expiresAt),
+    );
+  }
 
   async createInvite(actor: Actor, workspaceId: string): Promise<Invite> {
     await this.access.requireAdmin(actor, workspaceId);
@@ -36,7 +52,28 @@ export class InvitesService {
         expiresAt: sql`now() + interval '7 days'`,
       })
       .returning();
+    this.realtime.invalidateForWorkspace(workspaceId, [
+      'workspaces',
+      'invites',
+    ]);
     return invite;
+  }
+
+  async revokeInvite(
+    actor: Actor,
+    workspaceId: string,
+    inviteId: string,
+  ): Promise<void> {
+    await this.access.requireAdmin(actor, workspaceId);
+    await this.database
+      .delete(invites)
+      .where(
+        and(eq(invites.id, inviteId), eq(invites.workspaceId, workspaceId)),
+      );
+    this.realtime.invalidateForWorkspace(workspaceId, [
+      'workspaces',
+      'invites',
+    ]);
   }
 
   async joinWorkspace(actor: Actor, code: string): Promise<Workspace> {
@@ -45,28 +82,38 @@ export class InvitesService {
       WRONG_CODE_LIMIT,
       actor.id,
     );
-    const [invite] = await this.database
-      .select()
-      .from(invites)
-      .where(and(eq(invites.code, code), gt(invites.expiresAt, sql`now()`)));
-    if (!invite) {
-      throw new ApiError(
-        'not_found',
-        'invite code is unknown, expired or revoked',
-      );
-    }
+    const { workspaceId } = await getOpenInvite(this.database, code);
     await this.attempts.deleteAttempt(attemptId);
-    const { workspaceId } = invite;
-    await this.database.transaction(transaction =>
-      this.members.addMember(transaction, {
+    await this.database.transaction(async transaction => {
+      // A removal that held the lock has revoked the code.
+      await lockWorkspace(transaction, workspaceId);
+      await getOpenInvite(transaction, code);
+      await this.members.addMember(transaction, {
         workspaceId,
         userId: actor.id,
         role: 'member',
-      }),
-    );
+      });
+    });
     this.members.announceNewMember(workspaceId, actor.id);
     return this.workspaces.getWorkspace(actor, workspaceId);
   }
+}
+
+async function getOpenInvite(
+  executor: Executor,
+  code: string,
+): Promise<Invite> {
+  const [invite] = await executor
+    .select()
+    .from(invites)
+    .where(and(eq(invites.code, code), IS_UNEXPIRED));
+  if (!invite) {
+    throw new ApiError(
+      'not_found',
+      'invite code is unknown, expired or revoked',
+    );
+  }
+  return invite;
 }
 
 function generateInviteCode(): string {

@@ -1,17 +1,18 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch, Post } from '@nestjs/common';
 import type { Actor } from '../access/actor.ts';
 import { AllowAgents, CurrentActor } from '../auth/auth.decorators.ts';
-import { IdParam, Returns } from '../http/decorators.ts';
+import { IdParam, Returns, ReturnsNoContent } from '../http/decorators.ts';
 import { createPageSchema } from '../http/pagination.ts';
 import { InvitesService } from './invites.service.ts';
 import { ParticipantsService } from './participants.service.ts';
 import {
   type CreateWorkspaceInput,
   createWorkspaceSchema,
-  inviteSchema,
   type JoinWorkspaceInput,
   joinWorkspaceSchema,
   participantSchema,
+  type UpdateWorkspaceInput,
+  updateWorkspaceSchema,
   workspaceSchema,
 } from './workspaces.schemas.ts';
 import { WorkspacesService } from './workspaces.service.ts';
@@ -48,10 +49,29 @@ export class WorkspacesController {
     return this.invites.joinWorkspace(actor, input.code);
   }
 
-  @Post(':id/invites')
-  @Returns(inviteSchema, 201)
-  createInvite(@CurrentActor() actor: Actor, @IdParam() workspaceId: string) {
-    return this.invites.createInvite(actor, workspaceId);
+  @Get(':id')
+  @Returns(workspaceSchema)
+  getWorkspace(@CurrentActor() actor: Actor, @IdParam() workspaceId: string) {
+    return this.workspaces.getWorkspace(actor, workspaceId);
+  }
+
+  @Patch(':id')
+  @Returns(workspaceSchema)
+  updateWorkspace(
+    @CurrentActor() actor: Actor,
+    @IdParam() workspaceId: string,
+    @Body({ schema: updateWorkspaceSchema }) changes: UpdateWorkspaceInput,
+  ) {
+    return this.workspaces.updateWorkspace(actor, workspaceId, changes);
+  }
+
+  @Delete(':id')
+  @ReturnsNoContent()
+  deleteWorkspace(
+    @CurrentActor() actor: Actor,
+    @IdParam() workspaceId: string,
+  ) {
+    return this.workspaces.deleteWorkspace(actor, workspaceId);
   }
 
   @Get(':id/participants')

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { inviteCodeSchema, nameSchema } from '../content/text.ts';
 import { idSchema, timestampSchema } from '../http/common.schemas.ts';
+import { userSchema } from '../users/users.schemas.ts';
 import { GUEST_LINK_POLICIES, PLANS, ROLES } from './workspaces.tables.ts';
 
 export const workspaceSchema = z
@@ -29,6 +30,21 @@ export const participantSchema = z
   })
   .meta({ id: 'Participant' });
 
+export const memberSchema = z
+  .object({
+    workspaceId: z.string(),
+    userId: z.string(),
+    role: z.enum(ROLES),
+    joinedAt: timestampSchema,
+    user: userSchema.pick({
+      id: true,
+      email: true,
+      displayName: true,
+      avatarUrl: true,
+    }),
+  })
+  .meta({ id: 'Membership' });
+
 export const inviteSchema = z
   .object({ id: z.string(), code: z.string(), expiresAt: timestampSchema })
   .meta({ id: 'Invite' });
@@ -38,8 +54,20 @@ export const createWorkspaceSchema = z.object({
   name: nameSchema,
 });
 export const joinWorkspaceSchema = z.object({ code: inviteCodeSchema });
+export const updateWorkspaceSchema = z
+  .object({ name: nameSchema, guestLinkPolicy: z.enum(GUEST_LINK_POLICIES) })
+  .partial()
+  .meta({ id: 'UpdateWorkspace' });
+export const updateMemberSchema = z.object({
+  role: z.enum(ROLES).exclude(['owner']),
+});
+export const transferOwnershipSchema = z.object({ userId: idSchema });
 
 export type Workspace = z.input<typeof workspaceSchema>;
 export type Participant = z.infer<typeof participantSchema>;
 export type CreateWorkspaceInput = z.infer<typeof createWorkspaceSchema>;
 export type JoinWorkspaceInput = z.infer<typeof joinWorkspaceSchema>;
+export type Member = z.input<typeof memberSchema>;
+export type UpdateWorkspaceInput = z.infer<typeof updateWorkspaceSchema>;
+export type UpdateMemberInput = z.infer<typeof updateMemberSchema>;
+export type TransferOwnershipInput = z.infer<typeof transferOwnershipSchema>;
