@@ -193,6 +193,27 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "item_search_rows" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"comment_id" uuid,
+	"hash" text,
+	"segments" jsonb NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"terms" text NOT NULL,
+	"search_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('sheaf', terms)) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "message_search_rows" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"terms" text NOT NULL,
+	"search_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('sheaf', terms)) STORED
+);
+--> statement-breakpoint
 CREATE TABLE "item_states" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
 	"state" "bytea" NOT NULL,
@@ -279,6 +300,9 @@ ALTER TABLE "orphaned_items" ADD CONSTRAINT "orphaned_items_item_id_items_id_fk"
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_search_rows" ADD CONSTRAINT "item_search_rows_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_search_rows" ADD CONSTRAINT "item_search_rows_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_search_rows" ADD CONSTRAINT "message_search_rows_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_states" ADD CONSTRAINT "item_states_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_updates" ADD CONSTRAINT "item_updates_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quarantined_updates" ADD CONSTRAINT "quarantined_updates_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +332,12 @@ CREATE INDEX "items_folder_id_updated_at_id_index" ON "items" USING btree ("fold
 CREATE INDEX "attempts_key_created_at_index" ON "attempts" USING btree ("key","created_at");--> statement-breakpoint
 CREATE INDEX "reactions_workspace_id_index" ON "reactions" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "reactions_item_id_index" ON "reactions" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "item_search_rows_item_id_kind_index" ON "item_search_rows" USING btree ("item_id","kind");--> statement-breakpoint
+CREATE INDEX "item_search_rows_comment_id_index" ON "item_search_rows" USING btree ("comment_id");--> statement-breakpoint
+CREATE INDEX "item_search_rows_search_vector_index" ON "item_search_rows" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "item_search_titles_index" ON "item_search_rows" USING gin ("workspace_id","search_vector") WHERE kind = 'title';--> statement-breakpoint
+CREATE INDEX "message_search_rows_workspace_id_created_at_index" ON "message_search_rows" USING btree ("workspace_id","created_at");--> statement-breakpoint
+CREATE INDEX "message_search_rows_search_vector_index" ON "message_search_rows" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "item_updates_item_id_index" ON "item_updates" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "invites_workspace_id_index" ON "invites" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");

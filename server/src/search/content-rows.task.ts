@@ -1,0 +1,94 @@
+import { hash } from 'node:crypto';
+import type * as Y from 'yjs';
+import {
+  flattenBlocks,
+  getBlockText,
+  getChildBlocks,
+  readBlocks,
+} from '../content/document/blocks.ts';
+import { sanitizeText } from '../content/text.ts';
+import { createDocFromState } from '../content/yjs-state.ts';
+import type { Item } from '../items/items.tables.ts';
+import { defineWorkerTask } from '../workers/worker-task.ts';
+import type { SearchSegment } from './search.tables.ts';
+import { buildTerms } from './terms.ts';
+
+// A tsvector holds at most 1 MB, and phrases stop matching after 16,383 positions.
+const MAX_ROW_LENGTH = 2000;
+const SEGMENT_PART = new RegExp(
+  `.{1,${MAX_ROW_LENGTH}}(?=\\s|$)|.{1,${MAX_ROW_LENGTH}}`,
+  'gsu',
+);
+
+interface ContentRowsInput {
+  type: Item['type'];
+  state: Uint8Array;
+  storedHashes: string[];
+}
+
+/** Compares the search rows of `state` with the stored ones. */
+export function diffContentRows({
+  type,
+  state,
+  storedHashes,
+}: ContentRowsInput) {
+  const rows = listSegmentGroups(type, createDocFromState(state)).flatMap(
+    splitIntoRows,
+  );
+  const segmentsByHash = new Map(
+    rows.map(segments => [
+      hash('sha1', JSON.stringify(segments), 'base64'),
+      segments,
+    ]),
+  );
+  const storedHashSet = new Set(storedHashes);
+  return {
+    removedHashes: storedHashes.filter(
+      storedHash => !segmentsByHash.has(storedHash),
+    ),
+    addedRows: [...segmentsByHash]
+      .filter(([rowHash]) => !storedHashSet.has(rowHash))
+      .map(([rowHash, segments]) => ({
+        hash: rowHash,
+        segments,
+        terms: buildTerms(segments.map(({ text }) => text).join(' ')),
+      })),
+  };
+}
+
+export const diffContentRowsTask = defineWorkerTask(
+  import.meta.url,
+  diffContentRows,
+);
+
+/** The words of a query must all be in one group, such as one list or table. */
+function listSegmentGroups(type: Item['type'], doc: Y.Doc): SearchSegment[][] {
+  return type === 'doc' ? listDocumentGroups(doc) : [];
+}
+
+function listDocumentGroups(doc: Y.Doc): SearchSegment[][] {
+  return readBlocks(doc).map(topLevelBlock =>
+    flattenBlocks([topLevelBlock])
+      .filter(block => getChildBlocks(block).length === 0)
+      .map(block => ({
+        anchorId: block.id,
+        text: getBlockText(block, () => ' '),
+      })),
+  );
+}
+
+function splitIntoRows(segments: SearchSegment[]): SearchSegment[][] {
+  const rows: SearchSegment[][] = [];
+  let rowLength = Infinity;
+  for (const segment of segments) {
+    for (const text of sanitizeText(segment.text).match(SEGMENT_PART) ?? []) {
+      if (rowLength + text.length > MAX_ROW_LENGTH) {
+        rows.push([]);
+        rowLength = 0;
+      }
+      rows[rows.length - 1].push({ ...segment, text });
+      rowLength += text.length;
+    }
+  }
+  return rows;
+}
