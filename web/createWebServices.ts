@@ -4,6 +4,8 @@ import { addDismissListener } from './dismissListeners';
 import { IframeEditorHost } from './IframeEditorHost';
 import { unavailablePush } from '../src/services/Push';
 import { browserKeyboard } from './browserKeyboard';
+import { unavailableBilling } from '../src/services/Billing';
+import { webPasskeys } from './webPasskeys';
 
 const TOKEN_KEY = 'sheaf.token';
 
@@ -27,6 +29,8 @@ export function createWebServices(serverUrl: string): Services {
     readClipboardText: () => navigator.clipboard.readText(),
     push: unavailablePush,
     hardwareKeyboard: browserKeyboard,
+    billing: unavailableBilling,
+    passkeys: webPasskeys,
     hideLaunchScreen: async () => undefined,
   };
 }

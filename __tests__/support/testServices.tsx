@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useImperativeHandle } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { FakePush } from '../../dev/fakes/FakePush';
+import { FakeBilling } from '../../dev/fakes/FakeBilling';
 
 /** Plays the editor page: `messages` is what the app sent, and `sendMessage` answers it. */
 export function createTestEditorPage() {
@@ -42,6 +43,13 @@ export function createTestServices(overrides = {}) {
     addDismissListener: jest.fn(() => jest.fn()),
     readClipboardText: jest.fn(async () => ''),
     push: new FakePush(),
+    billing: new FakeBilling(),
+    passkeys: {
+      deviceName: 'Test device',
+      isSupported: () => true,
+      createCredential: jest.fn(),
+      getAssertion: jest.fn(),
+    },
     hideLaunchScreen: jest.fn(async () => undefined),
     ...overrides,
   };

@@ -31,6 +31,7 @@ import { SyncModule } from './sync/sync.module.ts';
 import { UsersModule } from './users/users.module.ts';
 import { WorkersModule } from './workers/workers.module.ts';
 import { WorkspacesModule } from './workspaces/workspaces.module.ts';
+import { BillingModule } from './billing/billing.module.ts';
 
 @Module({
   imports: [
@@ -54,6 +55,7 @@ import { WorkspacesModule } from './workspaces/workspaces.module.ts';
     CommentsModule,
     NotificationsModule,
     SearchModule,
+    BillingModule,
   ],
   controllers: [HealthController],
   providers: [

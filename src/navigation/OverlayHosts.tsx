@@ -2,12 +2,18 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { PortalHost } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { MENU_PORTAL_HOST } from '../components/ContextMenu';
+import { WorkspaceHost } from '../screens/workspaces/WorkspaceHost';
+import { useAppSelector } from '../store/hooks';
 
 /** Sheets and menus render here, inside the navigation container, so that they can navigate. */
 export function OverlayHosts({ children }: { children: ReactNode }) {
+  const userId = useAppSelector(state => state.auth.session?.user.id);
+  const workspaceId = useAppSelector(state => state.preferences.workspaceId);
   return (
-    <BottomSheetModalProvider>
+    // The key drops open sheets in the render in which their user or workspace goes.
+    <BottomSheetModalProvider key={`${userId} ${workspaceId}`}>
       {children}
+      <WorkspaceHost />
       <PortalHost name={MENU_PORTAL_HOST} />
     </BottomSheetModalProvider>
   );

@@ -2,6 +2,8 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { EditorHost } from './EditorHost';
 import type { HardwareKeyboard } from './HardwareKeyboard';
 import type { Push } from './Push';
+import type { Billing } from './Billing';
+import type { Passkeys } from './Passkeys';
 
 export interface TokenStore {
   getToken(): Promise<string | null>;
@@ -28,5 +30,7 @@ export interface Services {
   push: Push;
   /** Only the browser has one. */
   hardwareKeyboard?: HardwareKeyboard;
+  billing: Billing;
+  passkeys: Passkeys;
   hideLaunchScreen(): Promise<void>;
 }

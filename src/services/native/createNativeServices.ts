@@ -8,6 +8,8 @@ import type { Services } from '../services';
 import { keychainTokenStore } from './keychainTokenStore';
 import { WebViewEditorHost } from './WebViewEditorHost';
 import { unavailablePush } from '../Push';
+import { unavailableBilling } from '../Billing';
+import { nativePasskeys } from './nativePasskeys';
 
 export function createNativeServices(serverUrl: string): Services {
   return {
@@ -33,6 +35,8 @@ export function createNativeServices(serverUrl: string): Services {
     },
     readClipboardText: () => Clipboard.getString(),
     push: unavailablePush,
+    billing: unavailableBilling,
+    passkeys: nativePasskeys,
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
   };
 }
