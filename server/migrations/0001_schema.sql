@@ -214,6 +214,14 @@ CREATE TABLE "message_search_rows" (
 	"search_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('sheaf', terms)) STORED
 );
 --> statement-breakpoint
+CREATE TABLE "guest_links" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "guest_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "item_states" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
 	"state" "bytea" NOT NULL,
@@ -245,6 +253,27 @@ CREATE TABLE "users" (
 	"disabled_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "unversioned_edits" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"last_author_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "versions_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"item_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"snapshot" "bytea" NOT NULL,
+	"snapshot_hash" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_is_agent" boolean NOT NULL,
+	"agent_update" "bytea",
+	"run_id" uuid,
+	"restored_version_created_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -303,9 +332,13 @@ ALTER TABLE "reactions" ADD CONSTRAINT "reactions_item_id_items_id_fk" FOREIGN K
 ALTER TABLE "item_search_rows" ADD CONSTRAINT "item_search_rows_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_search_rows" ADD CONSTRAINT "item_search_rows_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_search_rows" ADD CONSTRAINT "message_search_rows_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guest_links" ADD CONSTRAINT "guest_links_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guest_links" ADD CONSTRAINT "guest_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_states" ADD CONSTRAINT "item_states_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_updates" ADD CONSTRAINT "item_updates_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quarantined_updates" ADD CONSTRAINT "quarantined_updates_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unversioned_edits" ADD CONSTRAINT "unversioned_edits_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "versions" ADD CONSTRAINT "versions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -339,5 +372,6 @@ CREATE INDEX "item_search_titles_index" ON "item_search_rows" USING gin ("worksp
 CREATE INDEX "message_search_rows_workspace_id_created_at_index" ON "message_search_rows" USING btree ("workspace_id","created_at");--> statement-breakpoint
 CREATE INDEX "message_search_rows_search_vector_index" ON "message_search_rows" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "item_updates_item_id_index" ON "item_updates" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "versions_item_id_sequence_number_index" ON "versions" USING btree ("item_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "invites_workspace_id_index" ON "invites" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");

@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { SyncModule } from '../sync/sync.module.ts';
+import { SnapshotsService } from './snapshots.service.ts';
+import { VersionsController } from './versions.controller.ts';
+import { VersionsService } from './versions.service.ts';
 
-@Module({})
+@Module({
+  imports: [SyncModule],
+  controllers: [VersionsController],
+  providers: [SnapshotsService, VersionsService],
+  exports: [VersionsService],
+})
 export class VersionsModule {}

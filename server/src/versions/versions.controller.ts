@@ -1,0 +1,49 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import type { Actor } from '../access/actor.ts';
+import { AllowAgents, CurrentActor } from '../auth/auth.decorators.ts';
+import { IdParam, Returns } from '../http/decorators.ts';
+import {
+  type CreateVersionInput,
+  createVersionSchema,
+  type ListVersionsQuery,
+  listVersionsSchema,
+  versionPageSchema,
+  versionSchema,
+} from './versions.schemas.ts';
+import { VersionsService } from './versions.service.ts';
+
+@Controller('items/:id/versions')
+export class VersionsController {
+  constructor(private readonly versions: VersionsService) {}
+
+  @Get()
+  @AllowAgents()
+  @Returns(versionPageSchema)
+  listVersions(
+    @CurrentActor() actor: Actor,
+    @IdParam() itemId: string,
+    @Query({ schema: listVersionsSchema }) query: ListVersionsQuery,
+  ) {
+    return this.versions.listVersions(actor, itemId, query);
+  }
+
+  @Post()
+  @Returns(versionSchema, 201)
+  createRecoveryVersion(
+    @CurrentActor() actor: Actor,
+    @IdParam() itemId: string,
+    @Body({ schema: createVersionSchema }) input: CreateVersionInput,
+  ) {
+    return this.versions.createRecoveryVersion(actor, itemId, input);
+  }
+
+  @Post(':versionId/restore')
+  @Returns(versionSchema, 201)
+  restoreVersion(
+    @CurrentActor() actor: Actor,
+    @IdParam() itemId: string,
+    @IdParam('versionId') versionId: string,
+  ) {
+    return this.versions.restoreVersion(actor, itemId, versionId);
+  }
+}

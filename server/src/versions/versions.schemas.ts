@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../http/common.schemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
+import { VERSION_KINDS } from './versions.tables.ts';
+
+export const versionSchema = z
+  .object({
+    id: z.string(),
+    itemId: z.string(),
+    kind: z.enum(VERSION_KINDS),
+    authorId: z.string(),
+    authorIsAgent: z.boolean(),
+    runId: z
+      .string()
+      .nullable()
+      .describe(
+        'Shared by the versions saved before consecutive edits of one agent.',
+      ),
+    restoredVersionCreatedAt: timestampSchema.nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Version' });
+
+const listedVersionSchema = versionSchema
+  .extend({
+    isCurrent: z.boolean().describe('The item has not changed since.'),
+  })
+  .meta({ id: 'ListedVersion' });
+
+export const versionPageSchema = createPageSchema(listedVersionSchema).meta({
+  id: 'VersionPage',
+});
+
+export const listVersionsSchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/, 'expected a nextCursor value')
+    .optional(),
+});
+
+export const createVersionSchema = z
+  .object({
+    id: idSchema.optional(),
+    state: z
+      .base64()
+      .describe(
+        'The Yjs state of a device, from before a merge that dropped its edits.',
+      ),
+  })
+  .meta({ id: 'CreateVersion' });
+
+export type ListVersionsQuery = z.infer<typeof listVersionsSchema>;
+export type CreateVersionInput = z.infer<typeof createVersionSchema>;

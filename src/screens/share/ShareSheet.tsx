@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { describeError } from '../../api/errors';
+import { useItem } from '../../api/items';
+import { useSharing } from '../../api/sharing';
+import type { Item } from '../../api/types';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { SkeletonList } from '../../components/Skeleton';
+import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
+import { CARD_GAP } from '../../theme/layout';
+import { GuestLinkSection } from './GuestLinkSection';
+import { TeammatesSection } from './TeammatesSection';
+import { VisibilitySection } from './VisibilitySection';
+
+export function ShareSheet({
+  item: initialItem,
+  onClose,
+}: {
+  item: Item;
+  onClose(): void;
+}) {
+  const { data: item = initialItem } = useItem(initialItem.id);
+  const { data: sharing, error, refetch } = useSharing(item.id);
+  const workspaceName = useCurrentWorkspace()?.name ?? 'the workspace';
+
+  function renderContent() {
+    if (sharing) {
+      return (
+        <View>
+          <VisibilitySection
+            item={item}
+            workspaceName={workspaceName}
+            sharedUserIds={sharing.userIds}
+          />
+          <TeammatesSection
+            item={item}
+            sharedUserIds={sharing.userIds}
+            onSent={onClose}
+          />
+          <GuestLinkSection
+            itemId={item.id}
+            workspaceName={workspaceName}
+            sharing={sharing}
+          />
+        </View>
+      );
+    }
+    return error ? (
+      <View style={styles.error}>
+        <Notice tone="error" message={describeError(error)} />
+        <Button
+          label="Try again"
+          icon="refresh"
+          variant="outline"
+          onPress={refetch}
+        />
+      </View>
+    ) : (
+      <SkeletonList rowCount={6} />
+    );
+  }
+
+  return (
+    <BottomSheet title="Share" subtitle={item.title} onClose={onClose}>
+      {renderContent()}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ error: { gap: CARD_GAP } });
