@@ -58,6 +58,7 @@ const contentSecurityPolicyPlugin: Plugin = {
       `script-src 'self' '${editorScriptHash}'`,
       "style-src 'self' 'unsafe-inline'",
       "img-src 'self' data: blob:",
+      "connect-src 'self' blob:",
       "font-src 'self' data:",
       "object-src 'none'",
       "base-uri 'none'",

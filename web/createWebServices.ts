@@ -6,6 +6,8 @@ import { unavailablePush } from '../src/services/Push';
 import { browserKeyboard } from './browserKeyboard';
 import { unavailableBilling } from '../src/services/Billing';
 import { webPasskeys } from './webPasskeys';
+import { webFileCache } from './webFileCache';
+import { webImagePicker } from './webImagePicker';
 
 const TOKEN_KEY = 'sheaf.token';
 
@@ -31,6 +33,8 @@ export function createWebServices(serverUrl: string): Services {
     hardwareKeyboard: browserKeyboard,
     billing: unavailableBilling,
     passkeys: webPasskeys,
+    imagePicker: webImagePicker,
+    fileCache: webFileCache,
     hideLaunchScreen: async () => undefined,
   };
 }

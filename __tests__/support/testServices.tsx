@@ -50,6 +50,14 @@ export function createTestServices(overrides = {}) {
       createCredential: jest.fn(),
       getAssertion: jest.fn(),
     },
+    imagePicker: { pickImage: jest.fn(async () => null) },
+    fileCache: {
+      findFile: async () => undefined,
+      downloadFile: jest.fn(async () => ({ status: 200, body: '' })),
+      uploadFile: jest.fn(),
+      readImageAsDataUrl: jest.fn(),
+      clearFiles: jest.fn(async () => undefined),
+    },
     hideLaunchScreen: jest.fn(async () => undefined),
     ...overrides,
   };

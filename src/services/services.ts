@@ -4,6 +4,8 @@ import type { HardwareKeyboard } from './HardwareKeyboard';
 import type { Push } from './Push';
 import type { Billing } from './Billing';
 import type { Passkeys } from './Passkeys';
+import type { FileCache } from './FileCache';
+import type { ImagePicker } from './ImagePicker';
 
 export interface TokenStore {
   getToken(): Promise<string | null>;
@@ -32,5 +34,7 @@ export interface Services {
   hardwareKeyboard?: HardwareKeyboard;
   billing: Billing;
   passkeys: Passkeys;
+  imagePicker: ImagePicker;
+  fileCache: FileCache;
   hideLaunchScreen(): Promise<void>;
 }

@@ -10,6 +10,8 @@ import { WebViewEditorHost } from './WebViewEditorHost';
 import { unavailablePush } from '../Push';
 import { unavailableBilling } from '../Billing';
 import { nativePasskeys } from './nativePasskeys';
+import { nativeFileCache } from './nativeFileCache';
+import { nativeImagePicker } from './nativeImagePicker';
 
 export function createNativeServices(serverUrl: string): Services {
   return {
@@ -37,6 +39,8 @@ export function createNativeServices(serverUrl: string): Services {
     push: unavailablePush,
     billing: unavailableBilling,
     passkeys: nativePasskeys,
+    imagePicker: nativeImagePicker,
+    fileCache: nativeFileCache,
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
   };
 }
