@@ -10,6 +10,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ApiContext } from './src/api/client';
 import { ToastHost } from './src/components/Toast';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { ConnectionGate } from './src/screens/connection/ConnectionGate';
 import type { Services } from './src/services/services';
 import { ServicesContext } from './src/services/ServicesContext';
 import { createRuntime, type Runtime } from './src/session/createRuntime';
@@ -20,7 +21,11 @@ import { ThemeProvider } from './src/theme/ThemeProvider';
 export function App({ services }: { services: Services }) {
   const [runtime, setRuntime] = useState<Runtime>();
   useEffect(() => {
-    createRuntime(services).then(setRuntime);
+    const creation = createRuntime(services);
+    creation.then(setRuntime);
+    return () => {
+      creation.then(createdRuntime => createdRuntime.destroy());
+    };
   }, [services]);
 
   // The launch screen stays up while the session is restored.
@@ -35,7 +40,7 @@ export function App({ services }: { services: Services }) {
             <StoreProvider store={runtime.store}>
               <QueryClientProvider client={runtime.queryClient}>
                 <ApiContext value={runtime.api}>
-                  <ThemedApp />
+                  <ThemedApp runtime={runtime} />
                 </ApiContext>
               </QueryClientProvider>
             </StoreProvider>
@@ -46,12 +51,14 @@ export function App({ services }: { services: Services }) {
   );
 }
 
-function ThemedApp() {
+function ThemedApp({ runtime }: { runtime: Runtime }) {
   const appearance = useAppSelector(state => state.preferences.appearance);
   return (
     <ThemeProvider appearance={appearance}>
-      <SessionProvider>
-        <RootNavigator />
+      <SessionProvider runtime={runtime}>
+        <ConnectionGate onRetry={runtime.checkConnection}>
+          <RootNavigator />
+        </ConnectionGate>
       </SessionProvider>
       <ToastHost />
     </ThemeProvider>

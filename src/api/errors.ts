@@ -18,6 +18,23 @@ export function hasErrorReason(error: unknown, reason: string): boolean {
   return error instanceof ApiError && error.body.reason === reason;
 }
 
+const TRANSIENT_CODES: ErrorBody['code'][] = [
+  'internal_error',
+  'unavailable',
+  'rate_limited',
+  'unauthenticated',
+  'update_required',
+];
+
+/** False when the server has refused the request itself, so that repeating it cannot succeed. */
+export function isTransientError(error: unknown): boolean {
+  return (
+    !(error instanceof ApiError) ||
+    TRANSIENT_CODES.includes(error.body.code) ||
+    hasErrorReason(error, 'account_refused')
+  );
+}
+
 /** The text for users, where a screen has nothing more specific to say. */
 export function describeError(error: unknown): string {
   if (error instanceof NetworkError) {

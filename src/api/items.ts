@@ -1,17 +1,68 @@
 import {
+  type InfiniteData,
+  type QueryClient,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { v4 as generateUuid } from 'uuid';
-import { useWorkspaceId } from '../store/hooks';
-import { useApi } from './client';
-import { unwrapResponse } from './unwrapResponse';
+import { selectIsOffline } from '../store/connectionSlice';
+import {
+  useAppSelector,
+  useAppStore,
+  useCurrentUser,
+  useWorkspaceId,
+} from '../store/hooks';
+import {
+  type PendingItems,
+  pendingItemSaved,
+} from '../store/pendingItemsSlice';
+import type { AppStore } from '../store/store';
+import { useSyncClient } from '../sync/SyncClient';
+import { type ApiClient, useApi } from './client';
+import { NetworkError } from './errors';
 import type { Item, Schemas } from './types';
+import { unwrapResponse } from './unwrapResponse';
 
 export function getItemKey(itemId: string) {
   return ['items', 'detail', itemId];
+}
+
+export function fetchItem(api: ApiClient, itemId: string): Promise<Item> {
+  return unwrapResponse(
+    api.GET('/items/{id}', { params: { path: { id: itemId } } }),
+  );
+}
+
+export function sendItemCreation(
+  api: ApiClient,
+  { id, workspaceId, folderId, type, title, visibility }: Item,
+): Promise<Item> {
+  return unwrapResponse(
+    api.POST('/items', {
+      body: { id, workspaceId, folderId, type, title, visibility },
+    }),
+  );
+}
+
+export function sendItemUpdate(
+  api: ApiClient,
+  itemId: string,
+  body: Schemas['UpdateItem'],
+): Promise<Item> {
+  return unwrapResponse(
+    api.PATCH('/items/{id}', { params: { path: { id: itemId } }, body }),
+  );
+}
+
+export function cacheItem(queryClient: QueryClient, item: Item): void {
+  queryClient.setQueryData(getItemKey(item.id), item);
+  queryClient.invalidateQueries({
+    queryKey: ['items'],
+    predicate: ({ queryKey }) => queryKey[1] !== 'detail',
+  });
 }
 
 interface ItemFilter {
@@ -20,10 +71,46 @@ interface ItemFilter {
   type?: Item['type'];
 }
 
+/** Returns a `select` function that adds the matching items created offline to a list, and applies offline renames. */
+function useMergePendingItems({ folderId, type }: ItemFilter = {}) {
+  const workspaceId = useWorkspaceId();
+  const pendingItems = useAppSelector(state => state.pendingItems);
+  return useCallback(
+    (items: Item[]) => {
+      const createdItems = Object.values(pendingItems)
+        .flatMap(pending =>
+          pending?.operation === 'create' ? [pending.item] : [],
+        )
+        .filter(
+          item =>
+            item.workspaceId === workspaceId &&
+            (!folderId || folderId === (item.folderId ?? 'root')) &&
+            (!type || type === item.type) &&
+            !items.some(({ id }) => id === item.id),
+        )
+        .sort((left, right) => right.createdAt.localeCompare(left.createdAt));
+      return [
+        ...createdItems,
+        ...items.map(item => applyPendingTitle(item, pendingItems)),
+      ];
+    },
+    [pendingItems, workspaceId, folderId, type],
+  );
+}
+
+export function applyPendingTitle(
+  item: Item,
+  pendingItems: PendingItems,
+): Item {
+  const pending = pendingItems[item.id];
+  return pending ? { ...item, title: pending.item.title } : item;
+}
+
 /** The current workspace's items, most recently updated first. */
 export function useItems(filter: ItemFilter = {}) {
   const api = useApi();
   const workspaceId = useWorkspaceId();
+  const mergePendingItems = useMergePendingItems(filter);
   return useInfiniteQuery({
     queryKey: ['items', 'list', workspaceId, filter],
     queryFn: ({ pageParam }) =>
@@ -36,7 +123,7 @@ export function useItems(filter: ItemFilter = {}) {
       ),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.data),
+    select: ({ pages }) => mergePendingItems(pages.flatMap(page => page.data)),
   });
 }
 
@@ -51,53 +138,147 @@ export function useRecentItems() {
           api.GET('/items/recent', { params: { query: { workspaceId } } }),
         )
       ).data,
+    select: useMergePendingItems(),
   });
 }
 
 export function useItem(itemId: string) {
   const api = useApi();
+  const pending = useAppSelector(state => state.pendingItems[itemId]);
   return useQuery({
     queryKey: getItemKey(itemId),
-    queryFn: () =>
-      unwrapResponse(
-        api.GET('/items/{id}', { params: { path: { id: itemId } } }),
-      ),
+    queryFn: () => fetchItem(api, itemId),
+    enabled: pending?.operation !== 'create',
+    initialData: pending?.item,
+    select: item =>
+      pending?.operation === 'create'
+        ? pending.item
+        : applyPendingTitle(item, { [itemId]: pending }),
   });
 }
 
-function useCacheItem() {
-  const queryClient = useQueryClient();
-  return (item: Item) => {
-    queryClient.setQueryData(getItemKey(item.id), item);
-    queryClient.invalidateQueries({ queryKey: ['items', 'list'] });
-  };
+/** Resolves with undefined when the server cannot be reached. */
+async function sendIfOnline(
+  store: AppStore,
+  sendRequest: () => Promise<Item>,
+): Promise<Item | undefined> {
+  try {
+    return selectIsOffline(store.getState()) ? undefined : await sendRequest();
+  } catch (error) {
+    if (error instanceof NetworkError) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
+type NewItem = Omit<Schemas['CreateItem'], 'id' | 'workspaceId'> & {
+  workspaceId?: string;
+  /** The initial Yjs state. */
+  content?: Uint8Array;
+};
+
+/** Without a connection the item is created on the device, and sent later under the same id. */
 export function useCreateItem() {
   const api = useApi();
-  const workspaceId = useWorkspaceId();
+  const store = useAppStore();
+  const queryClient = useQueryClient();
+  const syncClient = useSyncClient();
+  const user = useCurrentUser();
+  const currentWorkspaceId = useWorkspaceId();
   return useMutation({
-    mutationFn: (input: Omit<Schemas['CreateItem'], 'id' | 'workspaceId'>) =>
-      unwrapResponse(
-        api.POST('/items', {
-          body: { id: generateUuid(), workspaceId, ...input },
-        }),
-      ),
-    onSuccess: useCacheItem(),
+    mutationFn: async ({
+      content,
+      workspaceId = currentWorkspaceId,
+      folderId = null,
+      visibility = 'workspace',
+      type,
+      title,
+    }: NewItem) => {
+      const createdAt = new Date().toISOString();
+      const localItem: Item = {
+        id: generateUuid(),
+        workspaceId,
+        folderId,
+        type,
+        title,
+        visibility,
+        createdBy: user.id,
+        updatedBy: user.id,
+        createdAt,
+        updatedAt: createdAt,
+        deletedAt: null,
+      };
+      const serverItem = await sendIfOnline(store, () =>
+        sendItemCreation(api, localItem),
+      );
+      if (!serverItem) {
+        store.dispatch(
+          pendingItemSaved({ operation: 'create', item: localItem }),
+        );
+      }
+      const item = serverItem ?? localItem;
+      syncClient.initializeItem(localItem.id, content);
+      cacheItem(queryClient, item);
+      return item;
+    },
   });
 }
 
+function findCachedItem(
+  queryClient: QueryClient,
+  itemId: string,
+): Item | undefined {
+  const listedItems = [
+    ...queryClient
+      .getQueriesData<InfiniteData<Schemas['ItemPage']>>({
+        queryKey: ['items', 'list'],
+      })
+      .flatMap(([, list]) => list?.pages.flatMap(page => page.data) ?? []),
+    ...queryClient
+      .getQueriesData<Item[]>({ queryKey: ['items', 'recent'] })
+      .flatMap(([, items = []]) => items),
+  ];
+  return (
+    queryClient.getQueryData<Item>(getItemKey(itemId)) ??
+    listedItems.find(item => item.id === itemId)
+  );
+}
+
+/** A rename works without a connection, as does any change to an item that the server does not have yet. */
 export function useUpdateItem() {
   const api = useApi();
+  const store = useAppStore();
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({
+    mutationFn: async ({
       itemId,
-      ...body
-    }: { itemId: string } & Schemas['UpdateItem']) =>
-      unwrapResponse(
-        api.PATCH('/items/{id}', { params: { path: { id: itemId } }, body }),
-      ),
-    onSuccess: useCacheItem(),
+      ...changes
+    }: { itemId: string } & Schemas['UpdateItem']) => {
+      const pending = store.getState().pendingItems[itemId];
+      const isRename = Object.keys(changes).every(name => name === 'title');
+      const isQueueable = isRename || pending?.operation === 'create';
+      // A change that follows a pending one is queued behind it.
+      const serverItem =
+        pending && isQueueable
+          ? undefined
+          : await sendIfOnline(store, () =>
+              sendItemUpdate(api, itemId, changes),
+            );
+      if (serverItem) {
+        cacheItem(queryClient, serverItem);
+        return serverItem;
+      }
+      const cachedItem = pending?.item ?? findCachedItem(queryClient, itemId);
+      if (!isQueueable || !cachedItem) {
+        throw new NetworkError(`update of item ${itemId} needs the server`);
+      }
+      const item = { ...cachedItem, ...changes };
+      store.dispatch(
+        pendingItemSaved({ operation: 'rename', ...pending, item }),
+      );
+      return item;
+    },
   });
 }
 

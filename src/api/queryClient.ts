@@ -1,8 +1,11 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { ApiError } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryMeta: {
+      /** Keeps the data out of the device's cache. Required for data that is not JSON. */
+      isTransient?: boolean;
+    };
     mutationMeta: {
       /** The caller shows the error itself, so no toast appears. */
       handlesErrors?: boolean;
@@ -27,8 +30,10 @@ export function createQueryClient(
       queries: {
         staleTime: STALE_TIME_MS,
         networkMode: 'always',
-        retry: (failureCount, error) =>
-          !(error instanceof ApiError) && failureCount < 1,
+        // The API client repeats a request after a network error.
+        retry: false,
+        // The cache is also what the app shows offline.
+        gcTime: Infinity,
       },
       mutations: { networkMode: 'always' },
     },

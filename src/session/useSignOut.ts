@@ -3,13 +3,16 @@ import { useApi } from '../api/client';
 import { signedOut } from '../store/authSlice';
 import { useAppDispatch } from '../store/hooks';
 
-/** Signs this device out even when the server cannot be told. */
+/** Signs this device out at once and deletes the user's data on it, even when the server cannot be told. */
 export function useSignOut() {
   const api = useApi();
   const dispatch = useAppDispatch();
   return useMutation({
     meta: { handlesErrors: true },
-    mutationFn: () => api.DELETE('/auth/session'),
-    onSettled: () => dispatch(signedOut()),
+    mutationFn: () => {
+      const request = api.DELETE('/auth/session');
+      dispatch(signedOut());
+      return request;
+    },
   });
 }

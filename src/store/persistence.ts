@@ -4,9 +4,12 @@ import type { PreferencesState } from './preferencesSlice';
 import { type AppStore, createStore } from './store';
 
 const STORAGE_KEY = 'device';
+const TOKEN_SUFFIX_LENGTH = 6;
 
 interface DeviceRecord {
   user?: User;
+  /** Pairs `user` with the stored token, which another browser tab may have replaced with another user's. */
+  tokenSuffix?: string;
   preferences: PreferencesState;
 }
 
@@ -22,7 +25,12 @@ export async function restoreStore(
   const record: DeviceRecord | undefined = json ? JSON.parse(json) : undefined;
   const store = createStore({
     auth: {
-      session: token && record?.user ? { token, user: record.user } : null,
+      session:
+        token &&
+        record?.user &&
+        record.tokenSuffix === token.slice(-TOKEN_SUFFIX_LENGTH)
+          ? { token, user: record.user }
+          : null,
     },
     preferences: record?.preferences,
   });
@@ -44,6 +52,8 @@ export async function restoreStore(
       const latestState = store.getState();
       const latestRecord: DeviceRecord = {
         user: latestState.auth.session?.user,
+        tokenSuffix:
+          latestState.auth.session?.token.slice(-TOKEN_SUFFIX_LENGTH),
         preferences: latestState.preferences,
       };
       await storage.setItem(STORAGE_KEY, JSON.stringify(latestRecord));

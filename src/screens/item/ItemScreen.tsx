@@ -11,8 +11,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonPage } from '../../components/Skeleton';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useSuppressConnectionProblem } from '../../session/connectionHooks';
+import { useUserSession } from '../../session/UserSession';
+import { selectIsSyncPaused } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/hooks';
 import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
+import { useSyncClient } from '../../sync/SyncClient';
 import { useReplica } from '../../sync/useReplica';
 import { DocumentEditor } from '../document/DocumentEditor';
 import { SheetEditor } from '../sheet/SheetEditor';
@@ -24,9 +29,14 @@ export function ItemScreen({
 }: StaticScreenProps<ItemRouteParams>) {
   const replica = useReplica(params.itemId);
   const { mutate: recordView } = useRecordItemView();
-  useEffect(() => recordView(params.itemId), [recordView, params.itemId]);
+  const { itemCache } = useUserSession();
+  useEffect(() => {
+    recordView(params.itemId);
+    itemCache.recordOpening(params.itemId);
+  }, [recordView, itemCache, params.itemId]);
+  useSuppressConnectionProblem();
   return replica ? (
-    <ItemContent key={params.itemId} replica={replica} params={params} />
+    <ItemContent key={replica.doc.guid} replica={replica} params={params} />
   ) : null;
 }
 
@@ -38,6 +48,8 @@ function ItemContent({
   params: ItemRouteParams;
 }) {
   const navigation = useNavigation();
+  const syncClient = useSyncClient();
+  const isSyncPaused = useAppSelector(selectIsSyncPaused);
   const { data: item, error, refetch } = useItem(params.itemId);
   const loadStatus = useObservableValue(replica.loadStatus);
   useEffect(
@@ -45,7 +57,17 @@ function ItemContent({
     [navigation, item?.title],
   );
 
-  if (loadStatus === 'unavailable' || hasErrorCode(error, 'not_found')) {
+  // Opening the item asks again about changes that the user left undecided.
+  useEffect(
+    () =>
+      syncClient.setRefusalPrompt(replica, replica.refusal.getValue() !== null),
+    [syncClient, replica],
+  );
+
+  if (
+    loadStatus === 'unavailable' ||
+    (!item && hasErrorCode(error, 'not_found'))
+  ) {
     return (
       <ItemStatusScreen>
         {hasErrorReason(error, 'item_trashed') ? (
@@ -67,6 +89,17 @@ function ItemContent({
   if (item && loadStatus === 'ready') {
     const Editor = item.type === 'sheet' ? SheetEditor : DocumentEditor;
     return <Editor item={item} replica={replica} params={params} />;
+  }
+  if (isSyncPaused && (error || loadStatus === 'failed')) {
+    return (
+      <ItemStatusScreen>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Not available offline"
+          message="Connect once to keep this on your device."
+        />
+      </ItemStatusScreen>
+    );
   }
   return (
     <ItemStatusScreen>

@@ -1,22 +1,41 @@
+import { Pressable } from 'react-native';
 import { Text } from '../../components/Text';
+import { selectIsSyncPaused } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/hooks';
 import { useObservableValue } from '../../sync/ObservableValue';
-import type { Replica, SaveStatus } from '../../sync/Replica';
+import type { Replica } from '../../sync/Replica';
+import { useSyncClient } from '../../sync/SyncClient';
 
-const LABELS: Record<SaveStatus, string> = {
-  saved: 'Saved',
-  unsynced: 'Saving…',
-  refused: 'Couldn’t sync your changes',
-};
-
+/** Says "Saved" only when the server has the item, its title and every edit. */
 export function SaveStatusLabel({ replica }: { replica: Replica }) {
+  const syncClient = useSyncClient();
   const saveStatus = useObservableValue(replica.saveStatus);
+  const isSyncPaused = useAppSelector(selectIsSyncPaused);
+  const isPending = useAppSelector(
+    state => replica.itemId in state.pendingItems,
+  );
+  if (saveStatus === 'refused') {
+    return (
+      <Pressable
+        role="button"
+        hitSlop={15}
+        onPress={() => syncClient.setRefusalPrompt(replica, true)}
+      >
+        <Text variant="caption" color="error" numberOfLines={1}>
+          Couldn’t sync your changes
+        </Text>
+      </Pressable>
+    );
+  }
+  const isWaiting = isPending || (saveStatus === 'unsynced' && isSyncPaused);
+  const progressLabel = saveStatus === 'saved' ? 'Saved' : 'Saving…';
   return (
     <Text
       variant="caption"
-      color={saveStatus === 'refused' ? 'error' : 'textMetadata'}
+      color={isWaiting ? 'warning' : 'textMetadata'}
       numberOfLines={1}
     >
-      {LABELS[saveStatus]}
+      {isWaiting ? 'Not synced yet' : progressLabel}
     </Text>
   );
 }

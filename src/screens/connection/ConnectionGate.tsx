@@ -1,0 +1,39 @@
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ScreenBannerContext } from '../../components/Screen';
+import { selectConnectionProblem } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/hooks';
+import { ConnectionBanner } from './ConnectionBanner';
+import { ConnectionProblemScreen } from './ConnectionProblemScreen';
+
+const BANNER = <ConnectionBanner />;
+
+interface ConnectionGateProps {
+  onRetry(): Promise<void>;
+  children: ReactNode;
+}
+
+/** Gives every screen the banner, and covers them with Connection problem. They stay mounted, so no typed text is lost. */
+export function ConnectionGate({ onRetry, children }: ConnectionGateProps) {
+  const problem = useAppSelector(selectConnectionProblem);
+  useEffect(() => {
+    if (problem) {
+      Keyboard.dismiss();
+    }
+  }, [problem]);
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.fill, problem && styles.hidden]}>
+        <ScreenBannerContext value={BANNER}>{children}</ScreenBannerContext>
+      </View>
+      {problem && (
+        <ConnectionProblemScreen problem={problem} onRetry={onRetry} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+});

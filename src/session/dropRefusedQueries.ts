@@ -1,0 +1,45 @@
+import type { Query } from '@tanstack/react-query';
+import { hasErrorCode } from '../api/errors';
+import type { SessionContext } from './SessionContext';
+
+/** Removes from the query cache, and so from the device, what the user may no longer see. Returns the unsubscribe function. */
+export function dropRefusedQueries(context: SessionContext): () => void {
+  return context.queryClient.getQueryCache().subscribe(event => {
+    const { query } = event;
+    const isRefused =
+      event.type === 'updated' &&
+      event.action.type === 'error' &&
+      hasErrorCode(event.action.error, 'not_found');
+    if (
+      isRefused &&
+      query.state.data !== undefined &&
+      !isNeededForUnsyncedWork(context, query)
+    ) {
+      query.setState({ data: undefined });
+    }
+  });
+}
+
+/** Removes the unused queries that mention the revoked workspace, item or room. Those in use are refetched. */
+export function dropQueriesMentioning(
+  context: SessionContext,
+  id: string,
+): void {
+  context.queryClient.removeQueries({
+    predicate: query =>
+      query.getObserversCount() === 0 &&
+      JSON.stringify([query.queryKey, query.state.data]).includes(id) &&
+      !isNeededForUnsyncedWork(context, query),
+  });
+}
+
+/** Saving refused changes as a new item takes the original's title, type and visibility. */
+function isNeededForUnsyncedWork(
+  { syncClient }: SessionContext,
+  { queryKey }: Query,
+): boolean {
+  return (
+    queryKey[1] === 'detail' &&
+    syncClient.unsyncedItemIds.getValue().some(itemId => queryKey[2] === itemId)
+  );
+}
