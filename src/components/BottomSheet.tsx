@@ -20,12 +20,15 @@ const DIALOG_BOTTOM_INSET = 96;
 interface BottomSheetProps extends SheetHeaderProps {
   /** A fixed height such as `'92%'`, for children that scroll themselves. By default the sheet fits its children. */
   height?: string;
+  /** The children have a drag gesture of their own, so only the handle moves the sheet. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
 /** A modal sheet, or a dialog in a wide window. Open while it is mounted. */
 export function BottomSheet({
   height,
+  isContentDraggable,
   children,
   ...headerProps
 }: BottomSheetProps) {
@@ -59,6 +62,7 @@ export function BottomSheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      enableContentPanningGesture={!isContentDraggable}
       enableDynamicSizing={!height}
       snapPoints={height ? [height] : undefined}
       topInset={insets.top + 8}
