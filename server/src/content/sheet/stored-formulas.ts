@@ -1,0 +1,123 @@
+import { isFormula } from '../formula/input.ts';
+import {
+  BROKEN_REFERENCE,
+  type Coordinate,
+  formatReference,
+  type Reference,
+} from '../formula/references.ts';
+import { replaceReferences } from '../formula/tokenizer.ts';
+import type { Axis } from './axis.ts';
+import type { SheetModel } from './sheet-model.ts';
+
+/*
+ * A stored formula is its typed text with each reference replaced, between two delimiters, by
+ * `tabId|rowIds|columnIds`. The tab id is empty for the formula's own tab, a range has two ids
+ * joined by `:`, and an anchored id starts with `$`. `$A$1:B9` is stored as `|$0:8|$0:1`.
+ */
+const DELIMITER = '\u0001';
+
+/** Converts the A1 references of a formula in `tabId` to ids. Other text is returned unchanged. */
+export function encodeRaw(
+  model: SheetModel,
+  tabId: string,
+  raw: string,
+): string {
+  if (!isFormula(raw)) {
+    return raw;
+  }
+  return replaceReferences(
+    raw.replaceAll(DELIMITER, ''),
+    ({ tabName, corners }) => {
+      const targetTabId =
+        tabName === null ? tabId : model.findTabByName(tabName)?.id;
+      if (targetTabId === undefined) {
+        return null;
+      }
+      const rowIds = encodeCoordinates(
+        model.getAxis(targetTabId, 'row'),
+        corners.map(corner => corner.row),
+      );
+      const columnIds = encodeCoordinates(
+        model.getAxis(targetTabId, 'column'),
+        corners.map(corner => corner.column),
+      );
+      return `${DELIMITER}${tabName === null ? '' : targetTabId}|${rowIds}|${columnIds}${DELIMITER}`;
+    },
+  );
+}
+
+/** The inverse of `encodeRaw`, by the current rows, columns and tab names. */
+export function decodeRaw(
+  model: SheetModel,
+  tabId: string,
+  stored: string,
+): string {
+  if (!isFormula(stored)) {
+    return stored;
+  }
+  const parts = stored.split(DELIMITER);
+  for (let index = 1; index < parts.length; index += 2) {
+    const reference = decodeReference(model, tabId, parts[index]);
+    parts[index] = reference ? formatReference(reference) : BROKEN_REFERENCE;
+  }
+  return parts.join('');
+}
+
+function encodeCoordinates(
+  axis: Axis,
+  coordinates: (Coordinate | null)[],
+): string {
+  return coordinates
+    .flatMap(coordinate =>
+      coordinate
+        ? (coordinate.isAnchored ? '$' : '') + axis.getId(coordinate.index)
+        : [],
+    )
+    .join(':');
+}
+
+function decodeReference(
+  model: SheetModel,
+  ownTabId: string,
+  encoded: string,
+): Reference | null {
+  const fields = encoded.split('|');
+  const tabName = fields[0] === '' ? null : model.findTab(fields[0])?.name;
+  if (fields.length !== 3 || tabName === undefined) {
+    return null;
+  }
+  const tabId = fields[0] || ownTabId;
+  const rows = decodeCoordinates(model.getAxis(tabId, 'row'), fields[1]);
+  const columns = decodeCoordinates(model.getAxis(tabId, 'column'), fields[2]);
+  if (!rows || !columns || rows.length + columns.length === 0) {
+    return null;
+  }
+  const corners = (rows.length > 0 ? rows : columns).map(
+    (_coordinate, index) => ({
+      row: rows[index] ?? null,
+      column: columns[index] ?? null,
+    }),
+  );
+  return { tabName, corners };
+}
+
+/** Null when the lines were deleted. */
+function decodeCoordinates(axis: Axis, encoded: string): Coordinate[] | null {
+  if (encoded === '') {
+    return [];
+  }
+  if (!encoded.includes(':')) {
+    const index = axis.findIndex(removeAnchor(encoded));
+    return index === null ? null : [{ index, isAnchored: encoded[0] === '$' }];
+  }
+  const ids = encoded.split(':');
+  const span = axis.findSpan(removeAnchor(ids[0]), removeAnchor(ids[1]));
+  return (
+    span &&
+    span.map((index, end) => ({ index, isAnchored: ids[end][0] === '$' }))
+  );
+}
+
+function removeAnchor(id: string): string {
+  return id[0] === '$' ? id.slice(1) : id;
+}
