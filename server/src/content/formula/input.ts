@@ -1,4 +1,4 @@
-import { format, getFormatFromId, parseValue } from 'numfmt';
+import { format, getFormatFromId, isValidFormat, parseValue } from 'numfmt';
 import {
   type CellValue,
   parseErrorLiteral,
@@ -7,6 +7,7 @@ import {
 
 const PLAIN_NUMBER = /^-?\d{1,15}(?:\.\d+)?$/;
 const TEXT_PREFIX = /^['‘’]/;
+const MAX_NUMBER_FORMAT_LENGTH = 255;
 const MAX_NUMBER_TEXT_LENGTH = 64;
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const MONTH_NAME_DATE_FORMAT_ID = 15;
@@ -59,6 +60,10 @@ export function parseConstant(raw: string): CellValue {
     parseBooleanText(raw) ??
     removeTextPrefix(raw)
   );
+}
+
+export function isUsableNumberFormat(pattern: string): boolean {
+  return pattern.length <= MAX_NUMBER_FORMAT_LENGTH && isValidFormat(pattern);
 }
 
 /** The pattern that shows a typed number the way that it was typed. */

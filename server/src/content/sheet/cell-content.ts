@@ -1,5 +1,7 @@
+import type * as Y from 'yjs';
 import { z } from 'zod';
-import { isFormula } from '../formula/input.ts';
+import type { CellPosition } from '../formula/address.ts';
+import { isFormula, isUsableNumberFormat } from '../formula/input.ts';
 import { NESTING_ERROR, parseFormula } from '../formula/parser.ts';
 import { tokenizeFormula } from '../formula/tokenizer.ts';
 import { recoverError } from '../formula/values.ts';
@@ -11,9 +13,6 @@ import {
   MAX_ROW_COUNT,
 } from '../limits.ts';
 import { countCodePoints, sanitizeText } from '../text.ts';
-import type { CellPosition } from '../formula/address.ts';
-import type * as Y from 'yjs';
-import { isUsableNumberFormat } from './number-formats.ts';
 import { assertWithinLimit } from './sheet-edit-error.ts';
 import type { SheetModel } from './sheet-model.ts';
 import { decodeRaw, encodeRaw } from './stored-formulas.ts';

@@ -1,4 +1,4 @@
-import { format, isValidFormat } from 'numfmt';
+import { format } from 'numfmt';
 import type { PlainValue } from '../formula/values.ts';
 
 /** The patterns that the editor offers. A cell can hold any Excel pattern. */
@@ -8,12 +8,6 @@ export const NUMBER_FORMATS = {
   percent: '0.00%',
   date: 'mmm d, yyyy',
 };
-
-const MAX_NUMBER_FORMAT_LENGTH = 255;
-
-export function isUsableNumberFormat(pattern: string): boolean {
-  return pattern.length <= MAX_NUMBER_FORMAT_LENGTH && isValidFormat(pattern);
-}
 
 export function formatValue(
   value: PlainValue,
