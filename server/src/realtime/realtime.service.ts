@@ -111,8 +111,14 @@ export class RealtimeService {
       }
     };
     this.clusterSubscriptions.push(server => server.on(name, runHandler));
-    return payload => {
-      this.server?.serverSideEmit(name, payload);
+    return async payload => {
+      // A process announces itself before it accepts a socket, so a single one can skip the NOTIFY.
+      if (
+        this.server &&
+        (await this.server.sockets.adapter.serverCount()) > 1
+      ) {
+        this.server.serverSideEmit(name, payload);
+      }
       return runHandler(payload);
     };
   }

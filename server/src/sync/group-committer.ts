@@ -22,7 +22,8 @@ export interface ClientUpdate extends UpdateRow {
   presenceEntry?: PresenceEntry;
 }
 
-interface PendingUpdate extends ClientUpdate {
+interface PendingUpdate {
+  row: ClientUpdate;
   resolve(): void;
   reject(error: unknown): void;
 }
@@ -31,7 +32,7 @@ interface PendingUpdate extends ClientUpdate {
 @Injectable()
 export class GroupCommitter {
   private readonly pendingUpdates: PendingUpdate[] = [];
-  private isRunning = false;
+  private commitLoop?: Promise<void>;
 
   constructor(
     private readonly database: Database,
@@ -39,17 +40,14 @@ export class GroupCommitter {
   ) {}
 
   /** Resolves after the commit. */
-  commitUpdate(update: ClientUpdate): Promise<void> {
+  commitUpdate(row: ClientUpdate): Promise<void> {
     return new Promise((resolve, reject) => {
-      this.pendingUpdates.push({ ...update, resolve, reject });
-      if (!this.isRunning) {
-        void this.runCommitLoop();
-      }
+      this.pendingUpdates.push({ row, resolve, reject });
+      this.commitLoop ??= this.runCommitLoop();
     });
   }
 
   private async runCommitLoop(): Promise<void> {
-    this.isRunning = true;
     while (this.pendingUpdates.length > 0) {
       const batch = this.takeBatch();
       const commit = this.commitBatch(batch).catch((error: unknown) => {
@@ -59,14 +57,14 @@ export class GroupCommitter {
       });
       await Promise.all([commit, delay(COMMIT_WINDOW_MS)]);
     }
-    this.isRunning = false;
+    this.commitLoop = undefined;
   }
 
   /** Takes at least one update, and more while the batch stays within MAX_UPDATE_BYTES. */
   private takeBatch(): PendingUpdate[] {
     let totalBytes = 0;
-    const overflowIndex = this.pendingUpdates.findIndex(({ update }) => {
-      totalBytes += update.byteLength;
+    const overflowIndex = this.pendingUpdates.findIndex(({ row }) => {
+      totalBytes += row.update.byteLength;
       return totalBytes > MAX_UPDATE_BYTES;
     });
     return this.pendingUpdates.splice(
@@ -76,17 +74,21 @@ export class GroupCommitter {
   }
 
   private async commitBatch(batch: PendingUpdate[]): Promise<void> {
-    const outcomes = await insertUpdates(this.database, batch);
-    const updatesByItem = new Map<string, PendingUpdate[]>();
-    for (const [index, update] of batch.entries()) {
+    const outcomes = await insertUpdates(
+      this.database.$client,
+      batch.map(({ row }) => row),
+    );
+    const updatesByItem = new Map<string, ClientUpdate[]>();
+    for (const [index, pendingUpdate] of batch.entries()) {
+      const { row } = pendingUpdate;
       const outcome = outcomes[index];
       if (outcome === 'stored') {
-        const itemUpdates = updatesByItem.get(update.itemId) ?? [];
-        itemUpdates.push(update);
-        updatesByItem.set(update.itemId, itemUpdates);
-        update.resolve();
+        const itemUpdates = updatesByItem.get(row.itemId) ?? [];
+        itemUpdates.push(row);
+        updatesByItem.set(row.itemId, itemUpdates);
+        pendingUpdate.resolve();
       } else {
-        update.reject(createRefusalError(outcome));
+        pendingUpdate.reject(createRefusalError(outcome));
       }
     }
     if (updatesByItem.size > 0) {

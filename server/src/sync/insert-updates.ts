@@ -1,7 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { fillPlaceholders, sql } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type pg from 'pg';
 import { buildUserItemCondition } from '../access/item-conditions.ts';
 import { MAX_ITEM_STATE_BYTES } from '../content/limits.ts';
-import type { Executor } from '../database/database.ts';
 import { items } from '../items/items.tables.ts';
 import { itemStates, itemUpdates } from './sync.tables.ts';
 import type { ValidatedUpdate } from './validation.ts';
@@ -17,24 +18,17 @@ export interface UpdateRow extends ValidatedUpdate {
 export type InsertOutcome = 'stored' | 'not_found' | 'trashed' | 'too_large';
 
 /**
- * Checks access and size and inserts in one statement, and returns an outcome for each row. The
- * join skips a purged item, whose foreign key violation would fail the whole batch.
+ * Checks access and size and inserts in one statement. The join skips a purged item, whose foreign
+ * key violation would fail the whole batch.
  */
-export async function insertUpdates(
-  executor: Executor,
-  rows: UpdateRow[],
-): Promise<InsertOutcome[]> {
-  const result = await executor.execute<{
-    row_number: string;
-    outcome: InsertOutcome;
-  }>(sql`
+const INSERT_QUERY = new PgDialect({ casing: 'snake_case' }).sqlToQuery(sql`
     with batch as (
       select *, sum(growth_bytes) over (partition by item_id order by row_number) as batch_bytes
       from unnest(
-        ${sql.param(rows.map(row => row.itemId))}::uuid[],
-        ${sql.param(rows.map(row => row.userId))}::uuid[],
-        ${sql.param(rows.map(row => row.update))}::bytea[],
-        ${sql.param(rows.map(row => row.growthBytes))}::int[]
+        ${sql.placeholder('itemIds')}::uuid[],
+        ${sql.placeholder('userIds')}::uuid[],
+        ${sql.placeholder('updates')}::bytea[],
+        ${sql.placeholder('growthBytes')}::int[]
       ) with ordinality as input(item_id, user_id, bytes, growth_bytes, row_number)
     ), checked as (
       select batch.*, case
@@ -52,6 +46,25 @@ export async function insertUpdates(
       select item_id, user_id, bytes from checked where outcome = 'stored' order by row_number
     )
     select row_number, outcome from checked`);
+
+/** Returns an outcome for each row. The statement is prepared, because it runs every commit window. */
+export async function insertUpdates(
+  pool: pg.Pool,
+  rows: UpdateRow[],
+): Promise<InsertOutcome[]> {
+  const result = await pool.query<{
+    row_number: string;
+    outcome: InsertOutcome;
+  }>({
+    name: 'insert_updates',
+    text: INSERT_QUERY.sql,
+    values: fillPlaceholders(INSERT_QUERY.params, {
+      itemIds: rows.map(row => row.itemId),
+      userIds: rows.map(row => row.userId),
+      updates: rows.map(row => row.update),
+      growthBytes: rows.map(row => row.growthBytes),
+    }),
+  });
   const outcomes = rows.map((): InsertOutcome => 'not_found');
   for (const row of result.rows) {
     outcomes[Number(row.row_number) - 1] = row.outcome;

@@ -2,12 +2,14 @@ import { UseFilters } from '@nestjs/common';
 import {
   ConnectedSocket,
   MessageBody,
+  type OnGatewayConnection,
   type OnGatewayDisconnect,
   SubscribeMessage,
   WebSocketGateway,
 } from '@nestjs/websockets';
 import { ErrorFilter } from '../http/error.filter.ts';
 import type { ClientSocket } from '../realtime/channels.ts';
+import { listenForRequests } from '../realtime/listen-for-requests.ts';
 import { SubscriptionsService } from '../realtime/subscriptions.service.ts';
 import { PresenceService } from './presence.service.ts';
 import {
@@ -15,14 +17,13 @@ import {
   joinRequestSchema,
   type PresenceRequest,
   presenceRequestSchema,
-  type UpdateRequest,
   updateRequestSchema,
 } from './sync.schemas.ts';
 import { SyncService } from './sync.service.ts';
 
 @WebSocketGateway()
 @UseFilters(ErrorFilter)
-export class SyncGateway implements OnGatewayDisconnect {
+export class SyncGateway implements OnGatewayConnection, OnGatewayDisconnect {
   constructor(
     private readonly sync: SyncService,
     private readonly subscriptions: SubscriptionsService,
@@ -62,15 +63,6 @@ export class SyncGateway implements OnGatewayDisconnect {
     return {};
   }
 
-  @SubscribeMessage('crdt:update')
-  async storeUpdate(
-    @ConnectedSocket() socket: ClientSocket,
-    @MessageBody({ schema: updateRequestSchema }) request: UpdateRequest,
-  ) {
-    await this.sync.storeUpdate(socket, request);
-    return {};
-  }
-
   @SubscribeMessage('presence')
   async moveCursor(
     @ConnectedSocket() socket: ClientSocket,
@@ -82,6 +74,13 @@ export class SyncGateway implements OnGatewayDisconnect {
       request.presence.cursor,
     );
     return {};
+  }
+
+  handleConnection(socket: ClientSocket): void {
+    // Nest's handler pipeline would add a quarter to the CPU time of a keystroke.
+    listenForRequests(socket, 'crdt:update', updateRequestSchema, request =>
+      this.sync.storeUpdate(socket, request),
+    );
   }
 
   handleDisconnect(socket: ClientSocket): void {

@@ -57,8 +57,11 @@ export class SyncService implements OnModuleInit {
     socket: ClientSocket,
     { itemId, update, presence }: UpdateRequest,
   ): Promise<void> {
+    const bytes = Buffer.from(update, 'base64');
+    const { growthBytes } = validateUpdate(bytes);
     return this.committer.commitUpdate({
-      ...validateUpdate(Buffer.from(update, 'base64')),
+      update: bytes,
+      growthBytes,
       itemId,
       userId: socket.data.actor.id,
       socketId: socket.id,
