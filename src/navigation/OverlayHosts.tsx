@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { MENU_PORTAL_HOST } from '../components/ContextMenu';
 import { WorkspaceHost } from '../screens/workspaces/WorkspaceHost';
 import { useAppSelector } from '../store/hooks';
+import { SyncPrompts } from '../screens/connection/SyncPrompts';
 
 /** Sheets and menus render here, inside the navigation container, so that they can navigate. */
 export function OverlayHosts({ children }: { children: ReactNode }) {
@@ -14,6 +15,7 @@ export function OverlayHosts({ children }: { children: ReactNode }) {
     <BottomSheetModalProvider key={`${userId} ${workspaceId}`}>
       {children}
       <WorkspaceHost />
+      <SyncPrompts />
       <PortalHost name={MENU_PORTAL_HOST} />
     </BottomSheetModalProvider>
   );

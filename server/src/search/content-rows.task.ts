@@ -12,9 +12,12 @@ import type { Item } from '../items/items.tables.ts';
 import { defineWorkerTask } from '../workers/worker-task.ts';
 import type { SearchSegment } from './search.tables.ts';
 import { buildTerms } from './terms.ts';
+import { formatCellName } from '../content/formula/address.ts';
+import { listCellTexts } from '../content/sheet/cell-texts.ts';
 
 // A tsvector holds at most 1 MB, and phrases stop matching after 16,383 positions.
 const MAX_ROW_LENGTH = 2000;
+const SHEET_ROWS_PER_GROUP = 10;
 const SEGMENT_PART = new RegExp(
   `.{1,${MAX_ROW_LENGTH}}(?=\\s|$)|.{1,${MAX_ROW_LENGTH}}`,
   'gsu',
@@ -63,7 +66,30 @@ export const diffContentRowsTask = defineWorkerTask(
 
 /** The words of a query must all be in one group, such as one list or table. */
 function listSegmentGroups(type: Item['type'], doc: Y.Doc): SearchSegment[][] {
-  return type === 'doc' ? listDocumentGroups(doc) : [];
+  switch (type) {
+    case 'doc':
+      return listDocumentGroups(doc);
+    case 'sheet':
+      return listSheetGroups(doc);
+    default:
+      return [];
+  }
+}
+
+/** Leaves out formulas, whose text is not what the grid shows. */
+function listSheetGroups(doc: Y.Doc): SearchSegment[][] {
+  const groups = new Map<string, SearchSegment[]>();
+  for (const cell of listCellTexts(doc).filter(({ isFormula }) => !isFormula)) {
+    const groupKey = `${cell.tabId} ${Math.floor(cell.rowIndex / SHEET_ROWS_PER_GROUP)}`;
+    const segments = groups.get(groupKey) ?? [];
+    segments.push({
+      anchorId: cell.key,
+      label: formatCellName(cell),
+      text: cell.text,
+    });
+    groups.set(groupKey, segments);
+  }
+  return [...groups.values()];
 }
 
 function listDocumentGroups(doc: Y.Doc): SearchSegment[][] {

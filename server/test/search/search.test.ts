@@ -12,6 +12,11 @@ import {
 } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { openReplica } from '../support/test-socket.ts';
+import { setCells } from '../../src/content/sheet/cell-edits.ts';
+import {
+  FIRST_TAB_ID,
+  getSheetModel,
+} from '../../src/content/sheet/sheet-model.ts';
 
 const server = useTestServer();
 
@@ -88,6 +93,20 @@ describe('searching items', () => {
     expect((await searchWorkspace(owner, workspace, query)).docs).toHaveLength(
       1,
     );
+  });
+
+  it('finds a cell with its address', async () => {
+    const { owner, workspace } = await createTestWorkspace(server);
+    const sheet = await createTestItem(owner, workspace, { type: 'sheet' });
+    await editItem(owner, sheet, doc =>
+      setCells(getSheetModel(doc), FIRST_TAB_ID, [
+        { rowIndex: 2, columnIndex: 0, raw: 'Freight' },
+      ]),
+    );
+
+    expect(
+      (await searchWorkspace(owner, workspace, 'freight')).docs,
+    ).toMatchObject([{ itemId: sheet.id, label: 'A3' }]);
   });
 
   it('ranks a title above text', async () => {
