@@ -1,3 +1,5 @@
+import { draftsSlice } from './draftsSlice';
+import { outboxSlice } from './outboxSlice';
 import { pendingItemsSlice } from './pendingItemsSlice';
 
 /**
@@ -6,9 +8,15 @@ import { pendingItemsSlice } from './pendingItemsSlice';
  */
 export const userReducers = {
   pendingItems: pendingItemsSlice.reducer,
+  outbox: outboxSlice.reducer,
+  drafts: draftsSlice.reducer,
 };
 
 export type UserSliceName = keyof typeof userReducers;
 
 /** An entry in one of these slices is work that the server does not have. */
-export const UNSYNCED_SLICE_NAMES: UserSliceName[] = ['pendingItems'];
+export const UNSYNCED_SLICE_NAMES: UserSliceName[] = [
+  'pendingItems',
+  'outbox',
+  'drafts',
+];

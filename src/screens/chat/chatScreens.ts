@@ -1,1 +1,5 @@
-export const chatScreens = {};
+import { ChatRoomScreen } from './ChatRoomScreen';
+
+export const chatScreens = {
+  Room: { screen: ChatRoomScreen, linking: 'rooms/:roomId' },
+};

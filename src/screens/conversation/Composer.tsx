@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScalePressable } from '../../components/ScalePressable';
 import { useServices } from '../../services/ServicesContext';
+import { useSuppressConnectionProblem } from '../../session/connectionHooks';
 import { gutters, radii, TAP_TARGET_SIZE } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
@@ -54,6 +55,7 @@ export function Composer({
 }: ComposerProps) {
   const styles = useStyles(createStyles);
   const { triggerHaptic } = useServices();
+  useSuppressConnectionProblem();
   const inputRef = useRef<TextInput>(null);
   const composerText = useComposerText(initialBody, onChangeBody);
   const candidates = useMentionCandidates(composerText.mentionQuery);

@@ -1,0 +1,63 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  messageDequeued,
+  messageQueued,
+  type OutboxEntry,
+} from '../../store/outboxSlice';
+import { TAP_TARGET_SIZE } from '../../theme/layout';
+
+export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
+  const dispatch = useAppDispatch();
+  if (entry.status === 'pending') {
+    return (
+      <View style={[styles.row, styles.pending]}>
+        <Icon name="time-outline" size={15} color="textMetadata" />
+        <Text variant="caption" color="textMetadata">
+          Pending
+        </Text>
+      </View>
+    );
+  }
+
+  function deleteEntry() {
+    dispatch(messageDequeued(entry.clientId));
+    showToast('Unsent message deleted');
+  }
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        onPress={() => dispatch(messageQueued(entry))}
+        style={({ pressed }) => [
+          styles.row,
+          styles.retryButton,
+          pressed && styles.pressed,
+        ]}
+      >
+        <Icon name="alert-circle" size={16} color="error" />
+        <Text variant="caption" color="error">
+          Not sent. Tap to retry.
+        </Text>
+      </Pressable>
+      <IconButton
+        icon="trash-outline"
+        label="Delete unsent message"
+        variant="plain"
+        onPress={deleteEntry}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  pending: { paddingTop: 4, paddingRight: 4 },
+  retryButton: { minHeight: TAP_TARGET_SIZE },
+  pressed: { opacity: 0.5 },
+});

@@ -1,0 +1,174 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../api/errors';
+import { useMessages } from '../../api/messages';
+import { getNewestSequence, type Message } from '../../api/messageWindow';
+import { isRoomJoined, useRoom, useSetRoomMembership } from '../../api/rooms';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SkeletonPage } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useAppSelector, useCurrentUser } from '../../store/hooks';
+import { selectOutboxEntries } from '../../store/outboxSlice';
+import { gutters } from '../../theme/layout';
+import { QueryLoadError } from '../connection/QueryLoadError';
+import { MessageList } from './MessageList';
+import { buildMessageRows } from './messageRows';
+import { RoomComposer } from './RoomComposer';
+import { useReadMarker } from './useReadMarker';
+import { useTyping } from './useTyping';
+
+interface RoomViewProps {
+  roomId: string;
+  /** The list opens at this message and highlights it. */
+  targetMessageId?: string;
+  placeholder: string;
+  emptyState: ReactNode;
+  onSend?(body: string): void;
+}
+
+/** The messages and composer of a room, in its screen and in an item's side chat. */
+export function RoomView({
+  roomId,
+  targetMessageId,
+  placeholder,
+  emptyState,
+  onSend,
+}: RoomViewProps) {
+  const user = useCurrentUser();
+  const room = useRoom(roomId);
+  const setMembership = useSetRoomMembership();
+  const [anchorMessageId, setAnchorMessageId] = useState(targetMessageId);
+  const [editedMessage, setEditedMessage] = useState<Message>();
+  const { window, error, refetch, ...paging } = useMessages(
+    roomId,
+    anchorMessageId,
+  );
+  const outboxEntries = useAppSelector(selectOutboxEntries);
+  const initialReadSequence = useReadMarker(
+    roomId,
+    room,
+    window && getNewestSequence(window),
+  );
+  const { typingLabel, announceTyping } = useTyping(
+    roomId,
+    window !== undefined,
+  );
+  const isNotFound = hasErrorCode(error, 'not_found');
+  const isBrowsingHistory =
+    anchorMessageId !== undefined && (paging.hasNewer || !window);
+
+  useEffect(() => {
+    if (isNotFound) {
+      setAnchorMessageId(undefined);
+    }
+  }, [isNotFound]);
+
+  const rows = useMemo(
+    () =>
+      buildMessageRows({
+        messages: (!isNotFound && window?.messages) || [],
+        outboxEntries: isBrowsingHistory
+          ? []
+          : outboxEntries.filter(entry => entry.roomId === roomId),
+        userId: user.id,
+        initialReadSequence,
+      }),
+    [
+      window,
+      isNotFound,
+      isBrowsingHistory,
+      outboxEntries,
+      roomId,
+      user.id,
+      initialReadSequence,
+    ],
+  );
+  const showLatestMessages = () => setAnchorMessageId(undefined);
+
+  function renderStatus() {
+    if (isNotFound) {
+      return (
+        <EmptyState
+          icon="lock-closed-outline"
+          title="No access"
+          message="This chat was deleted, or isn’t shared with you."
+        />
+      );
+    }
+    if (window) {
+      return emptyState;
+    }
+    return error ? (
+      <QueryLoadError subject="this chat" onRetry={refetch} />
+    ) : (
+      <SkeletonPage />
+    );
+  }
+
+  function renderFooter() {
+    if (room && !isRoomJoined(room, user.id)) {
+      return (
+        <Button
+          label="Join room"
+          isPending={setMembership.isPending}
+          onPress={() => setMembership.mutate({ roomId, isMember: true })}
+          style={styles.joinButton}
+        />
+      );
+    }
+    return (
+      <RoomComposer
+        roomId={roomId}
+        placeholder={placeholder}
+        editedMessage={editedMessage}
+        onEndEdit={() => setEditedMessage(undefined)}
+        onType={announceTyping}
+        onSend={body => {
+          if (isBrowsingHistory) {
+            showLatestMessages();
+          }
+          onSend?.(body);
+        }}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      {rows.length > 0 && (window || error) ? (
+        <MessageList
+          key={anchorMessageId}
+          roomId={roomId}
+          rows={rows}
+          targetMessageId={anchorMessageId}
+          paging={paging}
+          onShowLatest={isBrowsingHistory ? showLatestMessages : undefined}
+          onEdit={setEditedMessage}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.status}>
+          {renderStatus()}
+        </ScrollView>
+      )}
+      {typingLabel && (
+        <Text
+          variant="caption"
+          color="textMetadata"
+          numberOfLines={1}
+          style={styles.typingLabel}
+        >
+          {typingLabel}
+        </Text>
+      )}
+      {!isNotFound && renderFooter()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  status: { flexGrow: 1 },
+  joinButton: { marginHorizontal: gutters.list, marginTop: 4 },
+  typingLabel: { paddingHorizontal: gutters.form, paddingVertical: 2 },
+});

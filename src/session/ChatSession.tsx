@@ -1,0 +1,115 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import { useApi } from '../api/client';
+import {
+  cacheMessageChange,
+  cacheNewMessage,
+  getMessagesQuery,
+} from '../api/messages';
+import { getNewestSequence, type Message } from '../api/messageWindow';
+import { cacheLastMessage, isRoomJoined, useRooms } from '../api/rooms';
+import type { Schemas } from '../api/types';
+import { useCurrentUser, useWorkspaceId } from '../store/hooks';
+import type { RootState } from '../store/store';
+import { OutboxSender } from '../sync/OutboxSender';
+import { emitRequest } from '../sync/socket';
+import { useSyncClient } from '../sync/SyncClient';
+import { useSocketEvent } from '../sync/useSocketEvent';
+
+/** Sends the outbox and keeps the chat caches current, whichever screen is open. Mount once in a workspace. */
+export function ChatSession() {
+  useOutboxSender();
+  useChatEvents();
+  useLatestPageCache();
+  return null;
+}
+
+function useOutboxSender() {
+  const store = useStore<RootState>();
+  const queryClient = useQueryClient();
+  const { socket } = useSyncClient();
+  useEffect(() => {
+    const sender = new OutboxSender(
+      store,
+      async ({ roomId, clientId, body, itemRef }) => {
+        const { message } = await emitRequest<{ message: Message }>(
+          socket,
+          'chat:send',
+          { roomId, clientId, body, itemRef },
+        );
+        cacheNewMessage(queryClient, message);
+      },
+    );
+    socket.on('connect', sender.flushOutbox);
+    sender.flushOutbox();
+    return () => {
+      socket.off('connect', sender.flushOutbox);
+      sender.stop();
+    };
+  }, [store, queryClient, socket]);
+}
+
+function useChatEvents() {
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+  const { data: rooms } = useRooms();
+  const findRoom = (message: Message) =>
+    rooms?.find(room => room.id === message.roomId);
+  const refetchRooms = () =>
+    queryClient.invalidateQueries({ queryKey: ['rooms'] });
+
+  useSocketEvent('chat:new', (message: Message) => {
+    cacheNewMessage(queryClient, message);
+    cacheLastMessage(queryClient, message, user.id);
+    if (!findRoom(message)) {
+      refetchRooms();
+    }
+  });
+  useSocketEvent('chat:changed', (message: Message) => {
+    cacheMessageChange(queryClient, message);
+    const lastMessage = findRoom(message)?.lastMessage;
+    const isPreviewEdited =
+      lastMessage?.createdAt === message.createdAt &&
+      lastMessage.body !== message.body;
+    if (message.deletedAt || isPreviewEdited) {
+      refetchRooms();
+    }
+  });
+  useSocketEvent('invalidate', ({ queryKey }: Schemas['InvalidateEvent']) => {
+    // The list shows the title of an item's room, and follows the item's access.
+    if (queryKey.join() === 'items') {
+      refetchRooms();
+    }
+  });
+}
+
+/** Keeps the latest page of each joined room for offline reading, and drops those of rooms that left the list. */
+function useLatestPageCache() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const workspaceId = useWorkspaceId();
+  const { id: userId } = useCurrentUser();
+  const { data: rooms } = useRooms();
+  useEffect(() => {
+    if (!rooms) {
+      return;
+    }
+    queryClient.removeQueries({
+      queryKey: ['messages'],
+      type: 'inactive',
+      predicate: ({ queryKey: [, roomId, roomWorkspaceId] }) =>
+        roomWorkspaceId === workspaceId &&
+        !rooms.some(room => room.id === roomId),
+    });
+    for (const room of rooms.filter(candidate =>
+      isRoomJoined(candidate, userId),
+    )) {
+      const options = getMessagesQuery(api, workspaceId, room.id);
+      const window = queryClient.getQueryData(options.queryKey);
+      if (!window || getNewestSequence(window) < room.lastSequence) {
+        queryClient.prefetchQuery(options);
+      }
+    }
+  }, [api, queryClient, workspaceId, userId, rooms]);
+}

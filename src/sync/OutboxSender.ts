@@ -1,0 +1,71 @@
+import { ApiError } from '../api/errors';
+import type { ErrorBody } from '../api/types';
+import {
+  messageDequeued,
+  messageRefused,
+  type OutboxEntry,
+  selectOutboxEntries,
+} from '../store/outboxSlice';
+import type { AppStore } from '../store/store';
+
+export const OUTBOX_RETRY_DELAY_MS = 3000;
+
+const PERMANENT_ERROR_CODES: ErrorBody['code'][] = [
+  'validation_failed',
+  'forbidden',
+  'not_found',
+  'payload_too_large',
+];
+
+/** Sends the pending entries one at a time, in order. The server drops a repeated `clientId`. */
+export class OutboxSender {
+  private isSending = false;
+  private isStopped = false;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private readonly unsubscribe: () => void;
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly sendEntry: (entry: OutboxEntry) => Promise<void>,
+  ) {
+    this.unsubscribe = store.subscribe(
+      () => this.retryTimer === undefined && this.flushOutbox(),
+    );
+  }
+
+  readonly flushOutbox = async (): Promise<void> => {
+    const entry = selectOutboxEntries(this.store.getState()).find(
+      ({ status }) => status === 'pending',
+    );
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    if (!entry || this.isSending || this.isStopped) {
+      return;
+    }
+    this.isSending = true;
+    const action = await this.sendEntry(entry).then(
+      () => messageDequeued(entry.clientId),
+      error =>
+        isPermanentError(error) ? messageRefused(entry.clientId) : undefined,
+    );
+    this.isSending = false;
+    if (action) {
+      // The store subscription then sends the next entry.
+      this.store.dispatch(action);
+    } else if (!this.isStopped) {
+      this.retryTimer = setTimeout(this.flushOutbox, OUTBOX_RETRY_DELAY_MS);
+    }
+  };
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+    this.unsubscribe();
+  }
+}
+
+function isPermanentError(error: unknown): boolean {
+  return (
+    error instanceof ApiError && PERMANENT_ERROR_CODES.includes(error.body.code)
+  );
+}
