@@ -1,21 +1,21 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
-import { useApi } from '../api/client';
+import { useApi } from '../../api/client';
 import {
   cacheMessageChange,
   cacheNewMessage,
   getMessagesQuery,
-} from '../api/messages';
-import { getNewestSequence, type Message } from '../api/messageWindow';
-import { cacheLastMessage, isRoomJoined, useRooms } from '../api/rooms';
-import type { Schemas } from '../api/types';
-import { useCurrentUser, useWorkspaceId } from '../store/hooks';
-import type { RootState } from '../store/store';
-import { OutboxSender } from '../sync/OutboxSender';
-import { emitRequest } from '../sync/socket';
-import { useSyncClient } from '../sync/SyncClient';
-import { useSocketEvent } from '../sync/useSocketEvent';
+} from '../../api/messages';
+import { getNewestSequence, type Message } from '../../api/messageWindow';
+import { cacheLastMessage, isRoomJoined, useRooms } from '../../api/rooms';
+import type { Schemas } from '../../api/types';
+import { useCurrentUser, useWorkspaceId } from '../../store/hooks';
+import type { RootState } from '../../store/store';
+import { OutboxSender } from './OutboxSender';
+import { emitRequest } from '../../sync/socket';
+import { useSyncClient } from '../../sync/SyncClient';
+import { useSocketEvent } from '../../sync/useSocketEvent';
 
 /** Sends the outbox and keeps the chat caches current, whichever screen is open. Mount once in a workspace. */
 export function ChatSession() {

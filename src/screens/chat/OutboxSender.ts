@@ -1,12 +1,12 @@
-import { ApiError } from '../api/errors';
-import type { ErrorBody } from '../api/types';
+import { ApiError } from '../../api/errors';
+import type { ErrorBody } from '../../api/types';
 import {
   messageDequeued,
   messageRefused,
   type OutboxEntry,
   selectOutboxEntries,
-} from '../store/outboxSlice';
-import type { AppStore } from '../store/store';
+} from '../../store/outboxSlice';
+import type { AppStore } from '../../store/store';
 
 export const OUTBOX_RETRY_DELAY_MS = 3000;
 
