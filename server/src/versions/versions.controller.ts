@@ -8,6 +8,7 @@ import {
   type ListVersionsQuery,
   listVersionsSchema,
   versionPageSchema,
+  versionPreviewSchema,
   versionSchema,
 } from './versions.schemas.ts';
 import { VersionsService } from './versions.service.ts';
@@ -25,6 +26,16 @@ export class VersionsController {
     @Query({ schema: listVersionsSchema }) query: ListVersionsQuery,
   ) {
     return this.versions.listVersions(actor, itemId, query);
+  }
+
+  @Get(':versionId')
+  @Returns(versionPreviewSchema)
+  previewVersion(
+    @CurrentActor() actor: Actor,
+    @IdParam() itemId: string,
+    @IdParam('versionId') versionId: string,
+  ) {
+    return this.versions.previewVersion(actor, itemId, versionId);
   }
 
   @Post()

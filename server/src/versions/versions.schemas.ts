@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../http/common.schemas.ts';
 import { createPageSchema } from '../http/pagination.ts';
+import { renderedContentSchema } from '../rendering/rendering.schemas.ts';
 import { VERSION_KINDS } from './versions.tables.ts';
 
 export const versionSchema = z
@@ -31,6 +32,18 @@ export const versionPageSchema = createPageSchema(listedVersionSchema).meta({
   id: 'VersionPage',
 });
 
+export const versionPreviewSchema = z
+  .object({
+    version: versionSchema,
+    content: renderedContentSchema,
+    previousCreatedAt: timestampSchema
+      .nullable()
+      .describe('`createdAt` of the version since which changes are marked.'),
+    insertionCount: z.number(),
+    deletionCount: z.number(),
+  })
+  .meta({ id: 'VersionPreview' });
+
 export const listVersionsSchema = z.object({
   cursor: z
     .string()
@@ -49,5 +62,6 @@ export const createVersionSchema = z
   })
   .meta({ id: 'CreateVersion' });
 
+export type VersionPreview = z.input<typeof versionPreviewSchema>;
 export type ListVersionsQuery = z.infer<typeof listVersionsSchema>;
 export type CreateVersionInput = z.infer<typeof createVersionSchema>;

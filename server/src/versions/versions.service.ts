@@ -7,6 +7,7 @@ import type { Actor } from '../access/actor.ts';
 import { Database } from '../database/database.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import { createPage, type Page, PAGE_SIZE } from '../http/pagination.ts';
+import { RenderingService } from '../rendering/rendering.service.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { mergeContentTask } from '../sync/merge-content.task.ts';
 import { validateUpdate } from '../sync/validation.ts';
@@ -23,6 +24,7 @@ import {
 import type {
   CreateVersionInput,
   ListVersionsQuery,
+  VersionPreview,
 } from './versions.schemas.ts';
 import { type VersionRow, versions } from './versions.tables.ts';
 
@@ -33,6 +35,7 @@ export class VersionsService {
     private readonly access: AccessService,
     private readonly content: ContentService,
     private readonly snapshots: SnapshotsService,
+    private readonly rendering: RenderingService,
     private readonly workers: WorkerPool,
   ) {}
 
@@ -58,6 +61,31 @@ export class VersionsService {
       rows.map(row => ({ ...row, isCurrent: row.id === currentVersionId })),
       row => String(row.sequenceNumber),
     );
+  }
+
+  async previewVersion(
+    actor: Actor,
+    itemId: string,
+    versionId: string,
+  ): Promise<VersionPreview> {
+    const item = await this.access.requireItemAccess(actor, itemId, 'read');
+    const version = await this.readVersion(itemId, versionId);
+    const previousSummary = await findLatestVersion(
+      this.database,
+      itemId,
+      version.sequenceNumber,
+    );
+    const previous =
+      previousSummary && (await this.readVersion(itemId, previousSummary.id));
+    const rendering = await this.rendering.renderItem(actor, item, {
+      state: version.snapshot,
+      previousState: previous?.snapshot,
+    });
+    return {
+      ...rendering,
+      version,
+      previousCreatedAt: previous?.createdAt ?? null,
+    };
   }
 
   /** Repeating an `id` returns the same version. */

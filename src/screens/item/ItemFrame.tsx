@@ -1,7 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useThreads } from '../../api/comments';
 import { Button } from '../../components/Button';
+import { ButtonGroup } from '../../components/ButtonGroup';
 import type { MenuAction } from '../../components/ContextMenu';
 import { MenuButton } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
@@ -9,6 +12,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { useGoBack } from '../../hooks/useGoBack';
 import { radii } from '../../theme/layout';
+import { FavoriteButton } from '../home/FavoriteButton';
+import { useItemActions } from '../home/useItemActions';
+import { ShareSheet } from '../share/ShareSheet';
 import type { CommentAnchor, ItemEditorProps } from './itemEditor';
 import { type HeaderSubtitle, ItemHeaderTitle } from './ItemHeaderTitle';
 import { COLLAPSED_HEIGHT_RATIO } from './ItemPanel';
@@ -56,7 +62,7 @@ export function ItemFrame({
   onDone,
   getCommentAnchor,
   onMention,
-  menuActions = [],
+  menuActions,
   headerActions,
   hasHeaderTitle,
   subtitle,
@@ -65,7 +71,14 @@ export function ItemFrame({
 }: ItemFrameProps) {
   const ownPanel = useItemPanel(params);
   const panel = editorPanel ?? ownPanel;
+  const navigation = useNavigation();
   const goBack = useGoBack();
+  const [isSharing, setIsSharing] = useState(false);
+  const itemActions = useItemActions(item, {
+    extraActions: menuActions,
+    onTrashed: goBack,
+  });
+  const { data: threads = [] } = useThreads(item.id);
   const { isWide } = useResponsiveLayout();
   const { height: windowHeight } = useWindowDimensions();
   const isToolbarInHeader = useIsToolbarInHeader();
@@ -86,22 +99,36 @@ export function ItemFrame({
 
   const toolbarProps: ItemToolbarProps = {
     openPanelKind,
-    openThreadCount: 0,
+    openThreadCount: threads.filter(thread => !thread.resolved).length,
     onComment: openComments,
     onMention: onMention ?? openComments,
-    onHistory: () => undefined,
-    onShare: () => undefined,
+    onHistory: () => navigation.navigate('History', { itemId: item.id }),
+    onShare: () => setIsSharing(true),
     onChat: openPanelKind === 'chat' ? panel.closePanel : panel.openChat,
   };
+  const hasDoneButton = isEditing && !isToolbarInHeader;
+  // A title leaves a phone's header room for one capsule.
+  const isCompact = hasHeaderTitle && !isWide;
   const actions = (
     <>
-      <ItemPresence replica={replica} />
+      {!isCompact && <ItemPresence replica={replica} />}
       {headerActions}
       {isToolbarInHeader && <HeaderItemToolbar {...toolbarProps} />}
-      {isEditing && !isToolbarInHeader ? (
+      {hasDoneButton ? (
         <Button label="Done" isSmall onPress={onDone} />
       ) : (
-        <MenuButton label="More" actions={menuActions} />
+        <ButtonGroup>
+          {isCompact ? (
+            <ItemPresence replica={replica} isGrouped />
+          ) : (
+            <FavoriteButton item={item} />
+          )}
+          <MenuButton
+            label="More"
+            variant="plain"
+            actions={itemActions.actions}
+          />
+        </ButtonGroup>
       )}
     </>
   );
@@ -132,6 +159,10 @@ export function ItemFrame({
           )}
         </Screen>
       </View>
+      {itemActions.sheets}
+      {isSharing && (
+        <ShareSheet item={item} onClose={() => setIsSharing(false)} />
+      )}
     </KeyboardAvoidingView>
   );
 }

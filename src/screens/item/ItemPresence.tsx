@@ -5,7 +5,14 @@ import { useCurrentUser } from '../../store/hooks';
 import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 
-export function ItemPresence({ replica }: { replica: Replica }) {
+/** `isGrouped` leaves out the capsule, for use inside another ButtonGroup. */
+export function ItemPresence({
+  replica,
+  isGrouped,
+}: {
+  replica: Replica;
+  isGrouped?: boolean;
+}) {
   const user = useCurrentUser();
   const { getParticipant } = useParticipants();
   const entries = useObservableValue(replica.presence.entries);
@@ -15,9 +22,6 @@ export function ItemPresence({ replica }: { replica: Replica }) {
   if (actorIds.length === 0) {
     return null;
   }
-  return (
-    <ButtonGroup>
-      <PresenceGroup subjects={actorIds.map(getParticipant)} />
-    </ButtonGroup>
-  );
+  const avatars = <PresenceGroup subjects={actorIds.map(getParticipant)} />;
+  return isGrouped ? avatars : <ButtonGroup>{avatars}</ButtonGroup>;
 }

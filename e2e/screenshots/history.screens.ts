@@ -1,0 +1,165 @@
+import { joinWorkspace } from '../../dev/seed/apiSession';
+import { unwrapResponse } from '../../src/api/unwrapResponse';
+import { getDocumentText } from '../support/editor';
+import { createItem, expect, test } from '../support/fixtures';
+import { createGuestLink, duplicateItem, editBlocks } from '../support/history';
+import { captureScreen } from '../support/screenshots';
+
+const PLAN = `We leave Pier 9 on February 13 and ship from **Kent** two days later. Orders pause for 72 hours while stock is counted.
+
+## Before the move
+
+- [x] Sign the [Kent lease](https://example.com)
+- [ ] Book eight trucks
+
+> Count the top shelves first.
+
+1. Racking
+2. Freight
+   - Northline, \`NL-204\`
+
+| Item | Cost | Units |
+| --- | ---: | ---: |
+| Racking | $17,950 | 50 |
+| Freight | $9,600 | 8 |
+`;
+
+/** Duplicates `source`, runs `editItem` on the copy, and restores the first version, which leaves three versions. */
+async function createHistory(session, source, editItem) {
+  const { id } = await duplicateItem(session, source.id);
+  const params = { path: { id } };
+  await session.api.PATCH('/items/{id}', {
+    params,
+    body: { title: source.title },
+  });
+  await editItem(id);
+  const { data: versions } = await unwrapResponse(
+    session.api.GET('/items/{id}/versions', { params }),
+  );
+  await session.api.POST('/items/{id}/versions/{versionId}/restore', {
+    params: { path: { id, versionId: versions[0].id } },
+  });
+  return id;
+}
+
+test('a document’s history, sharing and guest page', async ({
+  team,
+  openApp,
+  createUser,
+  page: guestPage,
+}) => {
+  const { maya, sam, workspaceId } = team;
+  for (const name of [
+    'Priya Nair',
+    'Jonas Weber',
+    'Lena Ortiz',
+    'Sara Lindqvist',
+  ]) {
+    await joinWorkspace(maya, workspaceId, await createUser(name));
+  }
+  const source = await createItem(maya, workspaceId, {
+    title: 'Warehouse move plan',
+  });
+  await editBlocks(maya, source.id, [{ type: 'append', markdown: PLAN }]);
+  const itemId = await createHistory(maya, source, async id => {
+    const { data: blocks } = await unwrapResponse(
+      sam.api.GET('/items/{id}/blocks', { params: { path: { id } } }),
+    );
+    await editBlocks(
+      sam,
+      id,
+      blocks.map(block => ({
+        type: 'replace',
+        blockId: block.id,
+        expectedHash: block.hash,
+        markdown: block.markdown
+          .replace('13', '20')
+          .replace('72', '48')
+          .replace('9,600', '10,240')
+          .replace('trucks', 'trucks\n- [ ] Tell suppliers the new address'),
+      })),
+    );
+  });
+  const page = await openApp(maya, `items/${itemId}`);
+  await expect(getDocumentText(page)).toContainText('Pier 9');
+  await captureScreen(page, 'item-frame');
+
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Lena Ortiz' }).click();
+  await page.getByRole('switch', { name: /Guest link/ }).click();
+  await page.getByRole('button', { name: 'Copy link' }).waitFor();
+  await captureScreen(page, 'share');
+  await page.getByRole('radio', { name: 'Only people I choose' }).click();
+  await page.getByText('People with access').waitFor();
+  await captureScreen(page, 'share-restricted');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Version history' }).click();
+  await page.getByText('Current').waitFor();
+  await captureScreen(page, 'history');
+  await page.getByRole('button', { name: /Sam Okafor/ }).click();
+  await page.getByText('4 added').waitFor();
+  await captureScreen(page, 'history-preview');
+
+  await page.route('**/versions', route =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal_error', message: '' },
+    }),
+  );
+  await page.goto(`items/${itemId}/history`);
+  await page.getByText('Couldn’t load the history').waitFor();
+  await captureScreen(page, 'history-error');
+
+  const url = await createGuestLink(maya, itemId);
+  await guestPage.goto(url);
+  await guestPage.getByText('View only').waitFor();
+  await captureScreen(guestPage, 'guest');
+  await guestPage.goto(`${url}0`);
+  await guestPage.getByText('This link no longer works').waitFor();
+  await captureScreen(guestPage, 'guest-revoked');
+});
+
+test('a sheet’s history', async ({
+  team: { maya, sam, workspaceId },
+  openApp,
+}) => {
+  const source = await createItem(maya, workspaceId, {
+    type: 'sheet',
+    title: 'Move budget 2027',
+  });
+  const setCells = (session, id, rawByRef) =>
+    session.api.PATCH('/items/{id}/cells', {
+      params: { path: { id } },
+      body: {
+        cells: Object.entries(rawByRef).map(([ref, raw]) => ({ ref, raw })),
+      },
+    });
+  const page = await openApp(maya, `items/${source.id}/history`);
+  await page.getByText('No earlier versions').waitFor();
+  await captureScreen(page, 'history-empty');
+
+  await setCells(maya, source.id, {
+    A1: 'Item',
+    B1: 'Cost',
+    C1: 'Units',
+    D1: 'Per unit',
+    A2: 'Racking',
+    B2: '17,950',
+    C2: '50',
+    D2: '=B2/C2',
+    A3: 'Freight',
+    B3: '9,600',
+    C3: '8',
+    D3: '=B3/C3',
+    A5: 'Total',
+    B5: '=SUM(B2:B4)',
+  });
+  const itemId = await createHistory(maya, source, id =>
+    setCells(sam, id, { B3: '10,240', A4: 'Signage', B4: '860' }),
+  );
+  await page.goto(`items/${itemId}/history`);
+  await page.getByRole('button', { name: /Sam Okafor/ }).click();
+  await page.getByText('Signage').waitFor();
+  await captureScreen(page, 'history-preview-sheet');
+});

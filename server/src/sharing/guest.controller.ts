@@ -1,0 +1,45 @@
+import {
+  applyDecorators,
+  Controller,
+  Get,
+  Header,
+  Param,
+} from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { Public } from '../auth/auth.decorators.ts';
+import { IdParam, Returns } from '../http/decorators.ts';
+import { GuestService } from './guest.service.ts';
+import { guestItemSchema, guestTokenSchema } from './sharing.schemas.ts';
+
+/** No cache or search index keeps a copy that would outlive the link. */
+function GuestRoute(): MethodDecorator {
+  return applyDecorators(
+    Public(),
+    Header('Cache-Control', 'no-store'),
+    Header('X-Robots-Tag', 'noindex'),
+  );
+}
+
+@Controller('guest/:token')
+export class GuestController {
+  constructor(private readonly guest: GuestService) {}
+
+  @Get()
+  @GuestRoute()
+  @Returns(guestItemSchema)
+  getGuestItem(@Param('token', { schema: guestTokenSchema }) token: string) {
+    return this.guest.getGuestItem(token);
+  }
+
+  @Get('images/:fileId')
+  @GuestRoute()
+  @ApiOkResponse({
+    content: { 'image/*': { schema: { type: 'string', format: 'binary' } } },
+  })
+  downloadGuestImage(
+    @Param('token', { schema: guestTokenSchema }) token: string,
+    @IdParam('fileId') fileId: string,
+  ) {
+    return this.guest.downloadImage(token, fileId);
+  }
+}

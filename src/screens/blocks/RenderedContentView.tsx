@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { Text } from '../../components/Text';
+import { gutters } from '../../theme/layout';
+import { BlockView, type BlockViewProps } from './BlockView';
+import { SheetView } from './SheetView';
+
+interface RenderedContentViewProps extends Pick<BlockViewProps, 'renderImage'> {
+  title: string;
+  content: Schemas['RenderedContent'];
+  /** Shown above the title. */
+  summary?: ReactNode;
+}
+
+/** An item of any type, read-only, for the preview of a version and the guest page. */
+export function RenderedContentView({
+  title,
+  content,
+  summary,
+  renderImage,
+}: RenderedContentViewProps) {
+  const header = (
+    <View style={styles.header}>
+      {summary}
+      <Text
+        variant={content.type === 'doc' ? 'largeTitle' : 'title'}
+        role="heading"
+        selectable
+        numberOfLines={content.type === 'doc' ? undefined : 2}
+      >
+        {title}
+      </Text>
+    </View>
+  );
+  switch (content.type) {
+    case 'doc':
+      return (
+        <FlashList
+          data={content.blocks}
+          getItemType={block => block.type}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <Text color="textMetadata">This doc is empty.</Text>
+          }
+          contentContainerStyle={styles.document}
+          renderItem={({ item: block }) => (
+            <BlockView block={block} renderImage={renderImage} />
+          )}
+        />
+      );
+    case 'sheet':
+      return (
+        <>
+          <View style={styles.gutter}>{header}</View>
+          <SheetView tabs={content.tabs} />
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingTop: 4, paddingBottom: 8 },
+  gutter: { paddingHorizontal: gutters.document },
+  document: { paddingHorizontal: gutters.document, paddingBottom: 48 },
+});

@@ -1,0 +1,182 @@
+import {
+  CommonActions,
+  StackActions,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { describeError, NetworkError } from '../../api/errors';
+import { useItem } from '../../api/items';
+import { useParticipants } from '../../api/participants';
+import {
+  useRestoreVersion,
+  useVersionPreview,
+  useVersions,
+} from '../../api/versions';
+import { Button } from '../../components/Button';
+import { ButtonGroup } from '../../components/ButtonGroup';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonPage } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useCurrentUser } from '../../store/hooks';
+import { RenderedContentView } from '../blocks/RenderedContentView';
+import { QueryLoadError } from '../connection/QueryLoadError';
+import { ChangeSummary } from './ChangeSummary';
+import { describeVersion, formatVersionTime } from './describeVersion';
+import { VersionImage } from './VersionImage';
+
+export function VersionPreviewScreen({
+  route,
+}: StaticScreenProps<{ itemId: string; versionId: string }>) {
+  const { itemId, versionId } = route.params;
+  const goBack = useGoBack();
+  const user = useCurrentUser();
+  const { getParticipant } = useParticipants();
+  const { data: item } = useItem(itemId);
+  const {
+    data: preview,
+    error,
+    refetch,
+  } = useVersionPreview(itemId, versionId);
+  const {
+    data: versions = [],
+    hasNextPage,
+    fetchNextPage,
+  } = useVersions(itemId);
+  const index = versions.findIndex(({ id }) => id === versionId);
+  const listedVersion = index === -1 ? undefined : versions[index];
+  const version = listedVersion ?? preview?.version;
+
+  const isLastLoaded = index === versions.length - 1;
+  useEffect(() => {
+    if (isLastLoaded && hasNextPage) {
+      fetchNextPage();
+    }
+  }, [isLastLoaded, hasNextPage, fetchNextPage]);
+
+  const header = (
+    <ScreenHeader
+      title={version && formatVersionTime(version.createdAt)}
+      subtitle={
+        version &&
+        describeVersion(version, getParticipant(version.authorId), user.id)
+      }
+      onBack={goBack}
+      actions={
+        listedVersion && (
+          <VersionStepper
+            newerId={versions[index - 1]?.id}
+            olderId={versions[index + 1]?.id}
+          />
+        )
+      }
+    />
+  );
+  if (!preview) {
+    return (
+      <Screen background="surfaceEditor" header={header}>
+        {error ? (
+          <QueryLoadError subject="this version" onRetry={refetch} />
+        ) : (
+          <SkeletonPage />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen background="surfaceEditor" header={header}>
+      <RenderedContentView
+        key={versionId}
+        title={item?.title ?? ''}
+        content={preview.content}
+        summary={<ChangeSummary preview={preview} />}
+        renderImage={image => <VersionImage itemId={itemId} image={image} />}
+      />
+      <RestoreFooter
+        itemId={itemId}
+        versionId={versionId}
+        isCurrent={listedVersion?.isCurrent ?? false}
+      />
+    </Screen>
+  );
+}
+
+function VersionStepper({
+  newerId,
+  olderId,
+}: {
+  newerId?: string;
+  olderId?: string;
+}) {
+  const navigation = useNavigation();
+  const showVersion = (versionId?: string) =>
+    navigation.dispatch(CommonActions.setParams({ versionId }));
+  return (
+    <ButtonGroup>
+      <IconButton
+        variant="plain"
+        icon="chevron-up"
+        label="Newer version"
+        isDisabled={!newerId}
+        onPress={() => showVersion(newerId)}
+      />
+      <IconButton
+        variant="plain"
+        icon="chevron-down"
+        label="Older version"
+        isDisabled={!olderId}
+        onPress={() => showVersion(olderId)}
+      />
+    </ButtonGroup>
+  );
+}
+
+function RestoreFooter({
+  itemId,
+  versionId,
+  isCurrent,
+}: {
+  itemId: string;
+  versionId: string;
+  isCurrent: boolean;
+}) {
+  const navigation = useNavigation();
+  const { mutate, isPending } = useRestoreVersion(itemId);
+
+  function restoreVersion() {
+    mutate(versionId, {
+      onSuccess() {
+        showToast('Version restored');
+        navigation.dispatch(StackActions.popTo('Item', { itemId }));
+      },
+      onError: error =>
+        showToast(
+          error instanceof NetworkError
+            ? describeError(error)
+            : 'Couldn’t restore. Nothing was changed.',
+        ),
+    });
+  }
+
+  return (
+    <ScreenFooter>
+      <Text variant="secondary" color="textMetadata" isCentered>
+        {isCurrent
+          ? 'This is the current version.'
+          : 'Your current version stays in the history.'}
+      </Text>
+      <Button
+        label="Restore this version"
+        icon="arrow-undo-outline"
+        isDisabled={isCurrent}
+        isPending={isPending}
+        onPress={restoreVersion}
+      />
+    </ScreenFooter>
+  );
+}

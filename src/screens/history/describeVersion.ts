@@ -1,0 +1,30 @@
+import dayjs from 'dayjs';
+import { getShortName } from '../../api/participants';
+import type { Participant, Schemas } from '../../api/types';
+import { formatClockTime, formatDay } from '../../formatting/formatTime';
+
+export function formatVersionTime(timestamp: string): string {
+  return `${formatDay(timestamp)}, ${formatClockTime(timestamp)}`;
+}
+
+/** Who made the version, and why it was saved. */
+export function describeVersion(
+  { kind, createdAt, restoredVersionCreatedAt }: Schemas['Version'],
+  author: Participant,
+  currentUserId: string,
+): string {
+  const isOwn = author.id === currentUserId;
+  if (restoredVersionCreatedAt) {
+    const restoredDay = dayjs(restoredVersionCreatedAt);
+    const label = restoredDay.isSame(createdAt, 'day')
+      ? formatClockTime(restoredVersionCreatedAt)
+      : restoredDay.format('MMM D');
+    return `${isOwn ? 'You' : getShortName(author)} restored the ${label} version`;
+  }
+  if (kind === 'before_agent_edit') {
+    return `${author.displayName} · saved before its edit`;
+  }
+  return kind === 'recovery'
+    ? `${author.displayName} · recovered offline edits`
+    : author.displayName;
+}
