@@ -17,6 +17,7 @@ import {
 } from '../store/hooks';
 import {
   type PendingItems,
+  pendingItemRemoved,
   pendingItemSaved,
 } from '../store/pendingItemsSlice';
 import type { AppStore } from '../store/store';
@@ -280,6 +281,24 @@ export function useUpdateItem() {
       return item;
     },
   });
+}
+
+/** For an item that the server does not have yet, returns the function that deletes it from the device. */
+export function useDiscardPendingItem(
+  itemId: string,
+): (() => void) | undefined {
+  const store = useAppStore();
+  const queryClient = useQueryClient();
+  const syncClient = useSyncClient();
+  const isAwaitingCreation = useAppSelector(
+    state => state.pendingItems[itemId]?.operation === 'create',
+  );
+  function discardItem() {
+    syncClient.discardItem(itemId);
+    store.dispatch(pendingItemRemoved(itemId));
+    queryClient.removeQueries({ queryKey: getItemKey(itemId) });
+  }
+  return isAwaitingCreation ? discardItem : undefined;
 }
 
 export function useRecordItemView() {

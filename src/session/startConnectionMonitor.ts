@@ -29,8 +29,16 @@ export function startConnectionMonitor(store: AppStore, serverUrl: string) {
     isServerHealthy: () => isServerHealthy(serverUrl),
     hasNetwork: async () => (await NetInfo.refresh()).isConnected !== false,
   });
+  let previousNetwork: string | undefined;
   const removeNetworkListener = NetInfo.addEventListener(
-    monitor.checkConnection,
+    ({ type, isConnected }) => {
+      // NetInfo also reports the initial state and changes of signal strength.
+      const network = `${type} ${isConnected}`;
+      if (previousNetwork !== undefined && network !== previousNetwork) {
+        monitor.checkConnection();
+      }
+      previousNetwork = network;
+    },
   );
   const removeForegroundListener = addForegroundListener(
     monitor.checkConnection,

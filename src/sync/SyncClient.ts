@@ -140,6 +140,14 @@ export class SyncClient {
     }
   }
 
+  /** Deletes the unsynced content of an item. An item without a replica has none. */
+  discardItem(itemId: string): void {
+    const replica = this.findReplica(itemId);
+    if (replica) {
+      this.resetReplica(replica);
+    }
+  }
+
   destroy(): void {
     this.isDestroyed = true;
     this.socket.removeAllListeners().disconnect();

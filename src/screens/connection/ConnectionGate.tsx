@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { ScreenBannerContext } from '../../components/Screen';
 import { selectConnectionProblem } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -23,11 +23,16 @@ export function ConnectionGate({ onRetry, children }: ConnectionGateProps) {
   }, [problem]);
   return (
     <View style={styles.fill}>
-      <View style={[styles.fill, problem && styles.hidden]}>
+      <View
+        aria-hidden={problem !== null}
+        style={[styles.fill, problem && styles.covered]}
+      >
         <ScreenBannerContext value={BANNER}>{children}</ScreenBannerContext>
       </View>
       {problem && (
-        <ConnectionProblemScreen problem={problem} onRetry={onRetry} />
+        <View style={StyleSheet.absoluteFill}>
+          <ConnectionProblemScreen problem={problem} onRetry={onRetry} />
+        </View>
       )}
     </View>
   );
@@ -35,5 +40,6 @@ export function ConnectionGate({ onRetry, children }: ConnectionGateProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // In a browser the Tab key would still reach covered controls.
+  covered: { display: Platform.OS === 'web' ? 'none' : 'flex' },
 });
