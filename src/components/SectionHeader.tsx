@@ -5,11 +5,18 @@ import { Text } from './Text';
 
 interface SectionHeaderProps {
   title: string;
+  /** Shown at the right, such as "3 of 50". */
+  detail?: string;
   count?: number;
   action?: { label: string; onPress(): void };
 }
 
-export function SectionHeader({ title, count, action }: SectionHeaderProps) {
+export function SectionHeader({
+  title,
+  count,
+  detail = count?.toString(),
+  action,
+}: SectionHeaderProps) {
   return (
     <View style={styles.header}>
       <Text
@@ -20,9 +27,9 @@ export function SectionHeader({ title, count, action }: SectionHeaderProps) {
       >
         {title}
       </Text>
-      {count !== undefined && (
-        <Text variant="secondary" color="textMetadata" style={styles.count}>
-          {count}
+      {detail && (
+        <Text variant="secondary" color="textMetadata" style={styles.detail}>
+          {detail}
         </Text>
       )}
       {action && (
@@ -52,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
   },
   title: { flex: 1, paddingBottom: 8 },
-  count: { paddingBottom: 8 },
+  detail: { paddingBottom: 8 },
   action: {
     minWidth: TAP_TARGET_SIZE,
     minHeight: TAP_TARGET_SIZE,
