@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { useGoBack } from '../../hooks/useGoBack';
 import { radii } from '../../theme/layout';
+import { SideChat } from '../chat/SideChat';
 import { FavoriteButton } from '../home/FavoriteButton';
 import { useItemActions } from '../home/useItemActions';
 import { ShareSheet } from '../share/ShareSheet';
@@ -158,6 +159,15 @@ export function ItemFrame({
             </ToolbarOverlay>
           )}
         </Screen>
+        {panel.content && (
+          <View
+            style={!isWide && [styles.sheetLayer, isEditing && styles.hidden]}
+          >
+            {panel.content.kind === 'chat' && (
+              <SideChat item={item} onClose={panel.closePanel} />
+            )}
+          </View>
+        )}
       </View>
       {itemActions.sheets}
       {isSharing && (
@@ -169,5 +179,8 @@ export function ItemFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  sheetLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  // Hidden instead of unmounted, which would discard a half-written message.
+  hidden: { display: 'none' },
   columns: { flex: 1, flexDirection: 'row' },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -46,7 +47,10 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
     isKeyboardVisible,
     headerProps.onClose,
   );
-  useDismissHandler(headerProps.onClose);
+  // Under a pushed screen, the back button belongs to that screen.
+  const dismissHandler = useIsFocused() && (
+    <DismissHandler onDismiss={headerProps.onClose} />
+  );
   const paddingBottom = isKeyboardVisible ? KEYBOARD_GAP : bottomInset;
 
   if (isWide) {
@@ -59,6 +63,7 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
           { paddingTop: Math.max(insets.top, 4), paddingBottom },
         ]}
       >
+        {dismissHandler}
         <SheetHeader {...headerProps} />
         <View style={styles.content}>{children}</View>
       </View>
@@ -70,6 +75,7 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
       aria-label={headerProps.title}
       style={[styles.sheet, { paddingBottom }, heightStyle]}
     >
+      {dismissHandler}
       <SheetBackground />
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
@@ -80,6 +86,11 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
       <View style={styles.content}>{children}</View>
     </Animated.View>
   );
+}
+
+function DismissHandler({ onDismiss }: { onDismiss(): void }) {
+  useDismissHandler(onDismiss);
+  return null;
 }
 
 function useSheetHeight(isKeyboardVisible: boolean, onClose: () => void) {
