@@ -186,6 +186,32 @@ CREATE TABLE "orphaned_items" (
 	"orphaned_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mentions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"mentioned_id" uuid NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" text NOT NULL,
+	"item_id" uuid,
+	"room_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" text NOT NULL,
+	"item_id" uuid,
+	"room_id" uuid,
+	"thread_id" uuid,
+	"actor_id" uuid NOT NULL,
+	"excerpt" text NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -352,6 +378,13 @@ ALTER TABLE "item_views" ADD CONSTRAINT "item_views_item_id_items_id_fk" FOREIGN
 ALTER TABLE "items" ADD CONSTRAINT "items_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orphaned_items" ADD CONSTRAINT "orphaned_items_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -390,6 +423,13 @@ CREATE INDEX "item_shares_user_id_index" ON "item_shares" USING btree ("user_id"
 CREATE INDEX "item_views_item_id_index" ON "item_views" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "items_workspace_id_updated_at_id_index" ON "items" USING btree ("workspace_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "items_folder_id_updated_at_id_index" ON "items" USING btree ("folder_id","updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "mentions_target_index" ON "mentions" USING btree ("target_id","mentioned_id",coalesce("item_id", "room_id"));--> statement-breakpoint
+CREATE INDEX "mentions_item_id_index" ON "mentions" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "mentions_room_id_index" ON "mentions" USING btree ("room_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_target_index" ON "notifications" USING btree ("target_id","user_id","kind",coalesce("item_id", "room_id"));--> statement-breakpoint
+CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","workspace_id",("read_at" is null),"created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_item_id_index" ON "notifications" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "notifications_room_id_index" ON "notifications" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "attempts_key_created_at_index" ON "attempts" USING btree ("key","created_at");--> statement-breakpoint
 CREATE INDEX "reactions_workspace_id_index" ON "reactions" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "reactions_item_id_index" ON "reactions" USING btree ("item_id");--> statement-breakpoint

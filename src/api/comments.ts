@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { type ApiClient, useApi } from './client';
+import { useToggleReaction } from './reactions';
 import type { Schemas } from './types';
 import { unwrapResponse } from './unwrapResponse';
 
@@ -133,6 +134,22 @@ export function useUpdateComment(itemId: string) {
       ),
     onSuccess: useThreadsCache(itemId).saveComment,
   });
+}
+
+export function useToggleCommentReaction(itemId: string) {
+  const queryClient = useQueryClient();
+  return useToggleReaction('comment', (commentId, update) =>
+    queryClient.setQueryData<CommentThread[]>(getThreadsKey(itemId), threads =>
+      threads?.map(thread => ({
+        ...thread,
+        comments: thread.comments.map(comment =>
+          comment.id === commentId
+            ? { ...comment, reactions: update(comment.reactions) }
+            : comment,
+        ),
+      })),
+    ),
+  );
 }
 
 export function useDeleteComment(itemId: string) {

@@ -6,6 +6,7 @@ import {
 } from '../content/text.ts';
 import { idSchema, timestampSchema } from '../http/common.schemas.ts';
 import { createPageSchema, timeCursorSchema } from '../http/pagination.ts';
+import { reactionGroupSchema } from '../reactions/reactions.schemas.ts';
 
 const MAX_ANCHOR_ID_LENGTH = 256;
 const MAX_RANGE_LENGTH = 1024;
@@ -20,6 +21,7 @@ export const commentSchema = z
     body: z.string(),
     createdAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
+    reactions: z.array(reactionGroupSchema),
   })
   .meta({ id: 'Comment' });
 

@@ -7,11 +7,16 @@ import { Database, type Executor } from '../database/database.ts';
 import { EventHook } from '../events/event-hook.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import type { Item } from '../items/items.tables.ts';
-import type {
-  Comment,
-  CommentThread,
-  CreateCommentInput,
-  CreateThreadInput,
+import { ReactionsService } from '../reactions/reactions.service.ts';
+import { ContentService } from '../sync/content.service.ts';
+import { WorkerPool } from '../workers/worker-pool.ts';
+import { readAnchorTextTask } from './anchor-text.task.ts';
+import {
+  type Comment,
+  type CommentThread,
+  type CreateCommentInput,
+  type CreateThreadInput,
+  quoteSchema,
 } from './comments.schemas.ts';
 import {
   type CommentRow,
@@ -50,6 +55,9 @@ export class CommentsService {
     private readonly database: Database,
     private readonly access: AccessService,
     private readonly threads: ThreadsService,
+    private readonly reactions: ReactionsService,
+    private readonly content: ContentService,
+    private readonly workers: WorkerPool,
   ) {}
 
   async createThread(
@@ -58,10 +66,12 @@ export class CommentsService {
     { id = randomUUID(), body, ...anchor }: CreateThreadInput,
   ): Promise<CommentThread> {
     const item = await this.access.requireItemAccess(actor, itemId, 'write');
+    const quote =
+      anchor.quote ?? (await this.readAnchorQuote(item, anchor.anchorBlockId));
     await this.database.transaction(async transaction => {
       const [thread] = await transaction
         .insert(commentThreads)
-        .values({ id, itemId, createdBy: actor.id, ...anchor })
+        .values({ id, itemId, createdBy: actor.id, ...anchor, quote })
         .onConflictDoNothing()
         .returning();
       if (thread) {
@@ -154,6 +164,7 @@ export class CommentsService {
     await this.database.transaction(async transaction => {
       await lockThread(transaction, threadId);
       await this.commentDeleted.emit(event, transaction);
+      await this.reactions.deleteReactions(transaction, 'comment', [commentId]);
       await transaction.delete(comments).where(eq(comments.id, commentId));
       if (
         (await transaction.$count(
@@ -183,6 +194,23 @@ export class CommentsService {
     for (const values of importedComments) {
       await this.insertComment(transaction, item, thread, values, 'imported');
     }
+  }
+
+  private async readAnchorQuote(
+    item: Item,
+    anchorId: string | null | undefined,
+  ): Promise<string> {
+    if (!anchorId) {
+      return '';
+    }
+    const state = await this.content.readState(item.id);
+    return quoteSchema.parse(
+      await this.workers.runTask(readAnchorTextTask, {
+        state,
+        itemType: item.type,
+        anchorId,
+      }),
+    );
   }
 
   /** Returns false when `values.id` exists. */
@@ -217,7 +245,7 @@ export class CommentsService {
       comment.threadId,
       'write',
     );
-    if (comment.authorId !== actor.id) {
+    if (comment.authorId !== actor.id || comment.importedAuthorName !== null) {
       throw new ApiError('forbidden', 'only the author can change a comment');
     }
     return { item, thread, comment };

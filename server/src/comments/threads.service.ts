@@ -12,6 +12,7 @@ import {
   PAGE_SIZE,
 } from '../http/pagination.ts';
 import type { Item } from '../items/items.tables.ts';
+import { ReactionsService } from '../reactions/reactions.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import type { Comment, CommentThread } from './comments.schemas.ts';
 import { comments, commentThreads, type ThreadRow } from './comments.tables.ts';
@@ -23,7 +24,18 @@ export class ThreadsService {
     private readonly database: Database,
     private readonly access: AccessService,
     private readonly realtime: RealtimeService,
-  ) {}
+    private readonly reactions: ReactionsService,
+  ) {
+    reactions.registerTargetType('comment', async (actor, commentId) => {
+      const { threadId } = await this.getComment(commentId);
+      const { item } = await this.requireThreadAccess(actor, threadId, 'write');
+      return {
+        workspaceId: item.workspaceId,
+        itemId: item.id,
+        announceChange: () => this.announceChange(item.id),
+      };
+    });
+  }
 
   /** Newest first. */
   async listThreads(
@@ -61,11 +73,12 @@ export class ThreadsService {
 
   /** The caller checks access. */
   async getComment(commentId: string): Promise<Comment> {
-    const [row] = await this.database
+    const rows = await this.database
       .select()
       .from(comments)
       .where(eq(comments.id, commentId));
-    return requireFound(row, 'comment');
+    const [comment] = await this.reactions.attachReactions('comment', rows);
+    return requireFound(comment, 'comment');
   }
 
   async setResolved(
@@ -117,9 +130,10 @@ export class ThreadsService {
         ),
       )
       .orderBy(comments.createdAt, comments.id);
+    const allComments = await this.reactions.attachReactions('comment', rows);
     return threads.map(thread => ({
       ...thread,
-      comments: rows.filter(row => row.threadId === thread.id),
+      comments: allComments.filter(comment => comment.threadId === thread.id),
     }));
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { registerSocketPayload } from '../../realtime/socket-payloads.ts';
+import { targetSchema } from '../notifications.schemas.ts';
 
 export const pushMessageSchema = registerSocketPayload(
   'PushMessage',
@@ -9,19 +10,11 @@ export const pushMessageSchema = registerSocketPayload(
     userId: z
       .string()
       .describe('The recipient; the app ignores a push for another account.'),
-    workspaceId: z.string(),
     notificationId: z
       .string()
       .nullable()
       .describe('Null for a direct message.'),
-    target: z.object({
-      itemId: z.string().nullable(),
-      anchorId: z.string().nullable(),
-      threadId: z.string().nullable(),
-      versionId: z.string().nullable(),
-      roomId: z.string().nullable(),
-      messageId: z.string().nullable(),
-    }),
+    target: targetSchema,
   }),
 );
 

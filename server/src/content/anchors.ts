@@ -1,0 +1,37 @@
+import type * as Y from 'yjs';
+import { flattenBlocks, getBlockText, readBlocks } from './document/blocks.ts';
+import { readCellContent } from './sheet/cell-content.ts';
+import { getSheetModel } from './sheet/sheet-model.ts';
+
+export type AnchoredItemType = 'doc' | 'sheet' | 'deck';
+
+/** Returns the text at a comment thread's anchor, or undefined when the anchor no longer exists. */
+export type AnchorReader = (anchorId: string) => string | undefined;
+
+/** The reader is valid until `doc` changes. */
+export function createAnchorReader(
+  doc: Y.Doc,
+  itemType: AnchoredItemType,
+): AnchorReader {
+  return itemType === 'sheet' ? createCellReader(doc) : createBlockReader(doc);
+}
+
+function createBlockReader(doc: Y.Doc): AnchorReader {
+  const blockById = new Map(
+    flattenBlocks(readBlocks(doc)).map(block => [block.id, block]),
+  );
+  return blockId => {
+    const block = blockById.get(blockId);
+    return block && getBlockText(block);
+  };
+}
+
+function createCellReader(doc: Y.Doc): AnchorReader {
+  const model = getSheetModel(doc);
+  return cellKey => {
+    const address = model.findCell(cellKey);
+    return address
+      ? readCellContent(model, address.tabId, address).raw
+      : undefined;
+  };
+}

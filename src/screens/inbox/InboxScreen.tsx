@@ -1,0 +1,142 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  type Notification,
+  useMarkNotificationsRead,
+  useNotifications,
+  useUnreadNotificationCount,
+} from '../../api/inbox';
+import { Button } from '../../components/Button';
+import { CardSegment } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/Skeleton';
+import {
+  isPermissionTrigger,
+  usePushRegistration,
+} from '../../notifications/usePushRegistration';
+import { useWorkspaceId } from '../../store/hooks';
+import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
+import { QueryLoadError } from '../connection/QueryLoadError';
+import { NotificationRow } from './NotificationRow';
+
+export function InboxScreen() {
+  const workspaceId = useWorkspaceId();
+  const {
+    data: notifications,
+    isError,
+    refetch,
+    fetchNextPage,
+  } = useNotifications(useIsFocused());
+  const { mutate: markRead } = useMarkNotificationsRead();
+  const { requestPermission } = usePushRegistration();
+
+  // Covers a first mention or share that arrived while the app was closed.
+  const hasPermissionTrigger = notifications?.some(isPermissionTrigger);
+  useEffect(() => {
+    if (hasPermissionTrigger) {
+      requestPermission();
+    }
+  }, [hasPermissionTrigger, requestPermission]);
+
+  const actions = notifications?.some(({ readAt }) => !readAt) && (
+    <Button
+      label="Mark all read"
+      icon="checkmark-done"
+      variant="outline"
+      isSmall
+      onPress={() => markRead({ workspaceId })}
+    />
+  );
+  return (
+    <Screen header={<ScreenHeader title="Inbox" actions={actions} />}>
+      {notifications ? (
+        <NotificationList
+          notifications={notifications}
+          onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+        />
+      ) : isError ? (
+        <QueryLoadError subject="your inbox" onRetry={refetch} />
+      ) : (
+        <View style={styles.content}>
+          <SectionHeader title="New" />
+          <SkeletonList />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+function NotificationList({
+  notifications,
+  onEndReached,
+}: {
+  notifications: Notification[];
+  onEndReached(): void;
+}) {
+  const unreadCount = useUnreadNotificationCount();
+  if (notifications.length === 0) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="spreadsheet"
+        title="You’re all caught up"
+        message="Mentions, replies, shares and agent edits will show up here."
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={listSectionRows(notifications)}
+      keyExtractor={row => row.notification.id}
+      contentContainerStyle={styles.content}
+      // A new notification must appear at the top instead of above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      renderItem={({ item: { notification, isFirst, isLast } }) => (
+        <>
+          {isFirst &&
+            (notification.readAt ? (
+              <SectionHeader title="Earlier" />
+            ) : (
+              <SectionHeader title="New" count={unreadCount || undefined} />
+            ))}
+          <CardSegment isFirst={isFirst} isLast={isLast}>
+            <NotificationRow
+              key={notification.id}
+              notification={notification}
+            />
+          </CardSegment>
+        </>
+      )}
+    />
+  );
+}
+
+/** Sorts again, because a row that was just marked read is still at its position among the unread. */
+function listSectionRows(notifications: Notification[]) {
+  const sorted = [...notifications].sort((left, right) =>
+    right.createdAt.localeCompare(left.createdAt),
+  );
+  return [
+    sorted.filter(row => !row.readAt),
+    sorted.filter(row => row.readAt),
+  ].flatMap(section =>
+    section.map((notification, index) => ({
+      notification,
+      isFirst: index === 0,
+      isLast: index === section.length - 1,
+    })),
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: gutters.list,
+    paddingBottom: LIST_BOTTOM_PADDING,
+  },
+});
