@@ -20,6 +20,9 @@ test('sign-in to the first document', async ({ page, backend }) => {
   await page.getByLabel('Your name').fill('Maya Chen');
   await captureScreen(page, 'sign-in-name');
   await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText('Skip the code next time')).toBeVisible();
+  await captureScreen(page, 'passkey-offer');
+  await page.getByRole('button', { name: 'Not now' }).click();
   await expect(page.getByText('A place for your team')).toBeVisible();
   await captureScreen(page, 'workspace-picker-empty');
 
@@ -30,19 +33,7 @@ test('sign-in to the first document', async ({ page, backend }) => {
   await expect(page.getByText('Create your first document')).toBeVisible();
   await captureScreen(page, 'home-empty');
 
-  await page.getByRole('tab', { name: 'Workspace' }).click();
-  await page.getByRole('button', { name: 'Invite teammates' }).click();
-  await expect(
-    page.getByRole('button', { name: 'Share code' }),
-  ).toBeInViewport();
-  await captureScreen(page, 'invite-code');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('tab', { name: 'Home' }).click();
-
   await page.getByRole('button', { name: 'New doc' }).click();
   await typeAtEnd(page, 'We leave Pier 9 on February 20.');
   await captureScreen(page, 'document-new');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Create', exact: true }).click();
-  await captureScreen(page, 'home-create-menu');
 });

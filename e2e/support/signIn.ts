@@ -25,6 +25,7 @@ export async function signUpThroughScreens(
   await signInThroughScreens(page, backend, email);
   await page.getByLabel('Your name').fill(displayName);
   await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText('Skip the code next time')).toBeVisible();
 }
 
 export function getWorkspaceRow(page: Page) {

@@ -1,6 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useWorkspaceId } from '../store/hooks';
+import { useCallback } from 'react';
+import { useAppSelector, useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
+import { applyPendingTitle } from './items';
 import type { Item } from './types';
 import { unwrapResponse } from './unwrapResponse';
 
@@ -11,6 +13,7 @@ function getFavoritesKey(workspaceId: string) {
 export function useFavorites() {
   const api = useApi();
   const workspaceId = useWorkspaceId();
+  const pendingItems = useAppSelector(state => state.pendingItems);
   return useQuery({
     queryKey: getFavoritesKey(workspaceId),
     queryFn: async () =>
@@ -19,6 +22,11 @@ export function useFavorites() {
           api.GET('/favorites', { params: { query: { workspaceId } } }),
         )
       ).data,
+    select: useCallback(
+      (items: Item[]) =>
+        items.map(item => applyPendingTitle(item, pendingItems)),
+      [pendingItems],
+    ),
   });
 }
 

@@ -53,14 +53,18 @@ export function useUpdateFolder(folderId: string) {
   });
 }
 
-export function useDeleteFolder(folderId: string) {
+export function useDeleteFolder(folderId: string, onDeleted: () => void) {
   const api = useApi();
+  const invalidateItems = useInvalidateQueries(['items']);
   return useMutation({
     mutationFn: () =>
       unwrapResponse(
         api.DELETE('/folders/{id}', { params: { path: { id: folderId } } }),
       ),
-    onSuccess: useInvalidateQueries(['items']),
+    onSuccess: () => {
+      onDeleted();
+      invalidateItems();
+    },
   });
 }
 

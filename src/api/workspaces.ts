@@ -1,7 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './client';
 import { unwrapResponse } from './unwrapResponse';
-import type { Workspace } from './types';
+import type { Schemas, Workspace } from './types';
+import { useInvalidateQueries } from './useInvalidateQueries';
 
 const WORKSPACES_KEY = ['workspaces', 'list'];
 
@@ -13,13 +14,17 @@ export function useWorkspaces() {
   });
 }
 
-function useCacheWorkspace() {
+export function useCacheWorkspace() {
   const queryClient = useQueryClient();
-  return (workspace: Workspace) =>
+  return async (workspace: Workspace) => {
+    // A response from before the change would replace it.
+    await queryClient.cancelQueries({ queryKey: WORKSPACES_KEY });
     queryClient.setQueryData<Workspace[]>(WORKSPACES_KEY, (workspaces = []) => [
       ...workspaces.filter(({ id }) => id !== workspace.id),
       workspace,
     ]);
+    queryClient.invalidateQueries({ queryKey: WORKSPACES_KEY });
+  };
 }
 
 export function useCreateWorkspace() {
@@ -42,14 +47,26 @@ export function useJoinWorkspace() {
   });
 }
 
-export function useCreateInvite(workspaceId: string) {
+export function useUpdateWorkspace(id: string) {
   const api = useApi();
   return useMutation({
+    meta: { handlesErrors: true },
+    mutationFn: (body: Schemas['UpdateWorkspace']) =>
+      unwrapResponse(
+        api.PATCH('/workspaces/{id}', { params: { path: { id } }, body }),
+      ),
+    onSuccess: useCacheWorkspace(),
+  });
+}
+
+export function useDeleteWorkspace(id: string) {
+  const api = useApi();
+  return useMutation({
+    meta: { handlesErrors: true },
     mutationFn: () =>
       unwrapResponse(
-        api.POST('/workspaces/{id}/invites', {
-          params: { path: { id: workspaceId } },
-        }),
+        api.DELETE('/workspaces/{id}', { params: { path: { id } } }),
       ),
+    onSuccess: useInvalidateQueries(WORKSPACES_KEY),
   });
 }

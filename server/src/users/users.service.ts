@@ -37,6 +37,7 @@ export class UsersService {
       .set(changes)
       .where(eq(users.id, userId))
       .returning();
+    this.realtime.invalidateForUser(userId, ['users']);
     const rows = await this.database
       .select()
       .from(memberships)

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { SIGN_IN_CODE_LENGTH } from '#content/limits';
 import { useRequestCode, useVerifyCode } from '../../api/auth';
+import { hasErrorCode } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
@@ -53,7 +54,12 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
         { email, code: nextCode, requestId },
         {
           onSuccess: session => dispatch(signedIn(session)),
-          onError: () => triggerHaptic('notificationError'),
+          onError: error => {
+            triggerHaptic('notificationError');
+            if (hasErrorCode(error, 'forbidden')) {
+              navigation.navigate('SignIn', undefined, { pop: true });
+            }
+          },
         },
       );
     }

@@ -9,6 +9,7 @@ import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { useSingleFieldForm } from '../../components/useSingleFieldForm';
 import { describeSignInError } from './describeSignInError';
+import { PasskeySignIn } from './PasskeySignIn';
 
 export function SignInScreen() {
   const navigation = useNavigation();
@@ -53,6 +54,7 @@ export function SignInScreen() {
         isPending={isSubmitting}
         onPress={submitForm}
       />
+      <PasskeySignIn />
     </FormScreen>
   );
 }

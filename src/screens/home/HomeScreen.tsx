@@ -1,36 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
-import { useCreateItem, useItems, useRecentItems } from '../../api/items';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card, CardSegment } from '../../components/Card';
 import { CreateButton } from '../../components/CreateButton';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadError } from '../../components/LoadError';
 import { Wordmark } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
-import { ItemTile } from '../../components/Tile';
 import { useTabBarClearance } from '../../components/useBottomInset';
-import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
-import { UNTITLED } from '../item/itemTitle';
+import { gutters } from '../../theme/layout';
+import { QueryLoadError } from '../connection/QueryLoadError';
+import { ContentList } from './ContentList';
+import { FavoritesSection } from './FavoritesSection';
 import { FirstDocumentIllustration } from './FirstDocumentIllustration';
-import { ItemRow } from './ItemRow';
+import { RecentSection } from './RecentSection';
+import { useCreateActions } from './useCreateActions';
+import { useFolderContent } from './useFolderContent';
+import { type RowHandlers, useRowHandlers } from './useRowHandlers';
 
 export function HomeScreen() {
-  const navigation = useNavigation();
-  const createItem = useCreateItem();
-  const bottomOffset = useTabBarClearance();
-
-  function createDocument() {
-    createItem.mutate(
-      { type: 'doc', title: UNTITLED },
-      { onSuccess: item => navigation.navigate('Item', { itemId: item.id }) },
-    );
-  }
-
+  const { actions, sheets, createAndOpenItem } = useCreateActions(null);
+  const { rowHandlers, rowMenu } = useRowHandlers();
   return (
     <Screen
       header={
@@ -39,94 +29,85 @@ export function HomeScreen() {
         </ScreenHeader>
       }
     >
-      <HomeContent onCreateDocument={createDocument} />
-      <CreateButton
-        bottomOffset={bottomOffset}
-        actions={[
-          {
-            label: 'New doc',
-            leading: <ItemTile type="doc" />,
-            onPress: createDocument,
-          },
-        ]}
+      <HomeContent
+        rowHandlers={rowHandlers}
+        onCreateDocument={() => createAndOpenItem('doc')}
       />
+      <CreateButton bottomOffset={useTabBarClearance()} actions={actions} />
+      {sheets}
+      {rowMenu}
     </Screen>
   );
 }
 
-function HomeContent({ onCreateDocument }: { onCreateDocument(): void }) {
-  const navigation = useNavigation();
-  const { data: items, isError, refetch, fetchNextPage } = useItems();
-  const { data: recentItems = [] } = useRecentItems();
-  if (!items) {
+interface HomeContentProps {
+  rowHandlers: RowHandlers;
+  onCreateDocument(): void;
+}
+
+function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
+  const { content, isEmpty, isError, refetch, fetchNextPage } =
+    useFolderContent(null);
+  const sections = (
+    <>
+      <FavoritesSection rowHandlers={rowHandlers} />
+      <RecentSection rowHandlers={rowHandlers} />
+    </>
+  );
+  if (!content) {
     return isError ? (
-      <LoadError subject="your workspace" onRetry={refetch} />
+      <QueryLoadError subject="your workspace" onRetry={refetch} />
     ) : (
-      <View style={styles.content}>
-        <SectionHeader title="Recent" />
-        <SkeletonList />
+      <View>
+        {sections}
+        <View style={styles.section}>
+          <SectionHeader title="Folders" />
+          <SkeletonList />
+        </View>
       </View>
     );
   }
-  if (items.length === 0) {
+  if (isEmpty) {
     return (
-      <EmptyState
-        illustration={<FirstDocumentIllustration />}
-        title="Create your first document"
-        message="Write a plan, add a live table, and invite your team to edit it with you."
-      >
-        <Button
-          label="New doc"
-          icon="add"
-          onPress={onCreateDocument}
-          style={styles.action}
-        />
-      </EmptyState>
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          illustration={<FirstDocumentIllustration />}
+          title="Create your first document"
+          message="Write a plan, add a live table, and invite your team to edit it with you."
+        >
+          <Button
+            label="New doc"
+            icon="add"
+            onPress={onCreateDocument}
+            style={styles.action}
+          />
+        </EmptyState>
+      </ScrollView>
     );
   }
+  const hasFolders = content.folders.length > 0;
   return (
-    <FlashList
-      data={items}
-      keyExtractor={item => item.id}
-      contentContainerStyle={styles.content}
-      onEndReached={fetchNextPage}
-      ListHeaderComponent={
+    <ContentList
+      {...content}
+      itemsTitle={hasFolders ? 'Not in a folder' : 'All items'}
+      header={
         <>
-          {recentItems.length > 0 && (
-            <>
-              <SectionHeader title="Recent" />
-              <Card>
-                {recentItems.map(item => (
-                  <ItemRow
-                    key={item.id}
-                    item={item}
-                    onPress={() =>
-                      navigation.navigate('Item', { itemId: item.id })
-                    }
-                  />
-                ))}
-              </Card>
-            </>
+          {sections}
+          {hasFolders && (
+            <View style={styles.section}>
+              <SectionHeader title="Folders" />
+            </View>
           )}
-          <SectionHeader title="All items" />
         </>
       }
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-          <ItemRow
-            item={item}
-            onPress={() => navigation.navigate('Item', { itemId: item.id })}
-          />
-        </CardSegment>
-      )}
+      rowHandlers={rowHandlers}
+      onEndReached={fetchNextPage}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: gutters.list,
-    paddingBottom: LIST_BOTTOM_PADDING,
-  },
+  section: { paddingHorizontal: gutters.list },
+  emptyContent: { flexGrow: 1, paddingBottom: 48 },
   action: { minWidth: 260 },
 });

@@ -6,12 +6,12 @@ import type { Item } from '../../api/types';
 import { BottomSheet } from '../../components/BottomSheet';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadError } from '../../components/LoadError';
 import { SkeletonList } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
 import { ITEM_TYPE_APPEARANCES } from '../../components/Tile';
 import { useBottomInset } from '../../components/useBottomInset';
 import { CARD_GAP, gutters } from '../../theme/layout';
+import { QueryLoadError } from '../connection/QueryLoadError';
 import { ItemRow } from './ItemRow';
 
 interface ItemPickerSheetProps {
@@ -50,7 +50,7 @@ export function ItemPickerSheet({
 
   function renderEmptyState() {
     if (!data && isError) {
-      return <LoadError subject="your items" onRetry={refetch} />;
+      return <QueryLoadError subject="your items" onRetry={refetch} />;
     }
     if (!data || isFilterIncomplete) {
       return <SkeletonList />;

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { ItemTile } from '../../components/Tile';
 import { formatRelativeTime } from '../../formatting/formatTime';
+import { useIsItemUnsynced } from '../../session/unsyncedHooks';
 
 interface ItemRowProps extends Pick<ListRowProps, 'onPress' | 'onOpenMenu'> {
   item: Item;
@@ -12,10 +13,15 @@ interface ItemRowProps extends Pick<ListRowProps, 'onPress' | 'onOpenMenu'> {
 
 export function ItemRow({ item, ...handlers }: ItemRowProps) {
   const { getParticipant } = useParticipants();
+  const isUnsynced = useIsItemUnsynced(item.id);
   return (
     <ListRow
       title={item.title}
-      subtitle={`${getShortName(getParticipant(item.updatedBy))} · ${formatRelativeTime(item.updatedAt)}`}
+      subtitle={
+        isUnsynced
+          ? 'Not synced yet'
+          : `${getShortName(getParticipant(item.updatedBy))} · ${formatRelativeTime(item.updatedAt)}`
+      }
       leading={<ItemTile type={item.type} />}
       trailing={
         item.visibility === 'restricted' && (

@@ -12,7 +12,6 @@ import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { LoadError } from '../../components/LoadError';
 import { Notice } from '../../components/Notice';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { SkeletonList } from '../../components/Skeleton';
@@ -20,6 +19,7 @@ import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
 import { showToast } from '../../components/Toast';
 import { gutters, TAP_TARGET_SIZE } from '../../theme/layout';
+import { QueryLoadError } from '../connection/QueryLoadError';
 
 interface MoveSheetProps {
   name: string;
@@ -91,7 +91,7 @@ export function MoveSheet({
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           !folders && isError ? (
-            <LoadError subject="your folders" onRetry={refetch} />
+            <QueryLoadError subject="your folders" onRetry={refetch} />
           ) : (
             emptyContent
           )

@@ -1,1 +1,7 @@
-export const homeScreens = {};
+import { FolderScreen } from './FolderScreen';
+import { TrashScreen } from './TrashScreen';
+
+export const homeScreens = {
+  Folder: { screen: FolderScreen, linking: 'folders/:folderId' },
+  Trash: { screen: TrashScreen, linking: 'trash' },
+};

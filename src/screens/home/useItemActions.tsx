@@ -4,12 +4,14 @@ import { MAX_TITLE_LENGTH } from '#content/limits';
 import { truncateText } from '#content/text';
 import { useDuplicateItem } from '../../api/duplication';
 import { describeError } from '../../api/errors';
-import { useUpdateItem } from '../../api/items';
+import { useDiscardPendingItem, useUpdateItem } from '../../api/items';
 import { useRestoreItem, useTrashItem } from '../../api/trash';
 import type { Item } from '../../api/types';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { MenuAction } from '../../components/ContextMenu';
 import { TextPromptSheet } from '../../components/TextPromptSheet';
 import { showToast } from '../../components/Toast';
+import { ShareSheet } from '../share/ShareSheet';
 import { useFavoriteAction } from './FavoriteButton';
 import { MoveSheet } from './MoveSheet';
 
@@ -31,12 +33,17 @@ export function useItemActions(
   { extraActions = [], onTrashed }: ItemActionOptions = {},
 ) {
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'rename' | 'move'>();
+  const [openSheet, setOpenSheet] = useState<
+    'rename' | 'move' | 'share' | 'discard'
+  >();
   const updateItem = useUpdateItem();
   const duplicateItem = useDuplicateItem();
   const trashItem = useTrashItem();
   const restoreItem = useRestoreItem();
+  const discardPendingItem = useDiscardPendingItem(item.id);
   const closeSheet = () => setOpenSheet(undefined);
+  const openRename = () => setOpenSheet('rename');
+  const openShare = () => setOpenSheet('share');
 
   function createCopy() {
     duplicateItem.mutate(item.id, {
@@ -68,7 +75,7 @@ export function useItemActions(
     {
       label: 'Rename',
       icon: 'pencil-outline',
-      onPress: () => setOpenSheet('rename'),
+      onPress: openRename,
     },
     {
       label: 'Move to…',
@@ -76,12 +83,13 @@ export function useItemActions(
       onPress: () => setOpenSheet('move'),
     },
     { label: 'Duplicate', icon: 'copy-outline', onPress: createCopy },
+    { label: 'Share', icon: 'share-outline', onPress: openShare },
     ...extraActions,
     {
       label: 'Delete',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: moveToTrash,
+      onPress: discardPendingItem ? () => setOpenSheet('discard') : moveToTrash,
     },
   ];
   const sheets = (
@@ -108,7 +116,22 @@ export function useItemActions(
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'share' && <ShareSheet item={item} onClose={closeSheet} />}
+      {openSheet === 'discard' && discardPendingItem && (
+        <ConfirmSheet
+          title={`Delete ${quoteTitle(item.title)}?`}
+          message="It hasn’t synced yet, so it won’t go to Trash. This can’t be undone."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => {
+            closeSheet();
+            onTrashed?.();
+            discardPendingItem();
+          }}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
-  return { actions, sheets };
+  return { actions, sheets, openRename, openShare };
 }

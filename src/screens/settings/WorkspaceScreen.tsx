@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { useCreateInvite } from '../../api/workspaces';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,26 +10,30 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { WorkspaceTile } from '../../components/Tile';
 import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
-import { useSignOut } from '../../session/useSignOut';
-import {
-  useAppDispatch,
-  useCurrentUser,
-  useWorkspaceId,
-} from '../../store/hooks';
+import { useAppDispatch, useCurrentUser } from '../../store/hooks';
 import { workspaceSelected } from '../../store/preferencesSlice';
-import { CARD_GAP, gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
 import { PLAN_NAMES } from '../workspaces/planNames';
-import { InviteCodeSheet } from './InviteCodeSheet';
+import { useSignOutPrompt } from '../workspaces/useSignOutPrompt';
+import { AppearanceRow } from './AppearanceRow';
+import { settingsStyles } from './settingsStyles';
+import { WorkspaceMenu } from './WorkspaceMenu';
 
 export function WorkspaceScreen() {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const workspace = useCurrentWorkspace();
-  const createInvite = useCreateInvite(useWorkspaceId());
-  const signOut = useSignOut();
+  const { requestSignOut, signOutSheet } = useSignOutPrompt();
   return (
-    <Screen header={<ScreenHeader title="Workspace" />}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <Screen
+      header={
+        <ScreenHeader
+          title="Workspace"
+          actions={workspace && <WorkspaceMenu workspace={workspace} />}
+        />
+      }
+    >
+      <ScrollView contentContainerStyle={settingsStyles.content}>
         {workspace ? (
           <Card>
             <ListRow
@@ -52,47 +56,50 @@ export function WorkspaceScreen() {
         ) : (
           <SkeletonList rowCount={1} />
         )}
-        {workspace && workspace.role !== 'member' && (
-          <Card style={styles.nextCard}>
+        <Card style={settingsStyles.nextCard}>
+          {workspace && workspace.role !== 'member' && (
             <ListRow
-              title="Invite teammates"
-              icon="person-add-outline"
+              title="Plan & members"
+              icon="people-outline"
+              value={String(workspace.memberCount)}
               hasChevron
-              onPress={createInvite.mutate}
+              onPress={() => navigation.navigate('PlanMembers')}
             />
-          </Card>
-        )}
+          )}
+          <ListRow
+            title="Trash"
+            icon="trash-outline"
+            hasChevron
+            onPress={() => navigation.navigate('Trash')}
+          />
+        </Card>
         <SectionHeader title="Your account" />
         <Card>
           <ListRow
             title={user.displayName}
             subtitle={user.email}
             leading={<Avatar subject={user} />}
+            hasChevron
+            onPress={() => navigation.navigate('Profile')}
           />
         </Card>
-        <Card style={styles.nextCard}>
+        <Card style={settingsStyles.nextCard}>
+          <ListRow
+            title="Passkey"
+            icon="finger-print"
+            value={user.passkeyEnabled ? 'On' : 'Off'}
+            hasChevron
+            onPress={() => navigation.navigate('Passkeys')}
+          />
+          <AppearanceRow />
           <ListRow
             title="Sign out"
             icon="log-out-outline"
-            onPress={signOut.mutate}
+            onPress={requestSignOut}
           />
         </Card>
       </ScrollView>
-      {createInvite.data && (
-        <InviteCodeSheet
-          code={createInvite.data.code}
-          onClose={createInvite.reset}
-        />
-      )}
+      {signOutSheet}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    paddingTop: 4,
-    paddingHorizontal: gutters.list,
-    paddingBottom: LIST_BOTTOM_PADDING,
-  },
-  nextCard: { marginTop: CARD_GAP },
-});

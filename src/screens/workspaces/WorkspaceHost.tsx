@@ -1,9 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { useSyncCurrentUser } from '../../api/users';
 import { useWorkspaces } from '../../api/workspaces';
+import {
+  addUpgradeRequestListener,
+  type UpgradeReason,
+} from '../../billing/showUpgradeSheet';
 import { showToast } from '../../components/Toast';
+import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { workspaceSelected } from '../../store/preferencesSlice';
+import { ChatSession } from '../chat/ChatSession';
+import { UpgradeSheet } from './UpgradeSheet';
 
 /** What belongs to the current workspace as a whole and to none of its screens. */
 export function WorkspaceHost() {
@@ -16,8 +24,23 @@ export function WorkspaceHost() {
 }
 
 function CurrentWorkspaceHost({ workspaceId }: { workspaceId: string }) {
+  const workspace = useCurrentWorkspace();
+  const [upgradeReason, setUpgradeReason] = useState<UpgradeReason>();
+  useEffect(() => addUpgradeRequestListener(setUpgradeReason), []);
   useExitLostWorkspace(workspaceId);
-  return null;
+  useSyncCurrentUser();
+  return (
+    <>
+      <ChatSession />
+      {workspace && upgradeReason && (
+        <UpgradeSheet
+          workspace={workspace}
+          reason={upgradeReason}
+          onClose={() => setUpgradeReason(undefined)}
+        />
+      )}
+    </>
+  );
 }
 
 /** Returns to the picker when the user was removed from the workspace or it was deleted. */

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { LoadError } from '../../components/LoadError';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
@@ -14,15 +13,16 @@ import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { WorkspaceTile } from '../../components/Tile';
 import { formatCount } from '../../formatting/formatCount';
-import { useSignOut } from '../../session/useSignOut';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
 import { workspaceSelected } from '../../store/preferencesSlice';
 import { gutters } from '../../theme/layout';
+import { QueryLoadError } from '../connection/QueryLoadError';
 import { PLAN_NAMES } from './planNames';
+import { useSignOutPrompt } from './useSignOutPrompt';
 
 export function WorkspacePickerScreen() {
   const navigation = useNavigation();
-  const signOut = useSignOut();
+  const { requestSignOut, isSigningOut, signOutSheet } = useSignOutPrompt();
   const header = (
     <ScreenHeader
       actions={
@@ -30,8 +30,8 @@ export function WorkspacePickerScreen() {
           label="Sign out"
           variant="outline"
           isSmall
-          isPending={signOut.isPending}
-          onPress={signOut.mutate}
+          isPending={isSigningOut}
+          onPress={requestSignOut}
         />
       }
     >
@@ -55,6 +55,7 @@ export function WorkspacePickerScreen() {
           onPress={() => navigation.navigate('JoinWorkspace')}
         />
       </ScreenFooter>
+      {signOutSheet}
     </Screen>
   );
 }
@@ -64,7 +65,7 @@ function WorkspaceList() {
   const { email } = useCurrentUser();
   const { data: workspaces, isError, refetch } = useWorkspaces();
   if (!workspaces && isError) {
-    return <LoadError subject="your workspaces" onRetry={refetch} />;
+    return <QueryLoadError subject="your workspaces" onRetry={refetch} />;
   }
   if (workspaces?.length === 0) {
     return (

@@ -1,0 +1,268 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { items } from '../../src/items/items.tables.ts';
+import { invites } from '../../src/workspaces/workspaces.tables.ts';
+import {
+  appendParagraph,
+  createTestItem,
+  createTestUser,
+  createTestWorkspace,
+} from '../support/factories.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { collectEvents, openReplica } from '../support/test-socket.ts';
+import { countStatuses, listIds } from '../support/workspace-factories.ts';
+
+const server = useTestServer();
+
+async function createInvite({ owner, workspace }) {
+  const response = await owner
+    .post(`/workspaces/${workspace.id}/invites`)
+    .expect(201);
+  return response.body;
+}
+
+function removeMember({ owner, member, workspace }) {
+  return owner
+    .delete(`/workspaces/${workspace.id}/members/${member.id}`)
+    .expect(204);
+}
+
+describe('workspaces', () => {
+  it('creates one workspace for a repeated id', async () => {
+    const user = await createTestUser(server);
+    const id = randomUUID();
+
+    await user.post('/workspaces', { id, name: 'Ops' }).expect(201);
+    await user.post('/workspaces', { id, name: 'Ops' }).expect(201);
+
+    expect(await listIds(user, '/workspaces')).toEqual([id]);
+  });
+
+  it('refuses a name of 61 characters', async () => {
+    const { owner, workspace } = await createTestWorkspace(server);
+
+    await owner
+      .patch(`/workspaces/${workspace.id}`, { name: 'a'.repeat(61) })
+      .expect(400);
+  });
+
+  it('deletes a workspace with its items and tells the open apps', async () => {
+    const { owner, member, workspace } = await createTestWorkspace(server);
+    await createTestItem(owner, workspace);
+    const events = collectEvents(await member.connectSocket(), 'revoked');
+
+    await owner.delete(`/workspaces/${workspace.id}`).expect(204);
+
+    expect(
+      await server.database.$count(items, eq(items.workspaceId, workspace.id)),
+    ).toBe(0);
+    await expect
+      .poll(() => events)
+      .toContainEqual({ kind: 'workspace', id: workspace.id });
+  });
+});
+
+describe('invite codes', () => {
+  it('ignores case and dashes', async () => {
+    const { code } = await createInvite(await createTestWorkspace(server));
+    const user = await createTestUser(server);
+
+    await user
+      .post('/workspaces/join', {
+        code: `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase(),
+      })
+      .expect(200);
+  });
+
+  it('refuses an expired code', async () => {
+    const { id, code } = await createInvite(await createTestWorkspace(server));
+    await server.database
+      .update(invites)
+      .set({ expiresAt: new Date(0) })
+      .where(eq(invites.id, id));
+    const user = await createTestUser(server);
+
+    await user.post('/workspaces/join', { code }).expect(404);
+  });
+
+  it('refuses a revoked code', async () => {
+    const team = await createTestWorkspace(server);
+    const { id, code } = await createInvite(team);
+    await team.owner
+      .delete(`/workspaces/${team.workspace.id}/invites/${id}`)
+      .expect(204);
+    const user = await createTestUser(server);
+
+    await user.post('/workspaces/join', { code }).expect(404);
+  });
+
+  it('refuses a right code after ten wrong ones', async () => {
+    const { code } = await createInvite(await createTestWorkspace(server));
+    const user = await createTestUser(server);
+    await Promise.all(
+      Array.from({ length: 10 }, () =>
+        user.post('/workspaces/join', { code: '00000000' }).expect(404),
+      ),
+    );
+
+    await user.post('/workspaces/join', { code }).expect(429);
+  });
+
+  it('stops concurrent joins at 50 members', async () => {
+    const team = await createTestWorkspace(server);
+    const { code } = await createInvite(team);
+    const users = await Promise.all(
+      Array.from({ length: 55 }, () => createTestUser(server)),
+    );
+
+    const responses = await Promise.all(
+      users.map(user => user.post('/workspaces/join', { code })),
+    );
+
+    expect(countStatuses(responses)).toEqual({ 200: 48, 403: 7 });
+    expect(responses.find(response => !response.ok).body.reason).toBe(
+      'member_limit_reached',
+    );
+  });
+});
+
+describe('removing a member', () => {
+  it('stops their open socket at once', async () => {
+    const team = await createTestWorkspace(server);
+    const item = await createTestItem(team.owner, team.workspace);
+    const memberSocket = await team.member.connectSocket();
+    const memberReplica = await openReplica(memberSocket, item.id);
+    const ownerReplica = await openReplica(
+      await team.owner.connectSocket(),
+      item.id,
+    );
+    const updates = collectEvents(memberSocket, 'crdt:update');
+
+    await removeMember(team);
+    await ownerReplica.editDoc(doc => appendParagraph(doc, 'Confidential'));
+    const acknowledgement = await memberReplica.editDoc(doc =>
+      appendParagraph(doc, 'Late'),
+    );
+
+    expect(acknowledgement.error.code).toBe('not_found');
+    expect(updates).toEqual([]);
+  });
+
+  it('takes the workspace and its items out of their lists', async () => {
+    const team = await createTestWorkspace(server);
+    const item = await createTestItem(team.member, team.workspace);
+
+    await removeMember(team);
+
+    expect(await listIds(team.member, '/workspaces')).toEqual([]);
+    await team.member.get(`/items/${item.id}`).expect(404);
+    for (const path of [
+      '/items',
+      '/items/recent',
+      '/items/trash',
+      '/favorites',
+      '/folders',
+    ]) {
+      await team.member
+        .get(`${path}?workspaceId=${team.workspace.id}`)
+        .expect(404);
+    }
+  });
+
+  it('revokes the open invite codes', async () => {
+    const team = await createTestWorkspace(server);
+    const { code } = await createInvite(team);
+
+    await removeMember(team);
+
+    await team.member.post('/workspaces/join', { code }).expect(404);
+  });
+
+  it('keeps the invite codes when a member leaves', async () => {
+    const team = await createTestWorkspace(server);
+    const { code } = await createInvite(team);
+
+    await team.member
+      .delete(`/workspaces/${team.workspace.id}/members/${team.member.id}`)
+      .expect(204);
+
+    await team.member.post('/workspaces/join', { code }).expect(200);
+  });
+});
+
+describe('ownership', () => {
+  it('makes the previous owner an admin after a transfer', async () => {
+    const { owner, member, workspace } = await createTestWorkspace(server);
+
+    await owner
+      .put(`/workspaces/${workspace.id}/owner`, { userId: member.id })
+      .expect(204);
+
+    expect((await owner.get(`/workspaces/${workspace.id}`)).body).toMatchObject(
+      { ownerId: member.id, role: 'admin' },
+    );
+    expect((await member.get(`/workspaces/${workspace.id}`)).body.role).toBe(
+      'owner',
+    );
+  });
+
+  it('keeps the owner when the new one is not a member', async () => {
+    const { owner, workspace } = await createTestWorkspace(server);
+    const outsider = await createTestUser(server);
+
+    await owner
+      .put(`/workspaces/${workspace.id}/owner`, { userId: outsider.id })
+      .expect(404);
+
+    expect((await owner.get(`/workspaces/${workspace.id}`)).body.role).toBe(
+      'owner',
+    );
+  });
+
+  it('keeps an admin from removing or demoting the owner', async () => {
+    const { owner, member, workspace } = await createTestWorkspace(server, {
+      plan: 'business',
+    });
+    await owner
+      .patch(`/workspaces/${workspace.id}/members/${member.id}`, {
+        role: 'admin',
+      })
+      .expect(204);
+    const ownerPath = `/workspaces/${workspace.id}/members/${owner.id}`;
+
+    await member.delete(ownerPath).expect(403);
+    await member.patch(ownerPath, { role: 'member' }).expect(403);
+  });
+
+  it('keeps the owner from leaving', async () => {
+    const { owner, workspace } = await createTestWorkspace(server);
+
+    await owner
+      .delete(`/workspaces/${workspace.id}/members/${owner.id}`)
+      .expect(403);
+  });
+});
+
+describe('deleting an account', () => {
+  it('ends the session and keeps the user’s items', async () => {
+    const { owner, member, workspace } = await createTestWorkspace(server);
+    const item = await createTestItem(member, workspace);
+
+    await member.delete('/users/me').expect(204);
+
+    await member.get('/users/me').expect(401);
+    await owner.get(`/items/${item.id}`).expect(200);
+    expect(
+      await listIds(owner, `/workspaces/${workspace.id}/participants`),
+    ).toEqual([owner.id]);
+  });
+
+  it('refuses the owner of a workspace', async () => {
+    const { owner } = await createTestWorkspace(server);
+
+    const response = await owner.delete('/users/me').expect(409);
+
+    expect(response.body.reason).toBe('owns_workspace');
+  });
+});

@@ -1,0 +1,76 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useServices } from '../services/ServicesContext';
+import { useApi } from './client';
+import { unwrapResponse } from './unwrapResponse';
+import { useInvalidateQueries } from './useInvalidateQueries';
+
+export function usePasskeys() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['users', 'passkeys'],
+    queryFn: async () =>
+      (await unwrapResponse(api.GET('/users/me/passkeys'))).data,
+  });
+}
+
+/** Resolves with the updated user, or with undefined when the user cancels. */
+export function useRegisterPasskey() {
+  const api = useApi();
+  const { passkeys } = useServices();
+  return useMutation({
+    meta: { handlesErrors: true },
+    mutationFn: async () => {
+      const options = await unwrapResponse(
+        api.POST('/auth/passkey/register/options'),
+      );
+      const credential = await passkeys.createCredential(options);
+      return (
+        credential &&
+        unwrapResponse(
+          api.POST('/auth/passkey/register', {
+            body: {
+              id: credential.id,
+              response: credential.response,
+              name: passkeys.deviceName,
+            },
+          }),
+        )
+      );
+    },
+    onSuccess: useInvalidateQueries(['users']),
+  });
+}
+
+/** Resolves with the session, or with undefined when the user cancels. */
+export function useSignInWithPasskey() {
+  const api = useApi();
+  const { passkeys } = useServices();
+  return useMutation({
+    meta: { handlesErrors: true },
+    mutationFn: async () => {
+      const options = await unwrapResponse(
+        api.POST('/auth/passkey/assert/options'),
+      );
+      const assertion = await passkeys.getAssertion(options);
+      return (
+        assertion &&
+        unwrapResponse(
+          api.POST('/auth/passkey/assert', {
+            body: { id: assertion.id, response: assertion.response },
+          }),
+        )
+      );
+    },
+  });
+}
+
+export function useDeletePasskey() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (id: string) =>
+      unwrapResponse(
+        api.DELETE('/users/me/passkeys/{id}', { params: { path: { id } } }),
+      ),
+    onSuccess: useInvalidateQueries(['users']),
+  });
+}

@@ -1,0 +1,60 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { User } from '../../api/types';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Illustration } from '../../components/Illustration';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { Text } from '../../components/Text';
+import { gutters } from '../../theme/layout';
+import { AddPasskeyButton } from './AddPasskeyButton';
+
+interface PasskeyOfferProps {
+  onRegistered(user: User): void;
+  onSkip(): void;
+}
+
+export function PasskeyOffer({ onRegistered, onSkip }: PasskeyOfferProps) {
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <Illustration icon="finger-print" tone="document" />
+          <Text variant="title" role="heading" isCentered style={styles.title}>
+            Skip the code next time
+          </Text>
+          <Text color="textMetadata" isCentered>
+            Add a passkey and sign in with your face, fingerprint or screen
+            lock.
+          </Text>
+        </View>
+        <Card>
+          <ListRow icon="flash-outline" title="Sign in with one tap" />
+          <ListRow icon="lock-closed-outline" title="Nothing to remember" />
+          <ListRow icon="mail-outline" title="E-mail codes still work" />
+        </Card>
+      </ScrollView>
+      <ScreenFooter>
+        <AddPasskeyButton onRegistered={onRegistered} />
+        <Button label="Not now" variant="plain" onPress={onSkip} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: gutters.list,
+    gap: 28,
+  },
+  introduction: {
+    maxWidth: 320,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: 8,
+  },
+  title: { paddingTop: 8 },
+});

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useFavorites } from '../../api/favorites';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { gutters, radii } from '../../theme/layout';
+import { FAVORITE_CARD_SIZE, FavoriteCard } from './FavoriteCard';
+import { ReorderFavoritesSheet } from './ReorderFavoritesSheet';
+import type { RowHandlers } from './useRowHandlers';
+
+export function FavoritesSection({
+  rowHandlers,
+}: {
+  rowHandlers: RowHandlers;
+}) {
+  const { data: items = [], isPending } = useFavorites();
+  const [isReordering, setIsReordering] = useState(false);
+  const skeletons = [0, 1, 2].map(index => (
+    <Skeleton
+      key={index}
+      {...FAVORITE_CARD_SIZE}
+      radius={radii.card}
+      rowIndex={index}
+    />
+  ));
+  return (
+    <>
+      <View style={styles.inset}>
+        <SectionHeader
+          title="Favorites"
+          action={
+            items.length > 1
+              ? { label: 'Reorder', onPress: () => setIsReordering(true) }
+              : undefined
+          }
+        />
+        {!isPending && items.length === 0 && (
+          <Card>
+            <ListRow
+              icon="star-outline"
+              title={
+                <Text color="textMetadata">Star anything to keep it here.</Text>
+              }
+            />
+          </Card>
+        )}
+      </View>
+      {isPending ? (
+        <View style={[styles.cards, styles.skeletons]}>{skeletons}</View>
+      ) : (
+        <FlatList
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          data={items}
+          keyExtractor={item => item.id}
+          contentContainerStyle={styles.cards}
+          renderItem={({ item }) => (
+            <FavoriteCard
+              item={item}
+              {...rowHandlers.getItemHandlers(
+                item,
+                <FavoriteCard item={item} />,
+              )}
+            />
+          )}
+        />
+      )}
+      {isReordering && (
+        <ReorderFavoritesSheet
+          items={items}
+          onClose={() => setIsReordering(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: gutters.list },
+  cards: { paddingHorizontal: gutters.list, gap: 10 },
+  skeletons: { flexDirection: 'row', overflow: 'hidden' },
+});

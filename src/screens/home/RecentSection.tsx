@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecentItems } from '../../api/items';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { gutters } from '../../theme/layout';
+import { ItemRow } from './ItemRow';
+import type { RowHandlers } from './useRowHandlers';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+export function RecentSection({ rowHandlers }: { rowHandlers: RowHandlers }) {
+  const { data: items = [], isPending } = useRecentItems();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isPending && items.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeader title="Recent" />
+      {isPending ? (
+        <SkeletonList rowCount={COLLAPSED_ROW_COUNT} />
+      ) : (
+        <Card>
+          {items
+            .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
+            .map(item => (
+              <ItemRow
+                key={item.id}
+                item={item}
+                {...rowHandlers.getItemHandlers(item)}
+              />
+            ))}
+          {items.length > COLLAPSED_ROW_COUNT && (
+            <ListRow
+              title={
+                <Text variant="label" color="textSubtle">
+                  {isExpanded ? 'Show fewer' : `Show all ${items.length}`}
+                </Text>
+              }
+              leading={<View style={styles.tileSpace} />}
+              trailing={
+                <Icon
+                  name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                  size={20}
+                  color="controlBorder"
+                />
+              }
+              minHeight={48}
+              aria-expanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: gutters.list },
+  tileSpace: { width: 40 },
+});

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { CARD_GAP, gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
+
+export const settingsStyles = StyleSheet.create({
+  content: {
+    paddingTop: 4,
+    paddingHorizontal: gutters.list,
+    paddingBottom: LIST_BOTTOM_PADDING,
+  },
+  nextCard: { marginTop: CARD_GAP },
+  /** Aligns the icons of plain buttons at the end of a row with the other rows' chevrons. */
+  rowButtons: { flexDirection: 'row', marginRight: -12 },
+});
