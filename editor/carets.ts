@@ -2,6 +2,8 @@ import { type Editor, Extension } from '@tiptap/core';
 import { type EditorState, Plugin, PluginKey } from '@tiptap/pm/state';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import { ySyncPluginKey } from '@tiptap/y-tiptap';
+import { parseBlockCursor } from '#content/document/block-cursor';
+import { findBlockPosition } from './blockPositions';
 import { addHostListener } from './host';
 import type { RemoteCaret } from './messages';
 import { decodeRange, encodeRange } from './positions';
@@ -35,7 +37,7 @@ export const RemoteCarets = Extension.create({
           apply(transaction, previous, _oldState, state) {
             const carets: RemoteCaret[] =
               transaction.getMeta(caretsKey) ?? previous.carets;
-            // A remote change replaces the whole document, which mapping cannot follow.
+            // A remote change replaces whole blocks, which mapping cannot follow.
             if (
               carets !== previous.carets ||
               transaction.getMeta(ySyncPluginKey)
@@ -67,6 +69,10 @@ function createDecorations(
   state: EditorState,
   caret: RemoteCaret,
 ): Decoration[] {
+  const blockIds = parseBlockCursor(caret.cursor);
+  if (blockIds) {
+    return createBlockDecorations(state, caret, blockIds);
+  }
   const range = decodeRange(state, caret.cursor);
   if (!range) {
     return [];
@@ -82,6 +88,23 @@ function createDecorations(
       style: `background-color: ${caret.color}33`,
     }),
   ];
+}
+
+/** Marks the blocks that an agent has just written, and names it on the first. */
+function createBlockDecorations(
+  { doc }: EditorState,
+  { name, color }: RemoteCaret,
+  blockIds: string[],
+): Decoration[] {
+  return blockIds
+    .flatMap(blockId => findBlockPosition(doc, blockId) ?? [])
+    .map(({ node, position }, index) =>
+      Decoration.node(position, position + node.nodeSize, {
+        class: 'remote-block',
+        style: `--caretColor: ${color}`,
+        ...(index === 0 && { 'data-name': name }),
+      }),
+    );
 }
 
 function createCaretElement({ name, color }: RemoteCaret): HTMLElement {

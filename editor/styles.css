@@ -1,6 +1,9 @@
 @import '@fontsource/inter/latin-400.css';
+@import '@fontsource/inter/latin-500.css';
 @import '@fontsource/inter/latin-600.css';
 @import '@fontsource/inter/latin-700.css';
+@import './blocks.css';
+@import './annotations.css';
 
 html {
   font:
@@ -42,10 +45,10 @@ body {
 }
 
 #title::placeholder,
-.is-editor-empty::before {
+p.is-editor-empty::before {
   color: var(--textMetadata);
 }
-.is-editor-empty::before {
+p.is-editor-empty::before {
   content: attr(data-placeholder);
   float: left;
   height: 0;
@@ -54,59 +57,7 @@ body {
 
 .tiptap {
   min-height: 60vh;
-  padding-bottom: 120px;
+  padding-bottom: calc(var(--bottomPadding, 0px) + 48px);
   outline: 0;
   overflow-wrap: anywhere;
-}
-.tiptap p {
-  margin: 0 0 10px;
-}
-.tiptap :is(h1, h2, h3) {
-  margin: 20px 0 8px;
-  font-weight: 700;
-  line-height: 1.27;
-}
-.tiptap h1 {
-  font-size: 1.53rem;
-  letter-spacing: -0.6px;
-}
-.tiptap h2 {
-  font-size: 1.294rem;
-  letter-spacing: -0.45px;
-}
-.tiptap h3 {
-  font-size: 1.06rem;
-  letter-spacing: -0.3px;
-}
-.tiptap a {
-  color: var(--document);
-}
-
-.remote-caret {
-  position: relative;
-  margin: 0 -1px;
-  border-left: 2px solid var(--caretColor);
-  pointer-events: none;
-}
-.remote-caret::after {
-  content: attr(data-name);
-  position: absolute;
-  top: 0;
-  left: 0;
-  z-index: 1;
-  padding: 0 7px 0 5px;
-  border-radius: 0 9px 9px 0;
-  font-size: 13px;
-  font-weight: 600;
-  line-height: 18px;
-  white-space: nowrap;
-  color: var(--textOnTint);
-  background: var(--caretColor);
-  animation: fade-out 200ms 3s forwards;
-}
-
-@keyframes fade-out {
-  to {
-    opacity: 0;
-  }
 }

@@ -1,11 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { filterMentionCandidates } from '#content/mentions';
 import { useParticipants } from '../../api/participants';
-import type { Participant } from '../../api/types';
+import type { Item, Participant } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { MenuPressable } from '../../components/MenuPressable';
 import { Text } from '../../components/Text';
+import { ItemTile } from '../../components/Tile';
 import { useCurrentUser } from '../../store/hooks';
 import { radii } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
@@ -24,18 +25,18 @@ export function useMentionCandidates(query: string | undefined): Participant[] {
   return query === undefined ? [] : filterMentionCandidates(others, query);
 }
 
-interface MentionPickerProps {
-  candidates: Participant[];
+interface MentionPickerProps<Candidate> {
+  candidates: Candidate[];
   /** The row that the Enter key selects. */
   activeIndex?: number;
-  onSelect(participant: Participant): void;
+  onSelect(candidate: Candidate): void;
 }
 
-export function MentionPicker({
+export function MentionPicker<Candidate extends Participant | Item>({
   candidates,
   activeIndex = 0,
   onSelect,
-}: MentionPickerProps) {
+}: MentionPickerProps<Candidate>) {
   const styles = useStyles(createStyles);
   if (candidates.length === 0) {
     return null;
@@ -52,19 +53,37 @@ export function MentionPicker({
           <MenuPressable
             key={candidate.id}
             role="menuitem"
-            aria-label={candidate.displayName}
+            aria-label={getCandidateName(candidate)}
             onPress={() => onSelect(candidate)}
             style={[styles.row, index === activeIndex && styles.activeRow]}
           >
-            <Avatar subject={candidate} size={36} />
-            <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
-              {candidate.displayName}
-            </Text>
-            {candidate.isAgent && <Badge label="Agent" tone="agent" />}
+            <CandidateContent candidate={candidate} />
           </MenuPressable>
         ))}
       </ScrollView>
     </View>
+  );
+}
+
+function getCandidateName(candidate: Participant | Item): string {
+  return 'title' in candidate ? candidate.title : candidate.displayName;
+}
+
+function CandidateContent({ candidate }: { candidate: Participant | Item }) {
+  const styles = useStyles(createStyles);
+  const isItem = 'title' in candidate;
+  return (
+    <>
+      {isItem ? (
+        <ItemTile type={candidate.type} size={36} />
+      ) : (
+        <Avatar subject={candidate} size={36} />
+      )}
+      <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+        {getCandidateName(candidate)}
+      </Text>
+      {!isItem && candidate.isAgent && <Badge label="Agent" tone="agent" />}
+    </>
   );
 }
 

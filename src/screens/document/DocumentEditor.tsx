@@ -1,34 +1,61 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
+import { useItemPanel } from '../item/useItemPanel';
 import { usePageMessage } from './bridgeHooks';
+import { EditingControls } from './EditingControls';
 import { EditorBridge } from './EditorBridge';
 import { EditorPage } from './EditorPage';
+import { PageImages } from './PageImages';
+import { PageMentionLabels } from './PageMentionLabels';
+import { useDocumentComments } from './useDocumentComments';
 import { useDocumentTitle } from './useDocumentTitle';
+import { useLinkedBlock } from './useLinkedBlock';
+import { usePagePresses } from './usePagePresses';
 import { useRemoteCarets } from './useRemoteCarets';
 
 export function DocumentEditor(props: ItemEditorProps) {
-  const { item, replica } = props;
+  const { item, replica, params } = props;
   const [bridge] = useState(() => new EditorBridge(replica));
-  const [isEditing, setIsEditing] = useState(false);
-  usePageMessage(bridge, 'focus', ({ isFocused }) => setIsEditing(isFocused));
+  const [focusedField, setFocusedField] = useState<'title' | 'text'>();
+  const panel = useItemPanel(params);
+  const getSelectionAnchor = useDocumentComments(bridge, item.id, panel);
+  usePageMessage(bridge, 'focus', ({ isFocused, isTitle }) =>
+    setFocusedField(isFocused ? (isTitle ? 'title' : 'text') : undefined),
+  );
+  usePageMessage(bridge, 'loaded', () => setFocusedField(undefined));
   useDocumentTitle(bridge, item);
+  useLinkedBlock(bridge, params.anchorId);
+  usePagePresses(bridge);
   useRemoteCarets(bridge, replica);
+
+  const getCommentAnchor = () =>
+    focusedField === 'text' ? getSelectionAnchor() : undefined;
+
+  function startComment() {
+    const anchor = getCommentAnchor();
+    return anchor ? panel.startThread(anchor) : panel.openComments();
+  }
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <ItemFrame
-        {...props}
-        isEditing={isEditing}
-        onDone={() => bridge.sendMessage({ type: 'blur' })}
-      >
-        <EditorPage bridge={bridge} />
-      </ItemFrame>
-    </KeyboardAvoidingView>
+    <ItemFrame
+      {...props}
+      panel={panel}
+      isEditing={focusedField !== undefined}
+      onDone={() => bridge.sendMessage({ type: 'blur' })}
+      getCommentAnchor={getCommentAnchor}
+      onMention={() => bridge.runCommand('startMention')}
+    >
+      <EditorPage bridge={bridge} />
+      <PageImages bridge={bridge} itemId={item.id} />
+      <PageMentionLabels bridge={bridge} />
+      <EditingControls
+        bridge={bridge}
+        item={item}
+        isVisible={focusedField === 'text'}
+        onComment={startComment}
+        onOpenThread={panel.openThread}
+      />
+    </ItemFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

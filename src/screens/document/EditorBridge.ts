@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { createRef } from 'react';
 import * as Y from 'yjs';
 import type {
+  EditorCommand,
   HostMessage,
   MessageOfType,
   PageMessage,
@@ -38,6 +39,20 @@ export class EditorBridge {
     if (this.isPageListening) {
       this.hostRef.current?.postMessage(JSON.stringify(message));
     }
+  }
+
+  /** For a message after which the user goes on typing in the page. */
+  sendFocusedMessage(message: HostMessage): void {
+    this.hostRef.current?.requestFocus();
+    this.sendMessage(message);
+  }
+
+  readonly runCommand = (command: EditorCommand): void =>
+    this.sendFocusedMessage({ type: 'command', command });
+
+  /** Holds messages back until the next page has made its handshake. */
+  detachPage(): void {
+    this.isPageListening = false;
   }
 
   addListener<Type extends PageMessage['type']>(

@@ -4,8 +4,10 @@ import { LoadError } from '../../components/LoadError';
 import { SkeletonPage } from '../../components/Skeleton';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useItemToolbarClearance } from '../item/ItemToolbar';
 import { usePageMessage, usePageState } from './bridgeHooks';
 import type { EditorBridge } from './EditorBridge';
+import { useHealthCheck } from './useHealthCheck';
 
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
@@ -14,6 +16,7 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
   const { EditorHost } = useServices();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const bottomPadding = useItemToolbarClearance();
   const [mountCount, setMountCount] = useState(0);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>(
     'loading',
@@ -21,7 +24,14 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
 
   useEffect(() => bridge.forwardUpdates(), [bridge]);
   usePageMessage(bridge, 'loaded', () => setStatus('loaded'));
-  usePageState(bridge, { type: 'appearance', colors, isDark, fontScale });
+  usePageState(bridge, {
+    type: 'appearance',
+    colors,
+    isDark,
+    fontScale,
+    bottomPadding,
+  });
+  useHealthCheck(bridge, status === 'loaded', remountPage);
   useEffect(() => {
     const timer =
       status === 'loading'
@@ -31,6 +41,7 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
   }, [status]);
 
   function remountPage() {
+    bridge.detachPage();
     setStatus('loading');
     setMountCount(count => count + 1);
   }

@@ -1,6 +1,11 @@
 import { type Extensions, getSchema } from '@tiptap/core';
 import { TaskItem, TaskList } from '@tiptap/extension-list';
-import { TableKit } from '@tiptap/extension-table';
+import {
+  Table,
+  TableCell,
+  TableHeader,
+  TableRow,
+} from '@tiptap/extension-table';
 import { UniqueID } from '@tiptap/extension-unique-id';
 import { StarterKit } from '@tiptap/starter-kit';
 import { ySyncPluginKey } from '@tiptap/y-tiptap';
@@ -23,7 +28,10 @@ export const documentExtensions: Extensions = [
   }),
   TaskList,
   TaskItem.configure({ nested: true }),
-  TableKit,
+  Table.configure({ renderWrapper: true }),
+  TableRow,
+  TableHeader.extend({ content: 'paragraph+' }),
+  TableCell.extend({ content: 'paragraph+' }),
   ImageNode,
   MentionNode,
   SheetRangeNode,

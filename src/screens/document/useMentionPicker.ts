@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { filterMentionCandidates } from '#content/mentions';
+import type { MentionTarget } from '../../../editor/messages';
+import { useItems } from '../../api/items';
+import type { Item, Participant } from '../../api/types';
+import { useMentionCandidates } from '../conversation/MentionPicker';
+import { useOfferToShare } from '../share/useOfferToShare';
+import { usePageMessage, usePageState } from './bridgeHooks';
+import type { EditorBridge } from './EditorBridge';
+
+const MAX_ITEM_CANDIDATE_COUNT = 8;
+
+/** The props of the picker for the mention that is being typed in the page. */
+export function useMentionPicker(bridge: EditorBridge, item: Item) {
+  const [query, setQuery] = useState<string>();
+  const [activeIndex, setActiveIndex] = useState(0);
+  const offerToShare = useOfferToShare(item);
+  const participants = useMentionCandidates(query);
+  const { data: items = [] } = useItems();
+  const otherItems = items
+    .filter(({ id }) => id !== item.id)
+    .map(other => ({ ...other, displayName: other.title }));
+  const matchingItems =
+    query === undefined ? [] : filterMentionCandidates(otherItems, query);
+  const candidates: (Participant | Item)[] = [
+    ...participants,
+    ...matchingItems.slice(0, MAX_ITEM_CANDIDATE_COUNT),
+  ];
+
+  const onSelect = (candidate: Participant | Item) =>
+    bridge.sendFocusedMessage({
+      type: 'insertMention',
+      target: getMentionTarget(candidate),
+    });
+
+  usePageState(bridge, {
+    type: 'mentionPicker',
+    isOpen: candidates.length > 0,
+  });
+  usePageMessage(bridge, 'mentionQuery', message => {
+    setQuery(message.query);
+    setActiveIndex(0);
+  });
+  usePageMessage(bridge, 'mentionPickerKey', ({ key }) => {
+    if (key !== 'Enter') {
+      setActiveIndex(
+        index =>
+          (index + (key === 'ArrowDown' ? 1 : candidates.length - 1)) %
+          candidates.length,
+      );
+    } else if (candidates[activeIndex]) {
+      onSelect(candidates[activeIndex]);
+    }
+  });
+  usePageMessage(bridge, 'mentionInserted', ({ target }) =>
+    offerToShare([target.targetId]),
+  );
+  return { candidates, activeIndex, onSelect };
+}
+
+function getMentionTarget(candidate: Participant | Item): MentionTarget {
+  if ('title' in candidate) {
+    return { kind: 'item', targetId: candidate.id };
+  }
+  return {
+    kind: candidate.isAgent ? 'agent' : 'member',
+    targetId: candidate.id,
+  };
+}
