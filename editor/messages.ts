@@ -84,8 +84,8 @@ export type HostMessage =
       colors: Record<string, string>;
       isDark: boolean;
       fontScale: number;
-      bottomPadding: number;
     }
+  | { type: 'bottomPadding'; height: number }
   | { type: 'title'; title: string }
   | { type: 'carets'; carets: RemoteCaret[] }
   | { type: 'blur' }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import type { ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
+import { useItemToolbarClearance } from '../item/ItemToolbar';
 import { useItemPanel } from '../item/useItemPanel';
-import { usePageMessage } from './bridgeHooks';
+import { usePageMessage, usePageState } from './bridgeHooks';
 import { EditingControls } from './EditingControls';
 import { EditorBridge } from './EditorBridge';
 import { EditorPage } from './EditorPage';
@@ -24,6 +25,10 @@ export function DocumentEditor(props: ItemEditorProps) {
     setFocusedField(isFocused ? (isTitle ? 'title' : 'text') : undefined),
   );
   usePageMessage(bridge, 'loaded', () => setFocusedField(undefined));
+  usePageState(bridge, {
+    type: 'bottomPadding',
+    height: useItemToolbarClearance(),
+  });
   useDocumentTitle(bridge, item);
   useLinkedBlock(bridge, params.anchorId);
   usePagePresses(bridge);

@@ -4,10 +4,8 @@ import { LoadError } from '../../components/LoadError';
 import { SkeletonPage } from '../../components/Skeleton';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme/ThemeProvider';
-import { useItemToolbarClearance } from '../item/ItemToolbar';
 import { usePageMessage, usePageState } from './bridgeHooks';
 import type { EditorBridge } from './EditorBridge';
-import { useHealthCheck } from './useHealthCheck';
 
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
@@ -16,7 +14,6 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
   const { EditorHost } = useServices();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const bottomPadding = useItemToolbarClearance();
   const [mountCount, setMountCount] = useState(0);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>(
     'loading',
@@ -24,14 +21,7 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
 
   useEffect(() => bridge.forwardUpdates(), [bridge]);
   usePageMessage(bridge, 'loaded', () => setStatus('loaded'));
-  usePageState(bridge, {
-    type: 'appearance',
-    colors,
-    isDark,
-    fontScale,
-    bottomPadding,
-  });
-  useHealthCheck(bridge, status === 'loaded', remountPage);
+  usePageState(bridge, { type: 'appearance', colors, isDark, fontScale });
   useEffect(() => {
     const timer =
       status === 'loading'
@@ -41,7 +31,6 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
   }, [status]);
 
   function remountPage() {
-    bridge.detachPage();
     setStatus('loading');
     setMountCount(count => count + 1);
   }
