@@ -5,18 +5,22 @@ import { MENU_PORTAL_HOST } from '../components/ContextMenu';
 import { WorkspaceHost } from '../screens/workspaces/WorkspaceHost';
 import { useAppSelector } from '../store/hooks';
 import { SyncPrompts } from '../screens/connection/SyncPrompts';
+import { NotificationListener } from '../notifications/NotificationListener';
 
 /** Sheets and menus render here, inside the navigation container, so that they can navigate. */
 export function OverlayHosts({ children }: { children: ReactNode }) {
   const userId = useAppSelector(state => state.auth.session?.user.id);
   const workspaceId = useAppSelector(state => state.preferences.workspaceId);
   return (
-    // The key drops open sheets in the render in which their user or workspace goes.
-    <BottomSheetModalProvider key={`${userId} ${workspaceId}`}>
-      {children}
-      <WorkspaceHost />
-      <SyncPrompts />
-      <PortalHost name={MENU_PORTAL_HOST} />
-    </BottomSheetModalProvider>
+    <>
+      <NotificationListener />
+      {/* The key drops open sheets in the render in which their user or workspace goes. */}
+      <BottomSheetModalProvider key={`${userId} ${workspaceId}`}>
+        {children}
+        <WorkspaceHost />
+        <SyncPrompts />
+        <PortalHost name={MENU_PORTAL_HOST} />
+      </BottomSheetModalProvider>
+    </>
   );
 }

@@ -15,6 +15,7 @@ import { historyScreens } from '../screens/history/historyScreens';
 import { MainTabs } from './MainTabs';
 import { OverlayHosts } from './OverlayHosts';
 import { createStageCondition } from './useNavigationStage';
+import { GuestScreen } from '../screens/guest/GuestScreen';
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -81,6 +82,10 @@ export const RootStack = createNativeStackNavigator({
         ...settingsScreens,
         ...homeScreens,
       },
+    },
+    // Last and without a condition: it needs no session, and is never the initial route.
+    Guest: {
+      screens: { Guest: { screen: GuestScreen, linking: 'guest/:token' } },
     },
   },
 });

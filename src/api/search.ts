@@ -1,0 +1,21 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useWorkspaceId } from '../store/hooks';
+import { useApi } from './client';
+import { unwrapResponse } from './unwrapResponse';
+
+/** Keeps the previous results on screen while the next ones load. */
+export function useSearch(q: string) {
+  const api = useApi();
+  const workspaceId = useWorkspaceId();
+  return useQuery({
+    queryKey: ['search', workspaceId, q],
+    queryFn: ({ signal }) =>
+      unwrapResponse(
+        api.GET('/search', { params: { query: { workspaceId, q } }, signal }),
+      ),
+    placeholderData: keepPreviousData,
+    // A result must not outlive the access to it.
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
