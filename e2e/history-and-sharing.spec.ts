@@ -36,9 +36,6 @@ test('a guest link shows markup as text until it is revoked', async ({
     title: 'Kent <b>lease</b>',
   });
   const mayaPage = await openApp(team.maya, `items/${item.id}`);
-  await mayaPage
-    .context()
-    .grantPermissions(['clipboard-read', 'clipboard-write']);
   await typeAtEnd(mayaPage, '<i>Sign</i> by Friday');
   await expect(mayaPage.getByText('Saved')).toBeVisible();
   await mayaPage.getByRole('button', { name: 'Done' }).click();

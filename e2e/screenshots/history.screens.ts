@@ -83,6 +83,10 @@ test('a document’s history, sharing and guest page', async ({
   const page = await openApp(maya, `items/${itemId}`);
   await expect(getDocumentText(page)).toContainText('Pier 9');
   await captureScreen(page, 'item-frame');
+  await page.getByRole('button', { name: 'Chat', exact: true }).click();
+  await page.getByText('Talk it over here').waitFor();
+  await captureScreen(page, 'item-panel');
+  await page.keyboard.press('Escape');
 
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Lena Ortiz' }).click();

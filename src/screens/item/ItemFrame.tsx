@@ -13,6 +13,7 @@ import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { useGoBack } from '../../hooks/useGoBack';
 import { radii } from '../../theme/layout';
 import { SideChat } from '../chat/SideChat';
+import { CommentsPanel } from '../comments/CommentsPanel';
 import { FavoriteButton } from '../home/FavoriteButton';
 import { useItemActions } from '../home/useItemActions';
 import { ShareSheet } from '../share/ShareSheet';
@@ -163,8 +164,10 @@ export function ItemFrame({
           <View
             style={!isWide && [styles.sheetLayer, isEditing && styles.hidden]}
           >
-            {panel.content.kind === 'chat' && (
+            {panel.content.kind === 'chat' ? (
               <SideChat item={item} onClose={panel.closePanel} />
+            ) : (
+              <CommentsPanel item={item} replica={replica} panel={panel} />
             )}
           </View>
         )}
