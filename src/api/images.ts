@@ -1,20 +1,22 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { MAX_IMAGE_BYTES } from '#content/limits';
 import type { FileResponse } from '../services/FileCache';
 import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from '../store/hooks';
 import { useApi } from './client';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, describeError, NetworkError } from './errors';
 import type { Schemas } from './types';
 import { unwrapResponse } from './unwrapResponse';
 
 const MAX_IMAGE_DIMENSION = 2048;
+const UNSUPPORTED_MESSAGE = 'Choose a PNG, JPEG, GIF or WebP image.';
 
 /** File transfers bypass the API client, so that their bytes never pass through JavaScript. */
-function useImageEndpoint(itemId: string) {
+function useFileEndpoint(path: string) {
   const { serverUrl } = useServices();
   const token = useAppSelector(state => state.auth.session?.token);
   return {
-    url: `${serverUrl}/items/${itemId}/images`,
+    url: `${serverUrl}${path}`,
     headers: { Authorization: `Bearer ${token}` },
   };
 }
@@ -34,7 +36,7 @@ function requireSuccess({ status, body }: FileResponse): string {
 export function useItemImage(itemId: string, fileId: string) {
   const api = useApi();
   const { fileCache } = useServices();
-  const { url, headers } = useImageEndpoint(itemId);
+  const { url, headers } = useFileEndpoint(`/items/${itemId}/images`);
   const key = `${itemId}_${fileId}`;
   const downloadImage = () =>
     fileCache
@@ -63,29 +65,60 @@ export function useItemImage(itemId: string, fileId: string) {
   });
 }
 
+/** Returns a function that posts a local file to `path` and resolves with the response's JSON. */
+export function useUploadFile<Result>(
+  path: string,
+): (uri: string) => Promise<Result> {
+  const { fileCache } = useServices();
+  const { url, headers } = useFileEndpoint(path);
+  const request = {
+    url,
+    headers: { ...headers, 'Content-Type': 'application/octet-stream' },
+  };
+  return async uri =>
+    JSON.parse(
+      requireSuccess(
+        await fileCache.uploadFile(uri, request).catch(throwNetworkError),
+      ),
+    );
+}
+
 /** Lets the user choose an image and uploads it. The result is null when they cancel. */
 export function useAddImage(itemId: string) {
-  const { imagePicker, fileCache } = useServices();
-  const { url, headers } = useImageEndpoint(itemId);
+  const { imagePicker } = useServices();
+  const uploadFile = useUploadFile<Schemas['ImageFile']>(
+    `/items/${itemId}/images`,
+  );
   return useMutation({
     meta: { handlesErrors: true },
     mutationFn: async () => {
       const image = await imagePicker.pickImage(MAX_IMAGE_DIMENSION);
-      if (!image) {
-        return null;
-      }
-      const request = {
-        url,
-        headers: { ...headers, 'Content-Type': 'application/octet-stream' },
-      };
-      const file: Schemas['ImageFile'] = JSON.parse(
-        requireSuccess(
-          await fileCache
-            .uploadFile(image.uri, request)
-            .catch(throwNetworkError),
-        ),
+      return (
+        image && {
+          fileId: (await uploadFile(image.uri)).id,
+          width: image.width,
+          height: image.height,
+        }
       );
-      return { fileId: file.id, width: image.width, height: image.height };
     },
   });
+}
+
+/** The text for users when picking or uploading an image fails. */
+export function describeImageError(error: Error): string {
+  if (!(error instanceof ApiError)) {
+    return error instanceof NetworkError
+      ? OFFLINE_MESSAGE
+      : `Couldn’t read that file. ${UNSUPPORTED_MESSAGE}`;
+  }
+  switch (error.body.reason) {
+    case 'unsupported_image':
+      return UNSUPPORTED_MESSAGE;
+    case 'image_too_large':
+      return `An image can be up to ${MAX_IMAGE_BYTES / 1024 ** 2} MB.`;
+    case 'image_quota_reached':
+      return 'This workspace has used all the image storage in its plan.';
+    default:
+      return describeError(error);
+  }
 }
