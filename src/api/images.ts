@@ -108,7 +108,7 @@ export function useAddImage(itemId: string) {
 export function describeImageError(error: Error): string {
   if (!(error instanceof ApiError)) {
     return error instanceof NetworkError
-      ? OFFLINE_MESSAGE
+      ? describeError(error)
       : `Couldn’t read that file. ${UNSUPPORTED_MESSAGE}`;
   }
   switch (error.body.reason) {
