@@ -17,6 +17,7 @@ export class PostgresIoAdapter extends IoAdapter {
     super(app, { gracefulShutdown: true });
     // One connection listens and one publishes, which keeps events in order.
     this.pool = createPool(databaseUrl, 2);
+    releaseEndedClients(this.pool);
   }
 
   override createIOServer(port: number, options: ServerOptions) {
@@ -35,4 +36,12 @@ export class PostgresIoAdapter extends IoAdapter {
   override async dispose(): Promise<void> {
     await this.pool.end();
   }
+}
+
+/** The adapter never releases a listening client whose connection ended, which would exhaust `pool`. */
+function releaseEndedClients(pool: pg.Pool): void {
+  const acquiredClients = new Set<pg.PoolClient>();
+  pool.on('acquire', client => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', client => client.once('end', () => acquiredClients.has(client) && client.release(true)));
 }
