@@ -14,6 +14,7 @@ module.exports = {
   moduleNameMapper: {
     '^(yjs|zod|numfmt|base64-js|fractional-indexing)$':
       '<rootDir>/node_modules/$1',
+    '^lib0/(.*)$': '<rootDir>/node_modules/lib0/dist/$1.cjs',
     '\\.ttf$': '<rootDir>/__tests__/support/fontAsset.ts',
   },
 };

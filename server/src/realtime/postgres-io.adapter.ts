@@ -43,5 +43,10 @@ function releaseEndedClients(pool: pg.Pool): void {
   const acquiredClients = new Set<pg.PoolClient>();
   pool.on('acquire', client => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', client => client.once('end', () => acquiredClients.has(client) && client.release(true)));
+  pool.on('connect', client =>
+    client.once(
+      'end',
+      () => acquiredClients.has(client) && client.release(true),
+    ),
+  );
 }

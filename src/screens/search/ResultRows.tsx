@@ -9,6 +9,7 @@ import { ITEM_TYPE_APPEARANCES, ItemTile } from '../../components/Tile';
 import { formatRelativeTime } from '../../formatting/formatTime';
 import { useCurrentUser } from '../../store/hooks';
 import { Highlights } from './Highlights';
+import { formatActivityTime, useMessageAuthor } from '../chat/roomLabels';
 
 export function DocResultRow({ result }: { result: Schemas['DocResult'] }) {
   const navigation = useNavigation();
@@ -40,12 +41,9 @@ export function MessageResultRow({
   result: Schemas['MessageResult'];
 }) {
   const navigation = useNavigation();
-  const { getParticipant } = useParticipants();
-  const { roomId, messageId, roomKind, roomName, importedAuthorName } = result;
-  const author = getParticipant(result.authorId);
-  const subject = importedAuthorName
-    ? { id: importedAuthorName, displayName: importedAuthorName }
-    : author;
+  const getAuthor = useMessageAuthor();
+  const { roomId, messageId, roomKind, roomName } = result;
+  const author = getAuthor(result);
   const location = {
     team: `#${roomName}`,
     item: roomName,
@@ -53,12 +51,12 @@ export function MessageResultRow({
   }[roomKind];
   return (
     <ListRow
-      title={`${importedAuthorName ?? getShortName(author)} in ${location}`}
+      title={`${getShortName(author)} in ${location}`}
       subtitle={<Highlights parts={result.snippet} />}
-      leading={<Avatar subject={subject} />}
+      leading={<Avatar subject={author} />}
       trailing={
         <Text variant="caption" color="textMetadata">
-          {formatRelativeTime(result.createdAt)}
+          {formatActivityTime(result.createdAt)}
         </Text>
       }
       onPress={() => navigation.navigate('Room', { roomId, messageId })}
