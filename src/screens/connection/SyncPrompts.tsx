@@ -53,7 +53,7 @@ function RecoveryVersionSheet({
       confirmLabel="View my version"
       onConfirm={() => {
         onClose();
-        navigation.navigate('Item', { itemId: version.itemId });
+        navigation.navigate('VersionPreview', version);
       }}
       onClose={onClose}
     />
