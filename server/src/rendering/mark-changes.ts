@@ -7,6 +7,9 @@ import type {
   RenderedTableCell,
 } from './rendering.schemas.ts';
 
+/** Such as $9,600.50 or 9:30, which is unreadable when its digit groups are marked one by one. */
+const FIGURE = /(?<![\p{L}\d])(\p{Sc}?\d+(?:[.,:]\d+)*)/u;
+
 type Change = NonNullable<RenderedSpan['change']>;
 type TableRow = RenderedTableCell[];
 
@@ -136,11 +139,19 @@ interface MarkedWord {
 
 function splitSpans(spans: RenderedSpan[]): MarkedWord[] {
   return spans.flatMap(span =>
-    (span.isMention ? [span.text] : splitWords(span.text)).map(text => ({
-      text,
-      span,
-    })),
+    (span.isMention ? [span.text] : splitWordsAndFigures(span.text)).map(
+      text => ({
+        text,
+        span,
+      }),
+    ),
   );
+}
+
+function splitWordsAndFigures(text: string): string[] {
+  return text
+    .split(FIGURE)
+    .flatMap((part, index) => (index % 2 === 1 ? [part] : splitWords(part)));
 }
 
 function joinWords(words: MarkedWord[]): RenderedSpan[] {

@@ -62,6 +62,17 @@ describe('the preview of a document version', () => {
     expect(preview).toMatchObject({ insertionCount: 2, deletionCount: 2 });
   });
 
+  it('marks a changed figure as a whole', async () => {
+    const preview = await previewReplacement(
+      'Freight costs $9,600.',
+      'Freight costs $10,240.',
+    );
+
+    expect(preview.content.blocks.map(formatSpans)).toEqual([
+      'Freight costs [-$9,600][+$10,240].',
+    ]);
+  });
+
   it('marks a rewritten phrase as one change', async () => {
     const preview = await previewReplacement(
       'Ship from Pier Nine on Monday',

@@ -27,7 +27,8 @@ export function BlockView({ block, renderImage }: BlockViewProps) {
   const styles = useStyles(createStyles);
   const { listDepth, isQuoted, marker, change } = block;
   return (
-    <View style={[styles.block, isQuoted && styles.quoted]}>
+    <View style={styles.block}>
+      {isQuoted && <View style={styles.quoteBar} />}
       {listDepth > 0 && (
         <View
           style={[
@@ -118,10 +119,11 @@ function ListMarker({ marker }: { marker: Schemas['RenderedMarker'] }) {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     block: { flexDirection: 'row', paddingVertical: 6 },
-    quoted: {
-      paddingLeft: 14,
-      borderLeftWidth: 3,
-      borderLeftColor: colors.controlBorder,
+    quoteBar: {
+      width: 3,
+      marginRight: 14,
+      borderRadius: 2,
+      backgroundColor: colors.controlBorder,
     },
     content: { flex: 1 },
     changeBadge: { alignSelf: 'flex-start', paddingBottom: 6 },

@@ -158,7 +158,6 @@ function listCellSpans({
   }
   const spans: Schemas['RenderedSpan'][] = [
     { text: previousText, change: 'deleted' },
-    { text: previousText && text ? '\n' : '' },
     { text, bold, change: 'inserted' },
   ];
   return spans.filter(span => span.text !== '');

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { Linking, StyleSheet, Text as NativeText } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { showToast } from '../../components/Toast';
@@ -13,27 +14,29 @@ function openLink(href: string) {
 export function Spans({ spans }: { spans: Schemas['RenderedSpan'][] }) {
   const styles = useStyles(createStyles);
   return spans.map(({ text, href, change, ...marks }, index) => (
-    <NativeText
-      key={index}
-      role={href ? 'link' : undefined}
-      aria-label={
-        change && `${change === 'inserted' ? 'Added' : 'Removed'}: ${text}`
-      }
-      onPress={href ? () => openLink(href) : undefined}
-      style={[
-        marks.bold && styles.bold,
-        marks.italic && styles.italic,
-        marks.underline && styles.underline,
-        marks.strike &&
-          (marks.underline ? styles.underlineAndStrike : styles.strike),
-        marks.code && styles.code,
-        marks.isMention && styles.mention,
-        Boolean(href) && styles.link,
-        change && styles[change],
-      ]}
-    >
-      {text}
-    </NativeText>
+    <Fragment key={index}>
+      {change === 'inserted' && spans[index - 1]?.change === 'deleted' && ' '}
+      <NativeText
+        role={href ? 'link' : undefined}
+        aria-label={
+          change && `${change === 'inserted' ? 'Added' : 'Removed'}: ${text}`
+        }
+        onPress={href ? () => openLink(href) : undefined}
+        style={[
+          marks.bold && styles.bold,
+          marks.italic && styles.italic,
+          marks.underline && styles.underline,
+          marks.strike &&
+            (marks.underline ? styles.underlineAndStrike : styles.strike),
+          marks.code && styles.code,
+          marks.isMention && styles.mention,
+          Boolean(href) && styles.link,
+          change && styles[change],
+        ]}
+      >
+        {text}
+      </NativeText>
+    </Fragment>
   ));
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useThreads } from '../../api/comments';
@@ -16,7 +16,6 @@ import { SideChat } from '../chat/SideChat';
 import { CommentsPanel } from '../comments/CommentsPanel';
 import { FavoriteButton } from '../home/FavoriteButton';
 import { useItemActions } from '../home/useItemActions';
-import { ShareSheet } from '../share/ShareSheet';
 import type { CommentAnchor, ItemEditorProps } from './itemEditor';
 import { type HeaderSubtitle, ItemHeaderTitle } from './ItemHeaderTitle';
 import { COLLAPSED_HEIGHT_RATIO } from './ItemPanel';
@@ -75,7 +74,6 @@ export function ItemFrame({
   const panel = editorPanel ?? ownPanel;
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const [isSharing, setIsSharing] = useState(false);
   const itemActions = useItemActions(item, {
     extraActions: menuActions,
     onTrashed: goBack,
@@ -105,7 +103,7 @@ export function ItemFrame({
     onComment: openComments,
     onMention: onMention ?? openComments,
     onHistory: () => navigation.navigate('History', { itemId: item.id }),
-    onShare: () => setIsSharing(true),
+    onShare: itemActions.openShare,
     onChat: openPanelKind === 'chat' ? panel.closePanel : panel.openChat,
   };
   const hasDoneButton = isEditing && !isToolbarInHeader;
@@ -137,7 +135,12 @@ export function ItemFrame({
   const header = (
     <ScreenHeader onBack={goBack} actions={actions}>
       {hasHeaderTitle ? (
-        <ItemHeaderTitle item={item} replica={replica} subtitle={subtitle} />
+        <ItemHeaderTitle
+          item={item}
+          replica={replica}
+          subtitle={subtitle}
+          onRename={itemActions.openRename}
+        />
       ) : (
         <SaveStatusLabel replica={replica} />
       )}
@@ -173,9 +176,6 @@ export function ItemFrame({
         )}
       </View>
       {itemActions.sheets}
-      {isSharing && (
-        <ShareSheet item={item} onClose={() => setIsSharing(false)} />
-      )}
     </KeyboardAvoidingView>
   );
 }

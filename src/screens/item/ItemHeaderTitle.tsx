@@ -1,11 +1,6 @@
-import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { MAX_TITLE_LENGTH } from '#content/limits';
-import { describeError } from '../../api/errors';
-import { useUpdateItem } from '../../api/items';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { TextPromptSheet } from '../../components/TextPromptSheet';
 import { TAP_TARGET_SIZE } from '../../theme/layout';
 import type { ItemEditorProps } from './itemEditor';
 import { SaveStatusLabel } from './SaveStatusLabel';
@@ -20,22 +15,22 @@ interface ItemHeaderTitleProps extends Pick<
   'item' | 'replica'
 > {
   subtitle?: HeaderSubtitle;
+  onRename(): void;
 }
 
 export function ItemHeaderTitle({
   item,
   replica,
   subtitle,
+  onRename,
 }: ItemHeaderTitleProps) {
-  const [isRenaming, setIsRenaming] = useState(false);
-  const { mutateAsync: updateItem } = useUpdateItem();
   return (
     <View style={styles.container}>
       <Pressable
         role="button"
         aria-label={`Rename ${item.title}`}
         hitSlop={subtitle && TITLE_HIT_SLOP}
-        onPress={() => setIsRenaming(true)}
+        onPress={() => onRename()}
         style={({ pressed }) => pressed && styles.pressed}
       >
         <Text variant="heading" numberOfLines={1}>
@@ -61,18 +56,6 @@ export function ItemHeaderTitle({
           </Text>
           <Icon name="chevron-down" size={14} color="textMetadata" />
         </Pressable>
-      )}
-      {isRenaming && (
-        <TextPromptSheet
-          title="Rename"
-          label="Title"
-          submitLabel="Save"
-          lengthLimit={MAX_TITLE_LENGTH}
-          initialValue={item.title}
-          onSubmit={title => updateItem({ itemId: item.id, title })}
-          describeError={describeError}
-          onClose={() => setIsRenaming(false)}
-        />
       )}
     </View>
   );

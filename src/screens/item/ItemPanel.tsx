@@ -146,6 +146,6 @@ function createStyles({ colors }: Theme) {
       borderLeftColor: colors.separator,
       backgroundColor: colors.background,
     },
-    content: { flex: 1, overflow: 'hidden' },
+    content: { flex: 1 },
   });
 }
