@@ -6,6 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
+    <meta name="robots" content="noindex" />
     <title>Sheaf</title>
   </head>
   <body>
