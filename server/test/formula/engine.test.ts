@@ -93,6 +93,12 @@ describe('rules beyond the reference cases', () => {
     expect(evaluateFormula(`=${'1+'.repeat(3999)}1`)).toBe(4000);
   });
 
+  it('stops a formula whose array arguments multiply beyond the step budget', () => {
+    expect(evaluateFormula('=SUM(WORKDAY(ROW(A1:A9999),2000000))')).toEqual({
+      error: 'num',
+    });
+  });
+
   it('matches a pattern with many wildcards without backtracking', () => {
     expect(
       evaluateFormula(`=COUNTIF(A1,"${'*a'.repeat(100)}*b")`, {

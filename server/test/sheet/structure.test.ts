@@ -23,6 +23,7 @@ describe('rows and columns', () => {
     ['=SUM(A2:A4)', insertLines, 'row', 1, 1, '=SUM(A3:A5)'],
     ['=SUM(A2:A4)', insertLines, 'row', 4, 1, '=SUM(A2:A4)'],
     ['=SUM(A:B)', insertLines, 'column', 1, 1, '=SUM(A:C)'],
+    ['=SUM(A2:A1048576)', insertLines, 'row', 0, 1, '=SUM(A3:A1048576)'],
     ['=SUM(2:3)', insertLines, 'row', 0, 1, '=SUM(3:4)'],
     ['="A2"&A2', insertLines, 'row', 0, 1, '="A2"&A3'],
     ['=SUM(A2:A4)', deleteLines, 'row', 1, 1, '=SUM(A2:A3)'],

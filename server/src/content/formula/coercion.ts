@@ -2,6 +2,7 @@ import { MAX_CELL_TEXT_LENGTH } from '../limits.ts';
 import { truncateText } from '../text.ts';
 import { parseBooleanText, parseNumberText } from './input.ts';
 import { getSingleValue, type Operand } from './matrix.ts';
+import { consumeSteps } from './step-budget.ts';
 import { assertArgument, FormulaError, type PlainValue } from './values.ts';
 
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -47,6 +48,7 @@ export function convertToInteger(operand: Operand): number {
 export function convertToText(operand: Operand): string {
   const value = convertToValue(operand);
   if (typeof value === 'string') {
+    consumeSteps(value.length);
     return value;
   }
   return String(

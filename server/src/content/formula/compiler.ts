@@ -28,6 +28,7 @@ import {
   type Reference,
   shiftReference,
 } from './references.ts';
+import { resetStepBudget } from './step-budget.ts';
 import type { Token } from './tokenizer.ts';
 import { FormulaError, recoverError } from './values.ts';
 
@@ -50,6 +51,7 @@ export function compileFormula(
   tokens: Token[],
   origin: FormulaOrigin,
 ): CompilerOutput {
+  resetStepBudget();
   try {
     return new Compiler(origin).compileRoot(parseFormula(tokens));
   } catch (thrown) {
@@ -82,6 +84,7 @@ class Compiler {
     return {
       ...this.traits,
       evaluate: rowIndex => {
+        resetStepBudget();
         const result = evaluateRoot(rowIndex);
         const value =
           typeof result === 'object' ? getSingleValue(result) : result;

@@ -1,5 +1,6 @@
 import { type CellRange, createRangeOfSize, type GridSize } from './address.ts';
 import type { Cell, Tab } from './cell-store.ts';
+import { consumeSteps, TOO_LARGE_ERROR } from './step-budget.ts';
 import { assertArgument, type CellValue, FormulaError } from './values.ts';
 
 export type Matrix = RangeMatrix | ArrayMatrix;
@@ -69,6 +70,9 @@ export class RangeMatrix implements GridSize {
 
   /** The values that are not blank. */
   listValues(): CellValue[] {
+    for (const column of this.tab.listColumns(this.range)) {
+      consumeSteps(Math.min(this.rowCount, column.rowCount));
+    }
     return this.listCells().map(cell => cell.value);
   }
 }
@@ -123,6 +127,7 @@ export class ArrayMatrix implements GridSize {
       const value = this.getValue(rowOffset, columnOffset);
       if (value !== null) {
         assertArrayLength(values.length + repeatCount);
+        consumeSteps(repeatCount);
         for (let index = 0; index < repeatCount; index++) {
           values.push(value);
         }
@@ -244,6 +249,7 @@ function visitDistinctOffsets(
 ): void {
   const { rowCount, columnCount } = distinctSize;
   assertArrayLength(rowCount * columnCount);
+  consumeSteps(rowCount * columnCount);
   for (let row = 0; row < rowCount; row++) {
     const rowRepeatCount = row === rowCount - 1 ? size.rowCount - row : 1;
     for (let column = 0; column < columnCount; column++) {
@@ -265,9 +271,7 @@ function getLargestSize(sizes: GridSize[]): GridSize {
 }
 
 function assertArrayLength(length: number): void {
-  assertArgument(
-    length <= MAX_ARRAY_LENGTH,
-    'num',
-    'This formula covers too many cells. Use a smaller range.',
-  );
+  if (length > MAX_ARRAY_LENGTH) {
+    throw TOO_LARGE_ERROR;
+  }
 }

@@ -69,7 +69,7 @@ const RULES: TokenRule[] = [
     }),
   },
   {
-    pattern: /"((?:[^"]|"")*)"|[“”]([^“”"]*)[“”"]/y,
+    pattern: /"([^"]*(?:""[^"]*)*)"|[“”]([^“”"]*)[“”"]/y,
     readMatch: ([, text, curlyQuotedText]) => ({
       type: 'literal',
       value: text?.replaceAll('""', '"') ?? curlyQuotedText,

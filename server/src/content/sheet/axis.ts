@@ -1,7 +1,13 @@
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits.ts';
 import { createRandomId } from './random-id.ts';
 
 export type AxisName = 'row' | 'column';
+
+export const LINE_COUNTS: Record<AxisName, number> = {
+  row: MAX_ROW_COUNT,
+  column: MAX_COLUMN_COUNT,
+};
 
 /*
  * A line is a row or a column, and its id is also its sort key. An untouched line's id is its
@@ -19,12 +25,15 @@ const LINE_ID = /^(0|[1-9]\d{0,8})(?:\.([0-9A-Za-z]+))?$/;
 /** Converts between the ids and the indexes of one tab's rows or columns. */
 export class Axis {
   private readonly insertedKeys: SortKey[] = [];
-  private readonly insertedIndexesById = new Map<string, number>();
+  private readonly lineCount: number;
+  /** Every inserted line, and the other ids that have been looked up. */
+  private readonly indexesById = new Map<string, number | null>();
   private readonly insertedIndexes: number[];
   private readonly deletedOriginalIndexes: number[] = [];
 
   /** `storedLines` holds true for an inserted line and false for a deleted one. */
-  constructor(storedLines: [id: string, isPresent: boolean][]) {
+  constructor(name: AxisName, storedLines: [id: string, isPresent: boolean][]) {
+    this.lineCount = LINE_COUNTS[name];
     for (const [id, isPresent] of storedLines) {
       const key = parseLineId(id);
       if (key?.fraction === null && !isPresent) {
@@ -39,10 +48,7 @@ export class Axis {
       this.countLinesBefore(key),
     );
     this.insertedKeys.forEach((key, rank) =>
-      this.insertedIndexesById.set(
-        formatLineId(key),
-        this.insertedIndexes[rank],
-      ),
+      this.indexesById.set(formatLineId(key), this.insertedIndexes[rank]),
     );
   }
 
@@ -50,16 +56,14 @@ export class Axis {
     return formatLineId(this.getSortKey(index));
   }
 
-  /** Null for a deleted line or a malformed id. */
+  /** Null for a malformed id, and for a line that was deleted or pushed off the grid. */
   findIndex(id: string): number | null {
-    const key = parseLineId(id);
-    if (key?.fraction !== null) {
-      return this.insertedIndexesById.get(id) ?? null;
+    let index = this.indexesById.get(id);
+    if (index === undefined) {
+      index = this.findUntouchedIndex(id);
+      this.indexesById.set(id, index);
     }
-    const isDeleted =
-      this.deletedOriginalIndexes[this.countDeletedBefore(key)] ===
-      key.originalIndex;
-    return isDeleted ? null : this.countLinesBefore(key);
+    return index !== null && index < this.lineCount ? index : null;
   }
 
   /** The indexes of the outermost lines that remain between two ids, in the order of the ids. */
@@ -73,7 +77,10 @@ export class Axis {
     const startIndex = this.countLinesBefore(isReversed ? secondKey : firstKey);
     const endIndex =
       this.findIndex(isReversed ? firstId : secondId) ??
-      this.countLinesBefore(isReversed ? firstKey : secondKey) - 1;
+      Math.min(
+        this.lineCount,
+        this.countLinesBefore(isReversed ? firstKey : secondKey),
+      ) - 1;
     if (startIndex > endIndex) {
       return null;
     }
@@ -96,6 +103,17 @@ export class Axis {
     return generateNKeysBetween(`${prefix}1`, `${prefix}z`, count).map(
       fraction => formatLineId({ originalIndex, fraction }),
     );
+  }
+
+  private findUntouchedIndex(id: string): number | null {
+    const key = parseLineId(id);
+    if (!key || key.fraction !== null) {
+      return null;
+    }
+    const isDeleted =
+      this.deletedOriginalIndexes[this.countDeletedBefore(key)] ===
+      key.originalIndex;
+    return isDeleted ? null : this.countLinesBefore(key);
   }
 
   private getSortKey(index: number): SortKey {

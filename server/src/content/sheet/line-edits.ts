@@ -1,10 +1,6 @@
 import { type CellRange, WHOLE_GRID } from '../formula/address.ts';
-import {
-  MAX_COLUMN_COUNT,
-  MAX_FILLED_CELL_COUNT,
-  MAX_ROW_COUNT,
-} from '../limits.ts';
-import type { AxisName } from './axis.ts';
+import { MAX_FILLED_CELL_COUNT } from '../limits.ts';
+import { type AxisName, LINE_COUNTS } from './axis.ts';
 import { clearRange } from './cell-edits.ts';
 import { assertWithinLimit, SheetEditError } from './sheet-edit-error.ts';
 import { getLineKey, type SheetModel } from './sheet-model.ts';
@@ -22,7 +18,7 @@ export function insertLines(
   count: number,
 ): void {
   assertLineEdit(model, tabId, axisName, count);
-  const maxCount = axisName === 'row' ? MAX_ROW_COUNT : MAX_COLUMN_COUNT;
+  const maxCount = LINE_COUNTS[axisName];
   const hasRoom =
     index + count <= maxCount &&
     model.listKeys(

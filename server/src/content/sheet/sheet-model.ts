@@ -5,7 +5,6 @@ import {
   containsPosition,
   countRangeCells,
   listRangeRows,
-  WHOLE_GRID,
 } from '../formula/address.ts';
 import type { CellAddress, TabInfo } from '../formula/engine.ts';
 import { MAX_FILLED_CELL_COUNT, MAX_NAME_LENGTH } from '../limits.ts';
@@ -160,7 +159,9 @@ export class SheetModel {
   }
 
   getAxis(tabId: string, axisName: AxisName): Axis {
-    return this.getStructure().axes.get(tabId)?.[axisName] ?? new Axis([]);
+    return (
+      this.getStructure().axes.get(tabId)?.[axisName] ?? new Axis(axisName, [])
+    );
   }
 
   /** A cell's stable identity, which anchors comments and search results. */
@@ -175,12 +176,11 @@ export class SheetModel {
     if (!axes || ids.length !== 3) {
       return null;
     }
-    const address = {
-      tabId: ids[0],
-      rowIndex: axes.row.findIndex(ids[1]) ?? -1,
-      columnIndex: axes.column.findIndex(ids[2]) ?? -1,
-    };
-    return containsPosition(WHOLE_GRID, address) ? address : null;
+    const rowIndex = axes.row.findIndex(ids[1]);
+    const columnIndex = axes.column.findIndex(ids[2]);
+    return rowIndex === null || columnIndex === null
+      ? null
+      : { tabId: ids[0], rowIndex, columnIndex };
   }
 
   /** The keys that `map`, one of `cellMaps`, holds within `range`. */
@@ -256,7 +256,7 @@ export class SheetModel {
         storedLines.push([key.slice(prefix.length), isPresent]);
       }
     });
-    return new Axis(storedLines);
+    return new Axis(axisName, storedLines);
   }
 
   private readTabs(): TabInfo[] {

@@ -1,5 +1,5 @@
 /** A quoted field, which may span lines, or else plain text up to the next separator. */
-const FIELD = /(?:"((?:[^"]|"")*)"|([^\t\r\n]*))(\t|\r\n|\r|\n|$)/y;
+const FIELD = /(?:"([^"]*(?:""[^"]*)*)"|([^\t\r\n]*))(\t|\r\n|\r|\n|$)/y;
 
 /** Reads the clipboard text of Excel and Google Sheets, where an unpaired quote is plain text. */
 export function parseTsv(text: string): string[][] {

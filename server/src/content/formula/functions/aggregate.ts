@@ -12,6 +12,7 @@ import {
   visitOffsets,
 } from '../matrix.ts';
 import { divideNumbers } from '../operators.ts';
+import { consumeSteps } from '../step-budget.ts';
 import { assertArgument, type CellValue, FormulaError } from '../values.ts';
 import type { FunctionDefinition, FunctionFamily } from './definition.ts';
 import {
@@ -230,10 +231,12 @@ function getNthNumber(numbers: number[], rank: Operand): number {
 }
 
 function listValuesWithoutSubtotals(range: Operand): CellValue[] {
-  return range instanceof RangeMatrix
-    ? range
-        .listCells()
-        .filter(cell => !cell.formula?.isSubtotal)
-        .map(cell => cell.value)
-    : convertToMatrix(range).listValues();
+  if (!(range instanceof RangeMatrix)) {
+    return convertToMatrix(range).listValues();
+  }
+  const cells = range.listCells();
+  consumeSteps(cells.length);
+  return cells
+    .filter(cell => !cell.formula?.isSubtotal)
+    .map(cell => cell.value);
 }

@@ -4,6 +4,7 @@ import {
   convertToText,
 } from '../coercion.ts';
 import { isMatrix, type Operand } from '../matrix.ts';
+import { consumeSteps } from '../step-budget.ts';
 import { assertArgument, FormulaError } from '../values.ts';
 import {
   addMonths,
@@ -213,6 +214,7 @@ function addWorkdays(
   holidays: Set<number>,
 ): number {
   requireValidSerial(start + dayCount);
+  consumeSteps(Math.abs(dayCount));
   let serial = start;
   let remainingCount = Math.abs(dayCount);
   while (remainingCount > 0) {

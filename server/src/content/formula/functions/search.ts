@@ -1,6 +1,7 @@
 import { getLookupKey } from '../cell-store.ts';
 import { compareValues } from '../coercion.ts';
 import { type Matrix, RangeMatrix } from '../matrix.ts';
+import { consumeSteps } from '../step-budget.ts';
 import type { CellValue, PlainValue } from '../values.ts';
 import { createWildcardTest, hasWildcards } from './wildcards.ts';
 
@@ -60,6 +61,7 @@ export function findSortedMatch(
     let offset = middle;
     let order = compareWithTarget(getVectorValue(vector, offset), target);
     while (order === null && offset > low) {
+      consumeSteps(1);
       order = compareWithTarget(getVectorValue(vector, --offset), target);
     }
     if (order !== null && order * sign > 0) {
@@ -81,6 +83,7 @@ export function findNearestMatch(
 ): number {
   let nearest: PlainValue = null;
   const length = getDistinctLength(vector);
+  consumeSteps(length);
   for (let offset = 0; offset < length; offset++) {
     const value = getVectorValue(vector, offset);
     const order = compareWithTarget(value, target);
@@ -105,6 +108,7 @@ function findOffset(
   isReversed = false,
 ): number {
   const distinctLength = getDistinctLength(vector);
+  consumeSteps(distinctLength);
   const lastOffset =
     (vector.isVertical ? vector.matrix.rowCount : vector.matrix.columnCount) -
     1;

@@ -1,3 +1,4 @@
+import { consumeSteps } from '../step-budget.ts';
 import { assertArgument } from '../values.ts';
 
 const MAX_PATTERN_LENGTH = 255;
@@ -88,6 +89,7 @@ function findSegment(
   startIndex: number,
 ): number {
   for (let index = startIndex; index + segment.length <= text.length; index++) {
+    consumeSteps(1);
     if (matchesAt(text, segment, index)) {
       return index;
     }
