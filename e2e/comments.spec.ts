@@ -22,7 +22,7 @@ test('two members comment on a selection, reply and react', async ({
   await getDocumentText(mayaPage)
     .getByText('Orders pause')
     .click({ clickCount: 3 });
-  await mayaPage.getByRole('button', { name: /^Comment/ }).click();
+  await mayaPage.getByRole('button', { name: 'Add comment' }).click();
   await sendComment(mayaPage, 'Add a comment', '<b>One</b> day?');
 
   await samPage.getByRole('button', { name: 'Comments, 1 open' }).click();

@@ -427,7 +427,8 @@ CREATE UNIQUE INDEX "mentions_target_index" ON "mentions" USING btree ("target_i
 CREATE INDEX "mentions_item_id_index" ON "mentions" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "mentions_room_id_index" ON "mentions" USING btree ("room_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_target_index" ON "notifications" USING btree ("target_id","user_id","kind",coalesce("item_id", "room_id"));--> statement-breakpoint
-CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","workspace_id",("read_at" is null),"created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","workspace_id","created_at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_read_index" ON "notifications" USING btree ("user_id","workspace_id","created_at","id") WHERE "notifications"."read_at" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_item_id_index" ON "notifications" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "notifications_room_id_index" ON "notifications" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "attempts_key_created_at_index" ON "attempts" USING btree ("key","created_at");--> statement-breakpoint

@@ -1,5 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  sql,
+} from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { Database } from '../database/database.ts';
@@ -21,9 +30,6 @@ import {
 } from './notifications.schemas.ts';
 import { notifications } from './notifications.tables.ts';
 
-// Spelled as in notifications_inbox_index, so that the planner uses the index.
-const IS_UNREAD = sql`(${notifications.readAt} is null)`;
-
 @Injectable()
 export class InboxService {
   constructor(
@@ -44,7 +50,9 @@ export class InboxService {
         actor.id,
         and(
           eq(notifications.workspaceId, workspaceId),
-          eq(IS_UNREAD, isUnread),
+          isUnread
+            ? isNull(notifications.readAt)
+            : isNotNull(notifications.readAt),
           buildTimeCursorCondition(
             notifications.createdAt,
             notifications.id,
@@ -81,7 +89,7 @@ export class InboxService {
       actor.id,
       and(
         inArray(notifications.workspaceId, workspaceIds),
-        eq(IS_UNREAD, true),
+        isNull(notifications.readAt),
       ),
     ).as('unread');
     return createSinglePage(
@@ -104,7 +112,7 @@ export class InboxService {
         and(
           eq(notifications.userId, actor.id),
           eq(notifications.workspaceId, workspaceId),
-          eq(IS_UNREAD, true),
+          isNull(notifications.readAt),
           notificationId ? eq(notifications.id, notificationId) : undefined,
         ),
       );

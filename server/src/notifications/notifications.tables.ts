@@ -56,13 +56,12 @@ export const notifications = pgTable(
       table.kind,
       sql`coalesce(${table.itemId}, ${table.roomId})`,
     ),
-    index('notifications_inbox_index').on(
-      table.userId,
-      table.workspaceId,
-      sql`(${table.readAt} is null)`,
-      table.createdAt,
-      table.id,
-    ),
+    index('notifications_unread_index')
+      .on(table.userId, table.workspaceId, table.createdAt, table.id)
+      .where(sql`${table.readAt} is null`),
+    index('notifications_read_index')
+      .on(table.userId, table.workspaceId, table.createdAt, table.id)
+      .where(sql`${table.readAt} is not null`),
     index().on(table.itemId),
     index().on(table.roomId),
   ],
