@@ -3,11 +3,14 @@ import { useServices } from '../services/ServicesContext';
 import { useApi } from './client';
 import { unwrapResponse } from './unwrapResponse';
 import { useInvalidateQueries } from './useInvalidateQueries';
+import { useStoreUser } from './users';
+
+const PASSKEYS_KEY = ['passkeys'];
 
 export function usePasskeys() {
   const api = useApi();
   return useQuery({
-    queryKey: ['users', 'passkeys'],
+    queryKey: PASSKEYS_KEY,
     queryFn: async () =>
       (await unwrapResponse(api.GET('/users/me/passkeys'))).data,
   });
@@ -37,7 +40,8 @@ export function useRegisterPasskey() {
         )
       );
     },
-    onSuccess: useInvalidateQueries(['users']),
+    onSuccess: useStoreUser(),
+    onSettled: useInvalidateQueries(PASSKEYS_KEY),
   });
 }
 
@@ -71,6 +75,7 @@ export function useDeletePasskey() {
       unwrapResponse(
         api.DELETE('/users/me/passkeys/{id}', { params: { path: { id } } }),
       ),
-    onSuccess: useInvalidateQueries(['users']),
+    onSuccess: useStoreUser(),
+    onSettled: useInvalidateQueries(PASSKEYS_KEY),
   });
 }

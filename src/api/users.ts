@@ -1,32 +1,18 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useServices } from '../services/ServicesContext';
 import { signedOut, userUpdated } from '../store/authSlice';
 import { useAppDispatch } from '../store/hooks';
 import { useApi } from './client';
+import { useUploadFile } from './images';
 import type { User } from './types';
 import { unwrapResponse } from './unwrapResponse';
 
-const CURRENT_USER_KEY = ['users', 'me'];
+const MAX_AVATAR_DIMENSION = 512;
 
-/** Keeps the session's user equal to the server's, whichever device changes it. */
-export function useSyncCurrentUser(): void {
-  const api = useApi();
+/** Returns a function that puts a response's user into the session. A cancelled request has none. */
+export function useStoreUser(): (user: User | undefined) => void {
   const dispatch = useAppDispatch();
-  const { data: user } = useQuery({
-    queryKey: CURRENT_USER_KEY,
-    queryFn: () => unwrapResponse(api.GET('/users/me')),
-    meta: { isTransient: true },
-  });
-  useEffect(() => {
-    if (user) {
-      dispatch(userUpdated(user));
-    }
-  }, [user, dispatch]);
-}
-
-function useCacheUser() {
-  const queryClient = useQueryClient();
-  return (user: User) => queryClient.setQueryData(CURRENT_USER_KEY, user);
+  return user => user && dispatch(userUpdated(user));
 }
 
 export function useUpdateDisplayName() {
@@ -35,7 +21,28 @@ export function useUpdateDisplayName() {
     meta: { handlesErrors: true },
     mutationFn: (displayName: string) =>
       unwrapResponse(api.PATCH('/users/me', { body: { displayName } })),
-    onSuccess: useCacheUser(),
+    onSuccess: useStoreUser(),
+  });
+}
+
+export function useChooseAvatar() {
+  const { imagePicker } = useServices();
+  const uploadFile = useUploadFile<User>('/users/me/avatar');
+  return useMutation({
+    meta: { handlesErrors: true },
+    mutationFn: async () => {
+      const image = await imagePicker.pickImage(MAX_AVATAR_DIMENSION);
+      return image ? uploadFile(image.uri) : undefined;
+    },
+    onSuccess: useStoreUser(),
+  });
+}
+
+export function useDeleteAvatar() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/users/me/avatar')),
+    onSuccess: useStoreUser(),
   });
 }
 

@@ -54,6 +54,21 @@ describe('sign-in', () => {
     ).toBeOnTheScreen();
   });
 
+  it('points to the e-mail code when a passkey fails', async () => {
+    const { services } = await renderApp();
+    services.passkeys.getAssertion.mockRejectedValue(
+      new Error('NoCredentials'),
+    );
+
+    await pressButton('Sign in with a passkey');
+
+    expect(
+      await screen.findByText(
+        'That passkey didn’t work. Use an e-mail code instead.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps the token in the token store', async () => {
     const { services } = await renderApp();
 

@@ -24,6 +24,9 @@ import type {
 } from './items.schemas.ts';
 import { type Item, items } from './items.tables.ts';
 
+// A client refetches every loaded page after a change, so a long list must take few requests.
+const LATER_PAGE_SIZE = 500;
+
 @Injectable()
 export class ItemsService {
   /** Emitted when an item is created, and when its title, folder or visibility changes. */
@@ -41,6 +44,7 @@ export class ItemsService {
     { workspaceId, folderId, type, cursor }: ListItemsQuery,
   ): Promise<Page<Item>> {
     await this.access.requireWorkspaceAccess(actor, workspaceId);
+    const pageSize = cursor ? LATER_PAGE_SIZE : PAGE_SIZE;
     const rows = await this.database
       .select()
       .from(items)
@@ -54,8 +58,12 @@ export class ItemsService {
         ),
       )
       .orderBy(desc(items.updatedAt), desc(items.id))
-      .limit(PAGE_SIZE + 1);
-    return createPage(rows, item => formatTimeCursor(item.updatedAt, item.id));
+      .limit(pageSize + 1);
+    return createPage(
+      rows,
+      item => formatTimeCursor(item.updatedAt, item.id),
+      pageSize,
+    );
   }
 
   getItem(actor: Actor, itemId: string): Promise<Item> {

@@ -37,14 +37,21 @@ export class UsersService {
       .set(changes)
       .where(eq(users.id, userId))
       .returning();
-    this.realtime.invalidateForUser(userId, ['users']);
+    await this.announceProfileChange(userId);
+    return user;
+  }
+
+  async announceProfileChange(userId: string): Promise<void> {
     const rows = await this.database
       .select()
       .from(memberships)
       .where(eq(memberships.userId, userId));
     for (const { workspaceId } of rows) {
       this.realtime.invalidateForWorkspace(workspaceId, ['participants']);
+      this.realtime.invalidateForWorkspace(workspaceId, [
+        'workspaces',
+        'members',
+      ]);
     }
-    return user;
   }
 }

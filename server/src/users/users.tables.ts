@@ -1,5 +1,6 @@
 import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import {
+  bytea,
   createIdColumn,
   createInsertTimeColumn,
   createTimestampColumn,
@@ -21,5 +22,12 @@ export function createUserIdColumn() {
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 }
+
+export const avatars = pgTable('avatars', {
+  id: createIdColumn(),
+  userId: createUserIdColumn().unique(),
+  contentType: text().notNull(),
+  bytes: bytea().notNull(),
+});
 
 export type User = typeof users.$inferSelect;

@@ -1,14 +1,9 @@
 import { describeError, NetworkError } from '../../api/errors';
 import { useRegisterPasskey } from '../../api/passkeys';
-import type { User } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 
-export function AddPasskeyButton({
-  onRegistered,
-}: {
-  onRegistered(user: User): void;
-}) {
+export function AddPasskeyButton({ onRegistered }: { onRegistered(): void }) {
   const { mutate, error, isPending } = useRegisterPasskey();
   return (
     <>
@@ -26,7 +21,7 @@ export function AddPasskeyButton({
         label="Add a passkey"
         isPending={isPending}
         onPress={() =>
-          mutate(undefined, { onSuccess: user => user && onRegistered(user) })
+          mutate(undefined, { onSuccess: user => user && onRegistered() })
         }
       />
     </>

@@ -1,40 +1,32 @@
+import { useState } from 'react';
 import { MAX_NAME_LENGTH } from '#content/limits';
 import { nameSchema } from '#content/text';
 import { describeError } from '../../api/errors';
-import type { User } from '../../api/types';
 import { useUpdateDisplayName } from '../../api/users';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { useSingleFieldForm } from '../../components/useSingleFieldForm';
 import { useServices } from '../../services/ServicesContext';
-import { userUpdated } from '../../store/authSlice';
-import { useAppDispatch } from '../../store/hooks';
 import { PasskeyOffer } from './PasskeyOffer';
 
-/** The steps after a first sign-in. They end when the session's user has a name. */
+/** The steps after a first sign-in. Saving the name ends them, so it happens after the passkey offer. */
 export function NameScreen() {
-  const dispatch = useAppDispatch();
   const { passkeys } = useServices();
-  const { mutateAsync: saveName, data: namedUser } = useUpdateDisplayName();
-  const completeSignUp = (user: User) => dispatch(userUpdated(user));
+  const { mutateAsync: saveName } = useUpdateDisplayName();
+  const [offerStatus, setOfferStatus] = useState<'pending' | 'open' | 'done'>(
+    passkeys.isSupported() ? 'pending' : 'done',
+  );
   const { control, submitForm, isSubmitting } = useSingleFieldForm({
     schema: nameSchema,
     describeError,
-    onSubmit: async name => {
-      const user = await saveName(name);
-      if (!passkeys.isSupported()) {
-        completeSignUp(user);
-      }
-    },
+    onSubmit: async name =>
+      offerStatus === 'pending'
+        ? setOfferStatus('open')
+        : saveName(name).finally(() => setOfferStatus('done')),
   });
-  if (namedUser && passkeys.isSupported()) {
-    return (
-      <PasskeyOffer
-        onRegistered={completeSignUp}
-        onSkip={() => completeSignUp(namedUser)}
-      />
-    );
+  if (offerStatus === 'open') {
+    return <PasskeyOffer isCompleting={isSubmitting} onComplete={submitForm} />;
   }
   return (
     <FormScreen

@@ -1,5 +1,4 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { User } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Illustration } from '../../components/Illustration';
@@ -11,11 +10,12 @@ import { gutters } from '../../theme/layout';
 import { AddPasskeyButton } from './AddPasskeyButton';
 
 interface PasskeyOfferProps {
-  onRegistered(user: User): void;
-  onSkip(): void;
+  isCompleting: boolean;
+  /** Called after the user has added a passkey or declined. */
+  onComplete(): void;
 }
 
-export function PasskeyOffer({ onRegistered, onSkip }: PasskeyOfferProps) {
+export function PasskeyOffer({ isCompleting, onComplete }: PasskeyOfferProps) {
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
@@ -36,8 +36,13 @@ export function PasskeyOffer({ onRegistered, onSkip }: PasskeyOfferProps) {
         </Card>
       </ScrollView>
       <ScreenFooter>
-        <AddPasskeyButton onRegistered={onRegistered} />
-        <Button label="Not now" variant="plain" onPress={onSkip} />
+        <AddPasskeyButton onRegistered={onComplete} />
+        <Button
+          label="Not now"
+          variant="plain"
+          isPending={isCompleting}
+          onPress={onComplete}
+        />
       </ScreenFooter>
     </Screen>
   );

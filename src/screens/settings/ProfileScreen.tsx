@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { MAX_NAME_LENGTH } from '#content/limits';
 import { describeError } from '../../api/errors';
 import { useDeleteAccount, useUpdateDisplayName } from '../../api/users';
 import { useWorkspaces } from '../../api/workspaces';
-import { Avatar } from '../../components/Avatar';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,6 +15,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextPromptSheet } from '../../components/TextPromptSheet';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useCurrentUser } from '../../store/hooks';
+import { ProfilePhoto } from './ProfilePhoto';
 import { settingsStyles } from './settingsStyles';
 
 export function ProfileScreen() {
@@ -26,9 +26,7 @@ export function ProfileScreen() {
   return (
     <Screen header={<ScreenHeader title="Profile" onBack={useGoBack()} />}>
       <ScrollView contentContainerStyle={settingsStyles.content}>
-        <View style={styles.photo}>
-          <Avatar subject={user} size={96} />
-        </View>
+        <ProfilePhoto />
         <Card>
           <ListRow
             title="Name"
@@ -94,7 +92,3 @@ function DeleteAccountSheet({ onClose }: { onClose(): void }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { paddingTop: 12, paddingBottom: 24, alignItems: 'center', gap: 16 },
-});

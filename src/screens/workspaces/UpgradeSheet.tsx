@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FREE_PLAN_ITEM_LIMIT } from '#content/limits';
 import { usePlanOffers, useStorePlan } from '../../api/billing';
@@ -11,7 +11,9 @@ import { LoadError } from '../../components/LoadError';
 import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
 import type { PaidPlan, PlanOffer } from '../../services/Billing';
+import { useServices } from '../../services/ServicesContext';
 import { PLAN_NAMES } from './planNames';
 import { PlanOption } from './PlanOption';
 import { usePurchase } from './usePurchase';
@@ -47,6 +49,7 @@ export function UpgradeSheet({
   reason,
   onClose,
 }: UpgradeSheetProps) {
+  const { copyText } = useServices();
   const { getParticipant } = useParticipants();
   const { data: offers, isError, refetch } = usePlanOffers();
   const { title, message } = INTRODUCTIONS[reason];
@@ -56,7 +59,13 @@ export function UpgradeSheet({
   const plans =
     reason === 'adminControls' ? higherPlans.slice(-1) : higherPlans;
 
-  function renderAdvice(advice: string) {
+  async function copyWorkspaceId() {
+    await copyText(workspace.id);
+    onClose();
+    showToast('Workspace ID copied');
+  }
+
+  function renderAdvice(advice: string, action?: ReactNode) {
     return (
       <>
         {plans.map(plan => (
@@ -64,6 +73,7 @@ export function UpgradeSheet({
         ))}
         <Notice tone="document" icon="information-circle" message={advice} />
         <Button label="Got it" onPress={onClose} />
+        {action}
       </>
     );
   }
@@ -84,6 +94,12 @@ export function UpgradeSheet({
     return offers.length === 0 ? (
       renderAdvice(
         `Plans are set by whoever runs your Sheaf server. Ask them to upgrade ${workspace.name}.`,
+        <Button
+          label="Copy workspace ID"
+          variant="plain"
+          isSmall
+          onPress={copyWorkspaceId}
+        />,
       )
     ) : (
       <PurchaseForm

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useSyncCurrentUser } from '../../api/users';
 import { useWorkspaces } from '../../api/workspaces';
 import {
   addUpgradeRequestListener,
@@ -28,7 +27,6 @@ function CurrentWorkspaceHost({ workspaceId }: { workspaceId: string }) {
   const [upgradeReason, setUpgradeReason] = useState<UpgradeReason>();
   useEffect(() => addUpgradeRequestListener(setUpgradeReason), []);
   useExitLostWorkspace(workspaceId);
-  useSyncCurrentUser();
   return (
     <>
       <ChatSession />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useUnreadNotificationCounts } from '../../api/inbox';
 import { useWorkspaces } from '../../api/workspaces';
+import { CountBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -62,6 +64,7 @@ export function WorkspacePickerScreen() {
 
 function WorkspaceList() {
   const dispatch = useAppDispatch();
+  const getUnreadCount = useUnreadNotificationCounts();
   const { email } = useCurrentUser();
   const { data: workspaces, isError, refetch } = useWorkspaces();
   if (!workspaces && isError) {
@@ -92,6 +95,11 @@ function WorkspaceList() {
               title={name}
               subtitle={`${formatCount(memberCount, 'member')} · ${PLAN_NAMES[plan]} plan`}
               leading={<WorkspaceTile name={name} isCurrent={index === 0} />}
+              trailing={
+                getUnreadCount(id) > 0 && (
+                  <CountBadge count={getUnreadCount(id)} />
+                )
+              }
               minHeight={80}
               hasChevron
               onPress={() => dispatch(workspaceSelected(id))}

@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseCreateAction,
+  chooseRowAction,
+  clickButton,
+  createItems,
+  openRowMenu,
+} from '../support/home';
+import { addVirtualAuthenticator } from '../support/passkeys';
+import { captureScreen } from '../support/screenshots';
+
+async function captureWithText(page: Page, text: string, name: string) {
+  await expect(page.getByText(text).last()).toBeInViewport();
+  await captureScreen(page, name);
+}
+
+test('Home, folders and the trash', async ({ demo, openApp }) => {
+  const page = await openApp(demo.maya);
+  await captureWithText(page, 'Show all', 'home');
+  await clickButton(page, 'Create');
+  await captureScreen(page, 'home-create-menu');
+  await page.keyboard.press('Escape');
+  await clickButton(page, 'Reorder');
+  await captureWithText(page, 'Done', 'favorites-reorder');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, /Warehouse move 2 folders/);
+  await captureWithText(page, 'Floor plans', 'folder');
+  await openRowMenu(page, /^Move budget 2027 /);
+  await captureScreen(page, 'folder-item-menu');
+  await page.getByRole('menuitem', { name: 'Move to…' }).click();
+  await captureWithText(page, 'Move here', 'move');
+  await clickButton(page, 'Close');
+  await chooseRowAction(page, /^Move budget 2027 /, 'Delete');
+  await captureWithText(page, 'Undo', 'folder-item-deleted');
+  await clickButton(page, 'Folder options');
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await captureWithText(page, 'Cancel', 'folder-delete');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, /Floor plans/);
+  await captureWithText(page, 'This folder is empty', 'folder-empty');
+
+  await page.goto('trash');
+  await captureWithText(page, '30 days left', 'trash');
+  await clickButton(page, 'Restore Move budget 2027');
+  await captureWithText(page, 'Trash is empty', 'trash-empty');
+});
+
+test('the Workspace tab', async ({ demo, openApp }) => {
+  const page = await openApp(demo.maya, 'workspace');
+  await addVirtualAuthenticator(page);
+  await captureWithText(page, 'Harbor Ops', 'workspace');
+  await clickButton(page, 'Workspace options');
+  await page.getByRole('menuitem', { name: 'Delete workspace' }).click();
+  await captureWithText(page, 'Delete workspace', 'workspace-delete');
+  await clickButton(page, 'Close');
+  await clickButton(page, /Appearance/);
+  await captureWithText(page, 'Dark', 'appearance');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, /Maya Chen/);
+  await captureWithText(page, 'Delete account', 'profile');
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Add a photo');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
+  await captureWithText(page, 'Remove photo', 'profile-photo');
+  await clickButton(page, 'Back');
+  await clickButton(page, /Passkey/);
+  await captureWithText(page, 'No passkeys yet', 'passkeys-empty');
+  await clickButton(page, 'Add a passkey');
+  await captureWithText(page, 'Web browser', 'passkeys');
+  await page.goto('workspace/members');
+  await captureWithText(page, 'Sam Okafor', 'plan-members');
+  await page.getByText('Guest links').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plan-members-invites');
+});
+
+test('the upgrade prompt and load errors', async ({ team, openApp }) => {
+  await createItems(team, 25);
+  const ownerPage = await openApp(team.maya);
+  await chooseCreateAction(ownerPage, 'New doc');
+  await captureWithText(ownerPage, 'Restore purchase', 'upgrade');
+
+  const memberPage = await openApp(team.sam);
+  await chooseCreateAction(memberPage, 'New doc');
+  await captureWithText(memberPage, 'Got it', 'upgrade-member');
+  await memberPage.route('**/items/trash?*', route =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal_error', message: 'Internal server error' },
+    }),
+  );
+  await memberPage.goto('trash');
+  await captureWithText(memberPage, 'Couldn’t load Trash', 'trash-error');
+});
