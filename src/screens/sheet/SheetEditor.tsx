@@ -1,5 +1,194 @@
+import { useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type CellPosition, createRange } from '#content/formula/address';
+import type { AxisName } from '#content/sheet/axis';
+import { getCalculatedSheet } from '#content/sheet/calculated-sheet';
+import type { MenuAction } from '../../components/ContextMenu';
+import { IconButton } from '../../components/IconButton';
 import type { ItemEditorProps } from '../item/itemEditor';
+import { ItemFrame } from '../item/ItemFrame';
+import { useItemToolbarClearance } from '../item/ItemToolbar';
+import { CellActionsSheet } from './actions/CellActionsSheet';
+import { FormulaBar } from './formula/FormulaBar';
+import { useCellEditor } from './formula/useCellEditor';
+import { SpreadsheetGrid } from './grid/SpreadsheetGrid';
+import { SELECTION_BAR_HEIGHT, SelectionBar } from './SelectionBar';
+import { createSheetCommands, getUndoManager } from './sheetCommands';
+import { TabsSheet } from './TabsSheet';
+import { useCellComments } from './useCellComments';
+import { useGridMarks, useSharedSelection } from './useGridMarks';
+import { useSheetKeyboard } from './useSheetKeyboard';
+import { useSheetSelection } from './useSheetSelection';
 
-export function SheetEditor(_props: ItemEditorProps) {
-  return null;
+export function SheetEditor(props: ItemEditorProps) {
+  const { replica } = props;
+  const sheet = getCalculatedSheet(replica.doc);
+  const { model } = sheet;
+  const undoManager = getUndoManager(model);
+  const controls = useSheetSelection(sheet);
+  const { tab, selection, selectCells, selectTab } = controls;
+  const commands =
+    selection && createSheetCommands(sheet, selection, selectCells);
+  const editor = useCellEditor();
+  const isEditing = editor.edit !== undefined;
+  const { panel, getCommentAnchor, commentedCellKeys, selectedThreadId } =
+    useCellComments(props, sheet, controls);
+  const marks = useGridMarks({
+    replica,
+    model,
+    tab,
+    commentedCellKeys,
+    draftText: editor.edit?.draft.text,
+  });
+  const [openSheet, setOpenSheet] = useState<'actions' | 'tabs'>();
+  const toolbarClearance = useItemToolbarClearance();
+  const scopeId = useId();
+  useSharedSelection(replica, model, selection);
+  useSheetKeyboard({ ...controls, scopeId, sheet, editor, commands });
+
+  function editCell(position: CellPosition, isTextSelected = false) {
+    if (editor.commitEdit()) {
+      const address = { ...position, tabId: tab.id };
+      selectCells(address);
+      editor.startEdit(sheet, address, { isTextSelected });
+    }
+  }
+
+  function handleRangeDrag(anchor: CellPosition, focus: CellPosition) {
+    if (
+      !editor.referToRange(createRange(anchor, focus)) &&
+      editor.commitEdit()
+    ) {
+      selectCells({ ...anchor, tabId: tab.id }, focus);
+    }
+  }
+
+  /** The first press selects the row or column, and the second opens its actions. */
+  function handleHeaderPress(axisName: AxisName, position: CellPosition) {
+    const indexName = axisName === 'row' ? 'rowIndex' : 'columnIndex';
+    if (
+      selection?.axisName === axisName &&
+      selection.anchor[indexName] === position[indexName]
+    ) {
+      setOpenSheet('actions');
+    } else if (editor.commitEdit()) {
+      selectCells({ ...position, tabId: tab.id }, position, axisName);
+    }
+  }
+
+  const undoAction: MenuAction = {
+    label: 'Undo',
+    icon: 'arrow-undo-outline',
+    onPress: () => undoManager.undo(),
+  };
+  const redoAction: MenuAction = {
+    label: 'Redo',
+    icon: 'arrow-redo-outline',
+    onPress: () => undoManager.redo(),
+  };
+  const cellButtons = (
+    <>
+      {selectedThreadId && (
+        <IconButton
+          icon="chatbox-ellipses"
+          label="Open this cell’s comments"
+          variant="plain"
+          color="warning"
+          onPress={() =>
+            editor.commitEdit() && panel.openThread(selectedThreadId)
+          }
+        />
+      )}
+      <IconButton
+        icon="options-outline"
+        label="Cell actions"
+        variant="plain"
+        onPress={() => editor.commitEdit() && setOpenSheet('actions')}
+      />
+    </>
+  );
+
+  return (
+    <ItemFrame
+      {...props}
+      panel={panel}
+      hasHeaderTitle
+      subtitle={{
+        label: tab.name,
+        onPress: () => editor.commitEdit() && setOpenSheet('tabs'),
+      }}
+      isEditing={isEditing}
+      onDone={editor.commitEdit}
+      getCommentAnchor={getCommentAnchor}
+      menuActions={[
+        ...(undoManager.canUndo() ? [undoAction] : []),
+        ...(undoManager.canRedo() ? [redoAction] : []),
+      ]}
+      toolbarAccessory={
+        selection && (
+          <SelectionBar
+            sheet={sheet}
+            selection={selection}
+            onEdit={() => editCell(selection.anchor)}
+          >
+            {undoManager.canUndo() && !selectedThreadId && (
+              <IconButton
+                icon="arrow-undo-outline"
+                label="Undo"
+                variant="plain"
+                onPress={undoAction.onPress}
+              />
+            )}
+            {cellButtons}
+          </SelectionBar>
+        )
+      }
+    >
+      <View id={scopeId} style={styles.fill}>
+        <SpreadsheetGrid
+          key={tab.id}
+          tab={tab}
+          selectedRange={selection?.range}
+          revealedCell={selection?.focus}
+          hasHandles={!isEditing && !selection?.axisName}
+          marks={marks}
+          bottomInset={
+            isEditing || panel.content
+              ? 0
+              : toolbarClearance + SELECTION_BAR_HEIGHT
+          }
+          onCellPress={position =>
+            editor.referToRange(createRange(position)) || editCell(position)
+          }
+          onRangeDrag={handleRangeDrag}
+          onHeaderPress={handleHeaderPress}
+        />
+        <FormulaBar
+          editor={editor}
+          accessory={cellButtons}
+          onNext={address => editCell(address, true)}
+        />
+      </View>
+      {openSheet === 'actions' && selection && commands && (
+        <CellActionsSheet
+          sheet={sheet}
+          selection={selection}
+          commands={commands}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+      {openSheet === 'tabs' && (
+        <TabsSheet
+          model={model}
+          openTabId={tab.id}
+          onSelect={selectTab}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+    </ItemFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

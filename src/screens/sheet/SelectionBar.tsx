@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  countRangeCells,
+  formatColumnName,
+  formatRangeName,
+} from '#content/formula/address';
+import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
+import { Badge } from '../../components/Badge';
+import { ButtonGroup } from '../../components/ButtonGroup';
+import { Text } from '../../components/Text';
+import { describeCellProblem } from './displayCell';
+import type { SheetSelection } from './useSheetSelection';
+
+export const SELECTION_BAR_HEIGHT = 52;
+
+interface SelectionBarProps {
+  sheet: CalculatedSheet;
+  selection: SheetSelection;
+  /** Plain icon buttons at the end of the bar. */
+  children: ReactNode;
+  onEdit(): void;
+}
+
+export function formatSelectionName({
+  range,
+  axisName,
+}: SheetSelection): string {
+  switch (axisName) {
+    case 'row':
+      return `${range.startRowIndex + 1}:${range.endRowIndex + 1}`;
+    case 'column':
+      return `${formatColumnName(range.startColumnIndex)}:${formatColumnName(range.endColumnIndex)}`;
+    default:
+      return formatRangeName(range);
+  }
+}
+
+/** The selection's name with its sum and average, or the text of its one cell. */
+export function SelectionBar({
+  sheet,
+  selection,
+  children,
+  onEdit,
+}: SelectionBarProps) {
+  const { anchor, range } = selection;
+  const summary =
+    countRangeCells(range) > 1
+      ? sheet.summarizeRange(anchor.tabId, range)
+      : null;
+  const cell = sheet.getCell(anchor);
+  const problem = describeCellProblem(cell);
+  return (
+    <ButtonGroup style={styles.bar}>
+      <Badge label={formatSelectionName(selection)} tone="spreadsheet" />
+      {summary ? (
+        <View style={styles.summary}>
+          <SummaryValue label="Sum" value={summary.sum} />
+          <SummaryValue label="Average" value={summary.average} />
+        </View>
+      ) : (
+        <Pressable
+          role="button"
+          aria-label="Edit cell"
+          onPress={() => onEdit()}
+          style={({ pressed }) => [styles.cellText, pressed && styles.pressed]}
+        >
+          {problem ? (
+            <Text variant="caption" color="error" numberOfLines={2}>
+              {problem}
+            </Text>
+          ) : (
+            <Text color={cell.raw ? 'text' : 'textMetadata'} numberOfLines={1}>
+              {cell.raw || 'Value or =formula'}
+            </Text>
+          )}
+        </Pressable>
+      )}
+      {children}
+    </ButtonGroup>
+  );
+}
+
+function SummaryValue({ label, value }: { label: string; value: string }) {
+  return (
+    <View
+      accessible
+      role="status"
+      aria-label={`${label} ${value}`}
+      style={styles.value}
+    >
+      <Text variant="caption" color="textMetadata">
+        {label}
+      </Text>
+      <Text variant="label" numberOfLines={1}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: SELECTION_BAR_HEIGHT, paddingLeft: 14, paddingRight: 2 },
+  summary: { flex: 1, flexDirection: 'row', gap: 18, paddingLeft: 14 },
+  value: { flexShrink: 1 },
+  cellText: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: 10,
+  },
+  pressed: { opacity: 0.6 },
+});

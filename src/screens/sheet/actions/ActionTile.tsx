@@ -1,0 +1,54 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { radii } from '../../../theme/layout';
+import type { Theme } from '../../../theme/theme';
+import { useStyles } from '../../../theme/ThemeProvider';
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+export function ActionTile({
+  icon,
+  label,
+  isDestructive,
+  onPress,
+}: ActionTileProps) {
+  const styles = useStyles(createStyles);
+  const color = isDestructive ? 'error' : 'textSubtle';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="caption" color={color} isCentered>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+function createStyles({ colors, shadows }: Theme) {
+  return StyleSheet.create({
+    tile: {
+      flex: 1,
+      minHeight: 64,
+      padding: 4,
+      gap: 2,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.input,
+      borderCurve: 'continuous',
+      backgroundColor: colors.surface,
+      ...shadows.card,
+    },
+    pressed: { backgroundColor: colors.controlFill },
+  });
+}

@@ -1,0 +1,159 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  type CellPosition,
+  type CellRange,
+  countRangeCells,
+  createRange,
+  createRangeOfSize,
+  formatRangeName,
+  getRangeStart,
+} from '#content/formula/address';
+import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
+import type { RangeReference } from '#content/sheet/sheet-model';
+import type { SheetRangeSource } from '../../../../editor/sheetRange/messages';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { SkeletonPage } from '../../../components/Skeleton';
+import { gutters } from '../../../theme/layout';
+import { SpreadsheetGrid } from '../grid/SpreadsheetGrid';
+import { useTabSnapshot } from '../useTabSnapshot';
+import { UNAVAILABLE_TEXTS, useOpenSheet } from './useOpenSheet';
+
+const MAX_SUGGESTED_ROW_COUNT = 20;
+const MAX_SUGGESTED_COLUMN_COUNT = 8;
+
+interface RangePickerSheetProps {
+  itemId: string;
+  /** By default, the filled cells of the first tab are selected. */
+  initialReference?: RangeReference;
+  /** The caller closes the sheet. */
+  onSelect(source: SheetRangeSource): void;
+  onClose(): void;
+}
+
+/** Chooses a range of the sheet `itemId`. */
+export function RangePickerSheet({
+  itemId,
+  initialReference,
+  onSelect,
+  onClose,
+}: RangePickerSheetProps) {
+  const openSheet = useOpenSheet(itemId);
+  return (
+    <BottomSheet
+      title="Choose cells"
+      subtitle="Tap two corners, or drag the handles"
+      height="92%"
+      isContentDraggable
+      onClose={onClose}
+    >
+      {openSheet.status === 'ready' ? (
+        <RangePicker
+          sheet={openSheet.sheet}
+          initialReference={initialReference}
+          onSelect={reference => onSelect({ itemId, ...reference })}
+        />
+      ) : openSheet.status === 'loading' ? (
+        <SkeletonPage />
+      ) : (
+        <EmptyState
+          icon="grid-outline"
+          {...UNAVAILABLE_TEXTS[openSheet.status]}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+interface RangePickerProps {
+  sheet: CalculatedSheet;
+  initialReference?: RangeReference;
+  onSelect(reference: RangeReference): void;
+}
+
+function suggestRange(sheet: CalculatedSheet, tabId: string): CellRange {
+  const { rowCount, columnCount } = sheet.getUsedSize(tabId);
+  return createRangeOfSize(
+    { rowIndex: 0, columnIndex: 0 },
+    {
+      rowCount: Math.max(1, Math.min(rowCount, MAX_SUGGESTED_ROW_COUNT)),
+      columnCount: Math.max(
+        1,
+        Math.min(columnCount, MAX_SUGGESTED_COLUMN_COUNT),
+      ),
+    },
+  );
+}
+
+function RangePicker({ sheet, initialReference, onSelect }: RangePickerProps) {
+  const { model } = sheet;
+  const [reference, setReference] = useState(initialReference);
+  const [focus, setFocus] = useState<CellPosition>();
+  const tab = useTabSnapshot(sheet, reference?.tabId);
+  const tabs = model.listTabs();
+  const range =
+    (reference && model.findRange(reference)) ?? suggestRange(sheet, tab.id);
+
+  function selectRange(anchor: CellPosition, corner: CellPosition) {
+    setReference(
+      model.createRangeReference(tab.id, createRange(anchor, corner)),
+    );
+    setFocus(corner);
+  }
+
+  function selectTab(tabId: string) {
+    setReference(model.createRangeReference(tabId, suggestRange(sheet, tabId)));
+    setFocus(undefined);
+  }
+
+  return (
+    <>
+      {tabs.length > 1 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.tabList}
+          contentContainerStyle={styles.tabs}
+        >
+          {tabs.map(({ id, name }) => (
+            <Button
+              key={id}
+              label={name}
+              isSmall
+              variant={id === tab.id ? 'primary' : 'tonal'}
+              onPress={() => selectTab(id)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <SpreadsheetGrid
+        key={tab.id}
+        tab={tab}
+        selectedRange={range}
+        revealedCell={focus ?? getRangeStart(range)}
+        hasHandles
+        onCellPress={position =>
+          selectRange(
+            focus && countRangeCells(range) === 1 ? focus : position,
+            position,
+          )
+        }
+        onRangeDrag={selectRange}
+      />
+      <ScreenFooter>
+        <Button
+          label={`Use ${formatRangeName(range)}`}
+          onPress={() => onSelect(model.createRangeReference(tab.id, range))}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabList: { flexGrow: 0, flexShrink: 0 },
+  tabs: { gap: 8, paddingHorizontal: gutters.list, paddingBottom: 12 },
+});
