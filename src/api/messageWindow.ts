@@ -72,6 +72,9 @@ export function addMessage(
 }
 
 export function trimWindow(window: MessageWindow): MessageWindow {
+  if (window.messages.length <= RETAINED_MESSAGE_COUNT) {
+    return window;
+  }
   return {
     ...window,
     messages: window.messages.slice(-RETAINED_MESSAGE_COUNT),

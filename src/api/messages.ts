@@ -22,6 +22,7 @@ import {
   trimWindow,
 } from './messageWindow';
 import { useToggleReaction } from './reactions';
+import type { Room } from './rooms';
 
 import { unwrapResponse } from './unwrapResponse';
 import { updateQueries } from './updateQueries';
@@ -35,7 +36,7 @@ function fetchMessagePage(api: ApiClient, roomId: string, query: PageQuery) {
 }
 
 /** The room's newest messages, or those around `anchorMessageId`. */
-export function getMessagesQuery(
+function getMessagesQuery(
   api: ApiClient,
   workspaceId: string,
   roomId: string,
@@ -99,6 +100,26 @@ export function useMessages(roomId: string, anchorMessageId?: string) {
       !pageRequest.isPending &&
       pageRequest.mutate({ afterSequence: getNewestSequence(window) }),
   };
+}
+
+/** Loads one room at a time, so that the requests of the open screen do not wait. */
+export async function prefetchLatestPages(
+  queryClient: QueryClient,
+  api: ApiClient,
+  rooms: Room[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const room of rooms) {
+    const options = getMessagesQuery(api, room.workspaceId, room.id);
+    const window = queryClient.getQueryData(options.queryKey);
+    if (
+      !signal.aborted &&
+      (!window || getNewestSequence(window) < room.lastSequence)
+    ) {
+      await queryClient.prefetchQuery(options);
+      updateQueries(queryClient, options.queryKey, trimUnobservedWindow);
+    }
+  }
 }
 
 function trimUnobservedWindow(

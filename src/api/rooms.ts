@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 import { useCurrentUser, useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
-import { hasErrorCode } from './errors';
 import type { Message } from './messageWindow';
 import type { Schemas } from './types';
 import { unwrapResponse } from './unwrapResponse';
@@ -19,12 +18,26 @@ export function isRoomJoined(room: Room, userId: string): boolean {
   return room.kind !== 'team' || room.memberIds.includes(userId);
 }
 
+function getRoomListKey(workspaceId: string) {
+  return ['rooms', 'list', workspaceId];
+}
+
+export function findCachedRoom(
+  queryClient: QueryClient,
+  workspaceId: string,
+  roomId: string,
+): Room | undefined {
+  return queryClient
+    .getQueryData<Room[]>(getRoomListKey(workspaceId))
+    ?.find(room => room.id === roomId);
+}
+
 /** Most recently active first. */
 export function useRooms() {
   const api = useApi();
   const workspaceId = useWorkspaceId();
   return useQuery({
-    queryKey: ['rooms', 'list', workspaceId],
+    queryKey: getRoomListKey(workspaceId),
     queryFn: async () =>
       (
         await unwrapResponse(
@@ -39,7 +52,7 @@ export function useRoom(roomId: string): Room | undefined {
   const api = useApi();
   const list = useRooms();
   const listedRoom = list.data?.find(room => room.id === roomId);
-  const { data, error } = useQuery({
+  const { data } = useQuery({
     // An array, like the list, so that one cache update serves both.
     queryKey: ['rooms', 'detail', roomId],
     queryFn: async () => [
@@ -51,9 +64,7 @@ export function useRoom(roomId: string): Room | undefined {
     gcTime: 0,
     meta: { isTransient: true },
   });
-  return (
-    listedRoom ?? (hasErrorCode(error, 'not_found') ? undefined : data?.[0])
-  );
+  return listedRoom ?? data?.[0];
 }
 
 /** For the tab badge: the unread messages of the joined rooms that are not muted. */

@@ -11,10 +11,11 @@ export function updateQueries<Data>(
 ): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     const applyUpdate = () =>
-      queryClient.setQueryData<Data>(
-        query.queryKey,
-        data => data && update(data, query.getObserversCount() > 0),
-      );
+      queryClient.setQueryData<Data>(query.queryKey, data => {
+        const nextData = data && update(data, query.getObserversCount() > 0);
+        // Undefined skips the write, which would clear the query's error and stale state.
+        return nextData === data ? undefined : nextData;
+      });
     if (query.state.fetchStatus === 'fetching') {
       // After a failed fetch, the first application still holds.
       query.promise?.then(applyUpdate, () => undefined);

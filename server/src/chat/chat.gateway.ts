@@ -21,6 +21,8 @@ import { MessagesService } from './messages.service.ts';
 @WebSocketGateway()
 @UseFilters(ErrorFilter)
 export class ChatGateway {
+  private readonly lastSends = new WeakMap<ClientSocket, Promise<unknown>>();
+
   constructor(private readonly messages: MessagesService) {}
 
   @SubscribeMessage('chat:send')
@@ -28,12 +30,12 @@ export class ChatGateway {
     @ConnectedSocket() socket: ClientSocket,
     @MessageBody({ schema: sendRequestSchema }) request: SendRequest,
   ) {
-    const message = await this.messages.sendMessage(
-      socket.data.actor,
-      request.roomId,
-      request,
+    // A socket's messages keep their order even when it does not wait for acknowledgements.
+    const send = Promise.allSettled([this.lastSends.get(socket)]).then(() =>
+      this.messages.sendMessage(socket.data.actor, request.roomId, request),
     );
-    return { message: messageSchema.parse(message) };
+    this.lastSends.set(socket, send);
+    return { message: messageSchema.parse(await send) };
   }
 
   @SubscribeMessage('chat:typing')
@@ -48,12 +50,10 @@ export class ChatGateway {
         'chat:typing requires a join with this roomId',
       );
     }
-    socket
-      .to(channel)
-      .emit('chat:typing', {
-        roomId,
-        userId: socket.data.actor.id,
-      } satisfies TypingEvent);
+    socket.to(channel).emit('chat:typing', {
+      roomId,
+      userId: socket.data.actor.id,
+    } satisfies TypingEvent);
     return {};
   }
 }

@@ -61,6 +61,26 @@ describe('sending', () => {
     ]);
   });
 
+  it('keeps the order of one socket’s messages, around a refused one', async () => {
+    const { owner, room } = await createChatWorkspace(server);
+    const socket = await owner.connectSocket();
+    const roomIds = [room.id, room.id, randomUUID(), room.id, room.id];
+
+    const replies = await Promise.all(
+      roomIds.map(roomId =>
+        socket.emitWithAck('chat:send', {
+          roomId,
+          clientId: randomUUID(),
+          body: 'Hello',
+        }),
+      ),
+    );
+
+    expect(
+      replies.map(reply => reply.message?.sequence ?? reply.error.code),
+    ).toEqual([1, 2, 'not_found', 3, 4]);
+  });
+
   it('numbers concurrent messages consecutively', async () => {
     const { owner, member, room } = await createChatWorkspace(server);
 

@@ -5,10 +5,15 @@ import { useApi } from '../../api/client';
 import {
   cacheMessageChange,
   cacheNewMessage,
-  getMessagesQuery,
+  prefetchLatestPages,
 } from '../../api/messages';
-import { getNewestSequence, type Message } from '../../api/messageWindow';
-import { cacheLastMessage, isRoomJoined, useRooms } from '../../api/rooms';
+import { type Message } from '../../api/messageWindow';
+import {
+  cacheLastMessage,
+  findCachedRoom,
+  isRoomJoined,
+  useRooms,
+} from '../../api/rooms';
 import type { Schemas } from '../../api/types';
 import { useCurrentUser, useWorkspaceId } from '../../store/hooks';
 import type { RootState } from '../../store/store';
@@ -53,16 +58,18 @@ function useOutboxSender() {
 function useChatEvents() {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
-  const { data: rooms } = useRooms();
+  const workspaceId = useWorkspaceId();
   const findRoom = (message: Message) =>
-    rooms?.find(room => room.id === message.roomId);
+    findCachedRoom(queryClient, workspaceId, message.roomId);
   const refetchRooms = () =>
     queryClient.invalidateQueries({ queryKey: ['rooms'] });
 
   useSocketEvent('chat:new', (message: Message) => {
+    const isNextInRoom =
+      findRoom(message)?.lastSequence === message.sequence - 1;
     cacheNewMessage(queryClient, message);
     cacheLastMessage(queryClient, message, user.id);
-    if (!findRoom(message)) {
+    if (!isNextInRoom) {
       refetchRooms();
     }
   });
@@ -93,7 +100,7 @@ function useLatestPageCache() {
   const { data: rooms } = useRooms();
   useEffect(() => {
     if (!rooms) {
-      return;
+      return undefined;
     }
     queryClient.removeQueries({
       queryKey: ['messages'],
@@ -102,14 +109,13 @@ function useLatestPageCache() {
         roomWorkspaceId === workspaceId &&
         !rooms.some(room => room.id === roomId),
     });
-    for (const room of rooms.filter(candidate =>
-      isRoomJoined(candidate, userId),
-    )) {
-      const options = getMessagesQuery(api, workspaceId, room.id);
-      const window = queryClient.getQueryData(options.queryKey);
-      if (!window || getNewestSequence(window) < room.lastSequence) {
-        queryClient.prefetchQuery(options);
-      }
-    }
+    const controller = new AbortController();
+    prefetchLatestPages(
+      queryClient,
+      api,
+      rooms.filter(room => isRoomJoined(room, userId)),
+      controller.signal,
+    );
+    return () => controller.abort();
   }, [api, queryClient, workspaceId, userId, rooms]);
 }

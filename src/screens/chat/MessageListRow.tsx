@@ -58,7 +58,9 @@ export function MessageListRow({
           <AttachedItemCard itemId={message.itemRef} />
         </View>
       )}
+      {/* The key closes the bar's emoji sheet when the list recycles this row. */}
       <ReactionBar
+        key={row.key}
         reactions={message.reactions}
         isAlignedRight={isOwn}
         onToggle={onToggleReaction}

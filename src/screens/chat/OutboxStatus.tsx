@@ -10,9 +10,11 @@ import {
   type OutboxEntry,
 } from '../../store/outboxSlice';
 import { TAP_TARGET_SIZE } from '../../theme/layout';
+import { useCopyBody } from '../conversation/useCopyBody';
 
 export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
   const dispatch = useAppDispatch();
+  const copyBody = useCopyBody();
   if (entry.status === 'pending') {
     return (
       <View style={[styles.row, styles.pending]}>
@@ -26,7 +28,10 @@ export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
 
   function deleteEntry() {
     dispatch(messageDequeued(entry.clientId));
-    showToast('Unsent message deleted');
+    showToast('Unsent message deleted', {
+      label: 'Send again',
+      onPress: () => dispatch(messageQueued(entry)),
+    });
   }
 
   return (
@@ -45,6 +50,12 @@ export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
           Not sent. Tap to retry.
         </Text>
       </Pressable>
+      <IconButton
+        icon="copy-outline"
+        label="Copy unsent message"
+        variant="plain"
+        onPress={() => copyBody(entry.body)}
+      />
       <IconButton
         icon="trash-outline"
         label="Delete unsent message"

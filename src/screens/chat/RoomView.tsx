@@ -67,7 +67,7 @@ export function RoomView({
   const rows = useMemo(
     () =>
       buildMessageRows({
-        messages: (!isNotFound && window?.messages) || [],
+        messages: window?.messages ?? [],
         outboxEntries: isBrowsingHistory
           ? []
           : outboxEntries.filter(entry => entry.roomId === roomId),
@@ -76,7 +76,6 @@ export function RoomView({
       }),
     [
       window,
-      isNotFound,
       isBrowsingHistory,
       outboxEntries,
       roomId,

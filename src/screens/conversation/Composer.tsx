@@ -181,7 +181,7 @@ function createStyles({ colors, shadows }: Theme) {
     borderRadius: radii.capsule,
   } as const;
   return StyleSheet.create({
-    composer: { paddingHorizontal: gutters.list, paddingTop: 4, gap: 8 },
+    composer: { paddingHorizontal: gutters.list, paddingVertical: 4, gap: 8 },
     capsule: {
       borderRadius: radii.menu,
       borderCurve: 'continuous',

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { decodeMentions } from '#content/mentions';
 import { useParticipants } from '../../api/participants';
 import { hasReacted, type ReactionGroup } from '../../api/reactions';
 import { Avatar, type AvatarSubject } from '../../components/Avatar';
@@ -11,8 +10,6 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
-import { useServices } from '../../services/ServicesContext';
 import { useCurrentUser } from '../../store/hooks';
 import { radii, TAP_TARGET_SIZE } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
@@ -20,6 +17,7 @@ import { useStyles } from '../../theme/ThemeProvider';
 import { EmojiSheet } from './EmojiSheet';
 import { MessageBody } from './MessageBody';
 import { MessageLayout } from './MessageLayout';
+import { useCopyBody } from './useCopyBody';
 
 const QUICK_EMOJIS = ['👍', '❤️', '🎉', '😂', '👀'];
 
@@ -50,8 +48,7 @@ export function MessageActionsSheet({
 }: MessageActionsSheetProps) {
   const styles = useStyles(createStyles);
   const user = useCurrentUser();
-  const { copyText } = useServices();
-  const { getParticipant } = useParticipants();
+  const copyBody = useCopyBody();
   const [view, setView] = useState<
     'actions' | 'emojis' | 'reactors' | 'delete'
   >('actions');
@@ -61,11 +58,6 @@ export function MessageActionsSheet({
   function closeAndRun(action: () => void) {
     onClose();
     action();
-  }
-
-  async function copyBody() {
-    await copyText(decodeMentions(body, id => getParticipant(id).displayName));
-    showToast('Copied');
   }
 
   if (view === 'emojis') {
@@ -127,7 +119,7 @@ export function MessageActionsSheet({
         <ListRow
           icon="copy-outline"
           title="Copy text"
-          onPress={() => closeAndRun(copyBody)}
+          onPress={() => closeAndRun(() => copyBody(body))}
         />
         {reactorCount > 0 && (
           <ListRow

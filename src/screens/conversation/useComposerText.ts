@@ -29,20 +29,25 @@ export function useComposerText(
   function changeText(nextText: string, nextPickedIds = pickedIds) {
     setEditedText(nextText);
     setPickedIds(nextPickedIds);
-    setCaretIndex(Math.max(0, caretIndex + nextText.length - text.length));
+    // Platforms disagree on whether the selection event precedes the change event.
+    setCaretIndex(findEditEndIndex(text, nextText));
     onChangeBody?.(encodeMentions(nextText, candidates, nextPickedIds));
   }
 
+  function replaceBeforeCaret(prefix: string, nextPickedIds = pickedIds) {
+    changeText(prefix + text.slice(caretIndex), nextPickedIds);
+    setCaretIndex(prefix.length);
+  }
+
   function insertMention({ id, displayName }: Participant) {
-    changeText(
-      `${text.slice(0, mention?.startIndex)}@${displayName} ${text.slice(caretIndex)}`,
+    replaceBeforeCaret(
+      `${text.slice(0, mention?.startIndex)}@${displayName} `,
       [...pickedIds, id],
     );
   }
 
   function startMention() {
-    const prefix = text.slice(0, caretIndex).replace(/\S$/, '$& ');
-    changeText(`${prefix}@${text.slice(caretIndex)}`);
+    replaceBeforeCaret(`${text.slice(0, caretIndex).replace(/\S$/, '$& ')}@`);
   }
 
   return {
@@ -58,4 +63,25 @@ export function useComposerText(
     insertMention,
     startMention,
   };
+}
+
+/** The index in `nextText` just after the part that differs from `text`. */
+function findEditEndIndex(text: string, nextText: string): number {
+  const maxLength = Math.min(text.length, nextText.length);
+  let prefixLength = 0;
+  while (
+    prefixLength < maxLength &&
+    text[prefixLength] === nextText[prefixLength]
+  ) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < maxLength &&
+    text[text.length - 1 - suffixLength] ===
+      nextText[nextText.length - 1 - suffixLength]
+  ) {
+    suffixLength += 1;
+  }
+  return nextText.length - suffixLength;
 }
