@@ -23,7 +23,7 @@ export async function leaveAirplaneMode(page: Page) {
 export async function blockServer(page: Page) {
   let isBlocked = true;
   await page.context().route(
-    url => !url.pathname.startsWith('/app/'),
+    url => !url.pathname.startsWith('/app'),
     route => (isBlocked ? route.abort('connectionrefused') : route.continue()),
   );
   await page

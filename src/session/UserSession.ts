@@ -123,7 +123,6 @@ export class UserSession implements SessionContext {
       queryClient.getQueryCache().subscribe(({ type, query }) => {
         if (
           type === 'updated' &&
-          query.queryKey[0] === 'items' &&
           query.state.data !== undefined &&
           !store.getState().connection.hasCache
         ) {
