@@ -14,6 +14,7 @@ import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useBottomInset } from './useBottomInset';
 import { useDismissHandler } from './useDismissHandler';
 import { useResponsiveLayout } from './useResponsiveLayout';
+import { hideToast } from './Toast';
 
 const DIALOG_BOTTOM_INSET = 96;
 
@@ -42,6 +43,8 @@ export function BottomSheet({
   useDismissHandler(headerProps.onClose);
   useEffect(() => {
     isMountedRef.current = true;
+    // A toast would cover the sheet's buttons.
+    hideToast();
     modalRef.current?.present();
     return () => {
       isMountedRef.current = false;

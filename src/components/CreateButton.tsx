@@ -7,6 +7,7 @@ import { ContextMenu, type MenuAction } from './ContextMenu';
 import { Icon } from './Icon';
 import { measureView, type MenuAnchor } from './MenuPressable';
 import { ScalePressable } from './ScalePressable';
+import { useResponsiveLayout } from './useResponsiveLayout';
 
 interface CreateButtonProps {
   actions: MenuAction[];
@@ -17,6 +18,10 @@ export function CreateButton({ actions, bottomOffset }: CreateButtonProps) {
   const styles = useStyles(createStyles);
   const viewRef = useRef<View>(null);
   const [anchor, setAnchor] = useState<MenuAnchor>();
+  // The sidebar has this button instead.
+  if (useResponsiveLayout().hasSidebar) {
+    return null;
+  }
   const closeIcon = (
     <View style={styles.button}>
       <Icon name="close" size={26} color="textOnAction" />

@@ -31,6 +31,10 @@ export function showToast(
   Toast.show({ type: 'capsule', props: { message, action } });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function ToastHost() {
   const bottomOffset = useTabBarClearance();
   return (

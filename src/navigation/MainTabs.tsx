@@ -2,26 +2,20 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { type Tab, TabBar } from '../components/TabBar';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { WorkspaceScreen } from '../screens/settings/WorkspaceScreen';
-import { useServices } from '../services/ServicesContext';
-import { useUnreadNotificationCount } from '../api/inbox';
-import { useUnreadMessageCount } from '../api/rooms';
+import { TabBar } from '../components/TabBar';
+import { useResponsiveLayout } from '../components/useResponsiveLayout';
 import { ChatListScreen } from '../screens/chat/ChatListScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
-
-const TAB_ICONS: Record<string, Pick<Tab, 'icon' | 'selectedIcon'>> = {
-  Home: { icon: 'home-outline', selectedIcon: 'home' },
-  Chat: { icon: 'chatbubbles-outline', selectedIcon: 'chatbubbles' },
-  Search: { icon: 'search-outline', selectedIcon: 'search' },
-  Inbox: { icon: 'file-tray-outline', selectedIcon: 'file-tray' },
-  Workspace: { icon: 'briefcase-outline', selectedIcon: 'briefcase' },
-};
+import { WorkspaceScreen } from '../screens/settings/WorkspaceScreen';
+import { useServices } from '../services/ServicesContext';
+import { ScreenLayout } from './ScreenLayout';
+import { useTabs } from './tabs';
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
   tabBar: props => <MainTabBar {...props} />,
   screens: {
     Home: { screen: HomeScreen, linking: '' },
@@ -34,19 +28,10 @@ export const MainTabs = createBottomTabNavigator({
 
 function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const { triggerHaptic } = useServices();
-  const badgeCounts: Record<string, number> = {
-    Chat: useUnreadMessageCount(),
-    Inbox: useUnreadNotificationCount(),
-  };
-  const tabs = state.routes.map(({ name }, index) => ({
-    ...TAB_ICONS[name],
-    label: name,
-    badgeCount: badgeCounts[name],
-    isSelected: index === state.index,
-    onPress: () => {
-      triggerHaptic('selection');
-      navigation.navigate(name);
-    },
-  }));
-  return <TabBar tabs={tabs} />;
+  const { hasSidebar } = useResponsiveLayout();
+  const tabs = useTabs(state.routes[state.index].name, name => {
+    triggerHaptic('selection');
+    navigation.navigate(name);
+  });
+  return hasSidebar ? null : <TabBar tabs={tabs} />;
 }

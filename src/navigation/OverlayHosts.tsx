@@ -6,11 +6,13 @@ import { WorkspaceHost } from '../screens/workspaces/WorkspaceHost';
 import { useAppSelector } from '../store/hooks';
 import { SyncPrompts } from '../screens/connection/SyncPrompts';
 import { NotificationListener } from '../notifications/NotificationListener';
+import { usePendingLink } from './usePendingLink';
 
 /** Sheets and menus render here, inside the navigation container, so that they can navigate. */
 export function OverlayHosts({ children }: { children: ReactNode }) {
   const userId = useAppSelector(state => state.auth.session?.user.id);
   const workspaceId = useAppSelector(state => state.preferences.workspaceId);
+  usePendingLink();
   return (
     <>
       <NotificationListener />

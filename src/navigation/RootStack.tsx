@@ -16,10 +16,17 @@ import { MainTabs } from './MainTabs';
 import { OverlayHosts } from './OverlayHosts';
 import { createStageCondition } from './useNavigationStage';
 import { GuestScreen } from '../screens/guest/GuestScreen';
+import { ScreenLayout } from './ScreenLayout';
+import { SidebarLayout } from './SidebarLayout';
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  layout: ({ children }) => <OverlayHosts>{children}</OverlayHosts>,
+  layout: ({ state, children }) => (
+    <OverlayHosts>
+      <SidebarLayout state={state}>{children}</SidebarLayout>
+    </OverlayHosts>
+  ),
+  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
   groups: {
     UpdateRequired: {
       if: createStageCondition('updateRequired'),

@@ -21,9 +21,13 @@ function selectStage({
   return preferences.workspaceId ? 'workspace' : 'workspacePicker';
 }
 
+export function useNavigationStage(): NavigationStage {
+  return useAppSelector(selectStage);
+}
+
 /** Returns the `if` hook of a group of screens. */
 export function createStageCondition(stage: NavigationStage): () => boolean {
   return function useIsStage() {
-    return useAppSelector(selectStage) === stage;
+    return useNavigationStage() === stage;
   };
 }

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from '../components/Icon';
+import { MenuPressable } from '../components/MenuPressable';
+import { Text } from '../components/Text';
+import type { ColorName } from '../theme/colors';
+import { radii, TAP_TARGET_SIZE } from '../theme/layout';
+import type { Theme } from '../theme/theme';
+import { useStyles } from '../theme/ThemeProvider';
+
+interface SidebarRowProps {
+  label: string;
+  icon: IconName;
+  iconColor?: ColorName;
+  trailing?: ReactNode;
+  role?: 'tab' | 'link';
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function SidebarRow({
+  label,
+  icon,
+  iconColor,
+  trailing,
+  role = 'link',
+  isSelected,
+  onPress,
+}: SidebarRowProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <MenuPressable
+      role={role}
+      aria-selected={role === 'tab' ? isSelected : undefined}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      <Icon name={icon} color={iconColor} />
+      <Text variant="rowTitle" numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {trailing}
+    </MenuPressable>
+  );
+}
+
+function createStyles({ colors, shadows }: Theme) {
+  return StyleSheet.create({
+    row: {
+      minHeight: TAP_TARGET_SIZE,
+      paddingHorizontal: 12,
+      borderRadius: radii.slide,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 14,
+    },
+    selectedRow: { backgroundColor: colors.surface, ...shadows.card },
+    label: { flex: 1 },
+  });
+}
