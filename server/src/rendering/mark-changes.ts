@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { splitWords } from '../content/document/align.ts';
 import { type DiffEntry, diffSequences } from '../content/diff-sequences.ts';
 import type {
@@ -101,6 +102,9 @@ function markSpans(
   previousSpans: RenderedSpan[],
   spans: RenderedSpan[],
 ): RenderedSpan[] {
+  if (isDeepStrictEqual(previousSpans, spans)) {
+    return spans;
+  }
   const entries = diffSequences(
     splitSpans(previousSpans),
     splitSpans(spans),

@@ -2,6 +2,12 @@ import { describe, expect, it } from 'vitest';
 import * as Y from 'yjs';
 import { readBlocks } from '../../src/content/document/blocks.ts';
 import { getDocumentBody } from '../../src/content/document/body.ts';
+import { setCells } from '../../src/content/sheet/cell-edits.ts';
+import { deleteLines } from '../../src/content/sheet/line-edits.ts';
+import {
+  FIRST_TAB_ID,
+  getSheetModel,
+} from '../../src/content/sheet/sheet-model.ts';
 import { createDocFromState } from '../../src/content/yjs-state.ts';
 import { restoreContent } from '../../src/versions/restore-content.task.ts';
 import { VersionsService } from '../../src/versions/versions.service.ts';
@@ -113,6 +119,34 @@ describe('restoring a version', () => {
     await restoreVersion(owner, item, version).expect(201);
 
     await expect.poll(() => readBlocks(doc)).toEqual(expectedBlocks);
+  });
+
+  it('brings back a sheet’s deleted row and the formula over it', async () => {
+    const { owner, item, doc, editDoc } = await createOpenItem(server, {
+      type: 'sheet',
+    });
+    const model = getSheetModel(doc);
+    await editDoc(() =>
+      setCells(
+        model,
+        FIRST_TAB_ID,
+        ['4', '=A1*2'].map((raw, rowIndex) => ({
+          rowIndex,
+          columnIndex: 0,
+          raw,
+        })),
+      ),
+    );
+    const version = await saveVersion(server, owner, item);
+    await editDoc(() => deleteLines(model, FIRST_TAB_ID, 'row', 0, 1));
+
+    await restoreVersion(owner, item, version).expect(201);
+
+    const { body } = await owner.get(`/items/${item.id}/cells?range=A1:A2`);
+    expect(body.cells).toMatchObject([
+      { ref: 'A1', computed: 4 },
+      { ref: 'A2', computed: 8 },
+    ]);
   });
 
   it('refuses a version of another item', async () => {

@@ -28,11 +28,11 @@ import {
   useIsToolbarInHeader,
 } from './ItemToolbar';
 import { SaveStatusLabel } from './SaveStatusLabel';
-import { type ItemPanelState, useItemPanel } from './useItemPanel';
+import type { ItemPanelState } from './useItemPanel';
 
 interface ItemFrameProps extends ItemEditorProps {
   /** The result of the editor's `useItemPanel` call. */
-  panel?: ItemPanelState;
+  panel: ItemPanelState;
   /** While true, the header offers Done and the floating toolbar is hidden. */
   isEditing: boolean;
   onDone(): void;
@@ -57,8 +57,7 @@ interface ItemFrameProps extends ItemEditorProps {
 export function ItemFrame({
   item,
   replica,
-  params,
-  panel: editorPanel,
+  panel,
   isEditing,
   onDone,
   getCommentAnchor,
@@ -70,8 +69,6 @@ export function ItemFrame({
   toolbarAccessory,
   children,
 }: ItemFrameProps) {
-  const ownPanel = useItemPanel(params);
-  const panel = editorPanel ?? ownPanel;
   const navigation = useNavigation();
   const goBack = useGoBack();
   const itemActions = useItemActions(item, {
