@@ -17,6 +17,7 @@ import { cleanPastedHtml } from './paste';
 import { installPointerHandlers } from './pointer';
 import { installScrolling } from './scrolling';
 import { installSelectionReports } from './selectionReports';
+import { TableCells } from './tableCells';
 import { installTitleField } from './titleField';
 
 const HOST_ORIGIN = Symbol('host');
@@ -38,6 +39,7 @@ function createEditor(): Editor {
       Images,
       MentionInput,
       MentionLabels,
+      TableCells,
     ],
     editorProps: {
       attributes: {

@@ -13,6 +13,7 @@ export function cleanPastedHtml(html: string): string {
   }
   convertWordLists(body);
   convertTaskLists(body);
+  flattenCells(body);
   body.querySelectorAll('table').forEach(splitMergedCells);
   for (const heading of body.querySelectorAll('h4, h5, h6')) {
     heading.replaceWith(createElement('h3', heading));
@@ -88,6 +89,14 @@ function convertTaskLists(body: HTMLElement): void {
       item.append(createElement('div', item));
       item.parentElement?.setAttribute('data-type', 'taskList');
     }
+  }
+}
+
+/** A cell holds only paragraphs; the parser would end the table at any other block. */
+function flattenCells(body: HTMLElement): void {
+  const selector = 'ul, ol, li, h1, h2, h3, h4, h5, h6, blockquote, pre, hr, table, thead, tbody, tr, td, th';
+  for (const element of body.querySelectorAll(`:is(td, th) :is(${selector})`)) {
+    element.replaceWith(createElement('div', element));
   }
 }
 

@@ -6,6 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { usePageMessage, usePageState } from './bridgeHooks';
 import type { EditorBridge } from './EditorBridge';
+import { useHealthCheck } from './useHealthCheck';
 
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
@@ -22,6 +23,7 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
   useEffect(() => bridge.forwardUpdates(), [bridge]);
   usePageMessage(bridge, 'loaded', () => setStatus('loaded'));
   usePageState(bridge, { type: 'appearance', colors, isDark, fontScale });
+  useHealthCheck(bridge, status === 'loaded', remountPage);
   useEffect(() => {
     const timer =
       status === 'loading'
@@ -31,6 +33,7 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
   }, [status]);
 
   function remountPage() {
+    bridge.detachPage();
     setStatus('loading');
     setMountCount(count => count + 1);
   }
