@@ -85,7 +85,9 @@ test('pastes from Word, Google Docs and the web without their markup', async ({
   await page.keyboard.type('---');
   await pasteHtml(page, '<h1>E</h1><ul><li>F</li></ul>');
 
-  await expect.poll(() => readMarkdown(team.maya, item.id)).toContain('| C | D | \\---E<p>F |');
+  await expect
+    .poll(() => readMarkdown(team.maya, item.id))
+    .toContain('| C | D | \\---E<p>F |');
 });
 
 test('a block’s id and comment follow its text through Enter, conversion and copying', async ({

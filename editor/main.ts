@@ -18,6 +18,7 @@ import { installPointerHandlers } from './pointer';
 import { installScrolling } from './scrolling';
 import { installSelectionReports } from './selectionReports';
 import { TableCells } from './tableCells';
+import { LiveTables } from './sheetRange/LiveTables';
 import { installTitleField } from './titleField';
 
 const HOST_ORIGIN = Symbol('host');
@@ -37,6 +38,7 @@ function createEditor(): Editor {
       RemoteCarets,
       CommentHighlights,
       Images,
+      LiveTables,
       MentionInput,
       MentionLabels,
       TableCells,

@@ -94,7 +94,8 @@ function convertTaskLists(body: HTMLElement): void {
 
 /** A cell holds only paragraphs; the parser would end the table at any other block. */
 function flattenCells(body: HTMLElement): void {
-  const selector = 'ul, ol, li, h1, h2, h3, h4, h5, h6, blockquote, pre, hr, table, thead, tbody, tr, td, th';
+  const selector =
+    'ul, ol, li, h1, h2, h3, h4, h5, h6, blockquote, pre, hr, table, thead, tbody, tr, td, th';
   for (const element of body.querySelectorAll(`:is(td, th) :is(${selector})`)) {
     element.replaceWith(createElement('div', element));
   }

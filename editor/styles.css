@@ -4,6 +4,7 @@
 @import '@fontsource/inter/latin-700.css';
 @import './blocks.css';
 @import './annotations.css';
+@import './sheetRange/styles.css';
 
 html {
   font:

@@ -8,7 +8,11 @@ const DIVIDER_SHORTCUT = /^(?:---|—-|___\s|\*\*\*\s)$/;
 
 function flattenSlice(slice: Slice, { state }: EditorView): Slice {
   const { firstChild } = slice.content;
-  if (!isInTable(state) || firstChild?.isInline || firstChild?.type.spec.tableRole) {
+  if (
+    !isInTable(state) ||
+    firstChild?.isInline ||
+    firstChild?.type.spec.tableRole
+  ) {
     return slice;
   }
   const paragraphs: Node[] = [];
@@ -20,9 +24,18 @@ function flattenSlice(slice: Slice, { state }: EditorView): Slice {
   return Slice.maxOpen(Fragment.from(paragraphs));
 }
 
-function insertDividerAsText(view: EditorView, from: number, to: number, text: string): boolean {
+function insertDividerAsText(
+  view: EditorView,
+  from: number,
+  to: number,
+  text: string,
+): boolean {
   const { state } = view;
-  const isShortcut = isInTable(state) && DIVIDER_SHORTCUT.test(state.doc.textBetween(state.selection.$from.start(), from) + text);
+  const isShortcut =
+    isInTable(state) &&
+    DIVIDER_SHORTCUT.test(
+      state.doc.textBetween(state.selection.$from.start(), from) + text,
+    );
   if (isShortcut) {
     view.dispatch(state.tr.insertText(text, from, to));
   }
@@ -33,5 +46,12 @@ function insertDividerAsText(view: EditorView, from: number, to: number, text: s
 export const TableCells = Extension.create({
   name: 'tableCells',
   priority: 1000,
-  addProseMirrorPlugins: () => [new Plugin({ props: { transformPasted: flattenSlice, handleTextInput: insertDividerAsText } })],
+  addProseMirrorPlugins: () => [
+    new Plugin({
+      props: {
+        transformPasted: flattenSlice,
+        handleTextInput: insertDividerAsText,
+      },
+    }),
+  ],
 });

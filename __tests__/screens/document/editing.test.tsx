@@ -26,7 +26,12 @@ describe('editing a document', () => {
 
     await submitLink(address);
 
-    await waitFor(() => expect(page.messages).toContainEqual({ type: 'setLink', href: expectedHref }));
+    await waitFor(() =>
+      expect(page.messages).toContainEqual({
+        type: 'setLink',
+        href: expectedHref,
+      }),
+    );
   });
 
   it('refuses a link of another scheme', async () => {
@@ -34,25 +39,42 @@ describe('editing a document', () => {
 
     await submitLink('data:text/html,<b>');
 
-    expect(await screen.findByText('Enter a web or e-mail address.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Enter a web or e-mail address.'),
+    ).toBeOnTheScreen();
   });
 
   it('offers to share with a mentioned member who has no access', async () => {
     const item = createTestItem({ visibility: 'restricted' });
-    const { page } = await renderEditingDocument({ item, routes: { [`GET /items/${item.id}/sharing`]: { userIds: [] } } });
+    const { page } = await renderEditingDocument({
+      item,
+      routes: { [`GET /items/${item.id}/sharing`]: { userIds: [] } },
+    });
 
     await waitFor(() => {
-      page.sendMessage({ type: 'mentionInserted', target: { kind: 'member', targetId: TEST_PARTICIPANTS[1].id } });
+      page.sendMessage({
+        type: 'mentionInserted',
+        target: { kind: 'member', targetId: TEST_PARTICIPANTS[1].id },
+      });
       expect(screen.getByText(/can’t open this yet/)).toBeOnTheScreen();
     });
   });
 
   it('sends no title for a mentioned item that the user cannot open', async () => {
-    const { page } = await renderOpenDocument({ routes: { 'GET /items/secret': createErrorResponse(404, 'not_found') } });
+    const { page } = await renderOpenDocument({
+      routes: { 'GET /items/secret': createErrorResponse(404, 'not_found') },
+    });
 
     act(() => page.sendMessage({ type: 'itemLabelRequest', itemId: 'secret' }));
 
-    await waitFor(() => expect(page.messages).toContainEqual({ type: 'itemLabel', itemId: 'secret', label: 'No access', canOpen: false }));
+    await waitFor(() =>
+      expect(page.messages).toContainEqual({
+        type: 'itemLabel',
+        itemId: 'secret',
+        label: 'No access',
+        canOpen: false,
+      }),
+    );
   });
 });
 

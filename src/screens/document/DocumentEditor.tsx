@@ -3,6 +3,7 @@ import type { ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
 import { useItemToolbarClearance } from '../item/ItemToolbar';
 import { useItemPanel } from '../item/useItemPanel';
+import { useLiveTables } from '../sheet/live/useLiveTables';
 import { usePageMessage, usePageState } from './bridgeHooks';
 import { EditingControls } from './EditingControls';
 import { EditorBridge } from './EditorBridge';
@@ -21,6 +22,7 @@ export function DocumentEditor(props: ItemEditorProps) {
   const [focusedField, setFocusedField] = useState<'title' | 'text'>();
   const panel = useItemPanel(params);
   const getSelectionAnchor = useDocumentComments(bridge, item.id, panel);
+  const liveTables = useLiveTables(bridge, item);
   usePageMessage(bridge, 'focus', ({ isFocused, isTitle }) =>
     setFocusedField(isFocused ? (isTitle ? 'title' : 'text') : undefined),
   );
@@ -46,12 +48,16 @@ export function DocumentEditor(props: ItemEditorProps) {
     <ItemFrame
       {...props}
       panel={panel}
-      isEditing={focusedField !== undefined}
-      onDone={() => bridge.sendMessage({ type: 'blur' })}
+      isEditing={focusedField !== undefined || liveTables.isEditing}
+      onDone={() => {
+        liveTables.stopEditing();
+        bridge.sendMessage({ type: 'blur' });
+      }}
       getCommentAnchor={getCommentAnchor}
       onMention={() => bridge.runCommand('startMention')}
     >
       <EditorPage bridge={bridge} />
+      {liveTables.element}
       <PageImages bridge={bridge} itemId={item.id} />
       <PageMentionLabels bridge={bridge} />
       <EditingControls
@@ -59,6 +65,7 @@ export function DocumentEditor(props: ItemEditorProps) {
         item={item}
         isVisible={focusedField === 'text'}
         onComment={startComment}
+        onLiveTable={liveTables.openInsertFlow}
         onOpenThread={panel.openThread}
       />
     </ItemFrame>

@@ -30,6 +30,7 @@ interface EditingControlsProps {
   item: Item;
   isVisible: boolean;
   onComment(): void;
+  onLiveTable(): void;
   onOpenThread(threadId: string): void;
 }
 
@@ -39,6 +40,7 @@ export function EditingControls({
   item,
   isVisible,
   onComment,
+  onLiveTable,
   onOpenThread,
 }: EditingControlsProps) {
   const [format, setFormat] = useState(INITIAL_FORMAT);
@@ -77,6 +79,7 @@ export function EditingControls({
         <InsertPanel
           {...commandProps}
           onImage={addImage}
+          onLiveTable={onLiveTable}
           onLink={openLinkSheet}
           onClose={() => setOpenPanel(undefined)}
         />

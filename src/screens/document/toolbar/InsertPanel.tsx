@@ -9,6 +9,7 @@ import { PathGlyph } from './glyphs';
 
 interface InsertPanelProps extends CommandProps {
   onImage(): void;
+  onLiveTable(): void;
   onLink(): void;
   onClose(): void;
 }
@@ -16,6 +17,7 @@ interface InsertPanelProps extends CommandProps {
 export function InsertPanel({
   onCommand,
   onImage,
+  onLiveTable,
   onLink,
   onClose,
 }: InsertPanelProps) {
@@ -25,6 +27,11 @@ export function InsertPanel({
       label: 'Table',
       icon: <PathGlyph name="table" />,
       onPress: () => onCommand('insertTable'),
+    },
+    {
+      label: 'Live table',
+      icon: <Icon name="grid-outline" />,
+      onPress: onLiveTable,
     },
     { label: 'Link', icon: <Icon name="link" />, onPress: onLink },
     {
