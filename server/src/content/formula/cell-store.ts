@@ -201,6 +201,20 @@ export class Tab {
     return (this.columns[columnIndex] ??= new Column(this, columnIndex));
   }
 
+  addToTotal(total: Total, range: CellRange): void {
+    for (
+      let index = range.startColumnIndex;
+      index <= range.endColumnIndex && index < this.columns.length;
+      index++
+    ) {
+      this.columns[index]?.addToTotal(
+        total,
+        range.startRowIndex,
+        range.endRowIndex,
+      );
+    }
+  }
+
   /** The columns of `range` that hold something. */
   listColumns(range: CellRange): Column[] {
     const columns: Column[] = [];

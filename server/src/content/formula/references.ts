@@ -73,11 +73,13 @@ export function getReferenceRange(
     : MAX_ROW_COUNT - 1;
   const firstColumnIndex = first.column?.index ?? 0;
   const lastColumnIndex = last.column?.index ?? MAX_COLUMN_COUNT - 1;
+  const isTopDown = firstRowIndex <= lastRowIndex;
+  const isLeftToRight = firstColumnIndex <= lastColumnIndex;
   return {
-    startRowIndex: Math.min(firstRowIndex, lastRowIndex),
-    startColumnIndex: Math.min(firstColumnIndex, lastColumnIndex),
-    endRowIndex: Math.max(firstRowIndex, lastRowIndex),
-    endColumnIndex: Math.max(firstColumnIndex, lastColumnIndex),
+    startRowIndex: isTopDown ? firstRowIndex : lastRowIndex,
+    startColumnIndex: isLeftToRight ? firstColumnIndex : lastColumnIndex,
+    endRowIndex: isTopDown ? lastRowIndex : firstRowIndex,
+    endColumnIndex: isLeftToRight ? lastColumnIndex : firstColumnIndex,
   };
 }
 

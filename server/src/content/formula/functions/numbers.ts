@@ -23,15 +23,11 @@ export function collectNumbers(args: Operand[]): number[] {
 /** The sum and count of `collectNumbers(args)`, using each column's cached running totals. */
 export function computeTotal(args: Operand[]): Total {
   const total = { sum: 0, count: 0 };
-  for (const arg of args) {
+  // An index loop, since iterators are slow without a JIT and every SUM passes through here.
+  for (let index = 0; index < args.length; index++) {
+    const arg = args[index];
     if (arg instanceof RangeMatrix) {
-      for (const column of arg.tab.listColumns(arg.range)) {
-        column.addToTotal(
-          total,
-          arg.range.startRowIndex,
-          arg.range.endRowIndex,
-        );
-      }
+      arg.tab.addToTotal(total, arg.range);
     } else {
       const numbers = collectNumbers([arg]);
       total.sum += sumNumbers(numbers);
