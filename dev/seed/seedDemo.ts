@@ -5,6 +5,8 @@ import { seedSheets } from './seedSheets';
 import { seedDocuments } from './seedDocuments';
 import { seedComments } from './seedComments';
 import { seedChat } from './seedChat';
+import { seedDecks } from './seedDecks';
+import { seedAgents } from './seedAgents';
 
 const SEED_STEPS = [
   seedFolders,
@@ -12,6 +14,8 @@ const SEED_STEPS = [
   seedDocuments,
   seedComments,
   seedChat,
+  seedDecks,
+  seedAgents,
 ];
 
 /** Builds the demo workspace through the public API. Its members' addresses are at `domain`. */

@@ -32,6 +32,10 @@ import { UsersModule } from './users/users.module.ts';
 import { WorkersModule } from './workers/workers.module.ts';
 import { WorkspacesModule } from './workspaces/workspaces.module.ts';
 import { BillingModule } from './billing/billing.module.ts';
+import { DecksModule } from './decks/decks.module.ts';
+import { AgentsModule } from './agents/agents.module.ts';
+import { ImportsModule } from './imports/imports.module.ts';
+import { ExportsModule } from './exports/exports.module.ts';
 
 @Module({
   imports: [
@@ -56,6 +60,10 @@ import { BillingModule } from './billing/billing.module.ts';
     NotificationsModule,
     SearchModule,
     BillingModule,
+    DecksModule,
+    AgentsModule,
+    ImportsModule,
+    ExportsModule,
   ],
   controllers: [HealthController],
   providers: [

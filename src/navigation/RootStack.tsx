@@ -18,6 +18,9 @@ import { createStageCondition } from './useNavigationStage';
 import { GuestScreen } from '../screens/guest/GuestScreen';
 import { ScreenLayout } from './ScreenLayout';
 import { SidebarLayout } from './SidebarLayout';
+import { deckScreens } from '../screens/deck/deckScreens';
+import { agentScreens } from '../screens/agents/agentScreens';
+import { importScreens } from '../screens/imports/importScreens';
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -88,6 +91,9 @@ export const RootStack = createNativeStackNavigator({
         ...chatScreens,
         ...settingsScreens,
         ...homeScreens,
+        ...importScreens,
+        ...agentScreens,
+        ...deckScreens,
       },
     },
     // Last and without a condition: it needs no session, and is never the initial route.

@@ -32,7 +32,7 @@ interface PendingUpdate {
 @Injectable()
 export class GroupCommitter {
   private readonly pendingUpdates: PendingUpdate[] = [];
-  private commitLoop?: Promise<void>;
+  private isRunning = false;
 
   constructor(
     private readonly database: Database,
@@ -43,11 +43,14 @@ export class GroupCommitter {
   commitUpdate(row: ClientUpdate): Promise<void> {
     return new Promise((resolve, reject) => {
       this.pendingUpdates.push({ row, resolve, reject });
-      this.commitLoop ??= this.runCommitLoop();
+      if (!this.isRunning) {
+        void this.runCommitLoop();
+      }
     });
   }
 
   private async runCommitLoop(): Promise<void> {
+    this.isRunning = true;
     while (this.pendingUpdates.length > 0) {
       const batch = this.takeBatch();
       const commit = this.commitBatch(batch).catch((error: unknown) => {
@@ -57,7 +60,7 @@ export class GroupCommitter {
       });
       await Promise.all([commit, delay(COMMIT_WINDOW_MS)]);
     }
-    this.commitLoop = undefined;
+    this.isRunning = false;
   }
 
   /** Takes at least one update, and more while the batch stays within MAX_UPDATE_BYTES. */
