@@ -30,6 +30,9 @@ test('the inbox and comment threads', async ({ demo, openApp }) => {
   await captureScreen(page, 'comments-thread');
 
   await sendComment(page, 'Reply', 'Let’s plan for one day.');
+  await expect(
+    panel.getByRole('article').getByText('Let’s plan for one day.'),
+  ).toBeInViewport();
   await panel
     .getByRole('article')
     .filter({ hasText: 'Maya Chen' })

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import * as Y from 'yjs';
 import { getDocumentBody } from '../../src/content/document/body.ts';
+import { encodeBase64 } from '../../src/sync/base64.ts';
 import { CompactionService } from '../../src/sync/compaction.service.ts';
 import { addTestMember, appendParagraph } from '../support/factories.ts';
 import { createTestDocument, fetchInbox } from '../support/notifications.ts';
@@ -41,7 +42,7 @@ async function createDocumentWithMention() {
     await compactItem(team.item);
   }
   await editAndCompact(doc => appendMention(doc, team.member, 'trucks'));
-  return { ...team, editAndCompact };
+  return { ...team, replica, editAndCompact };
 }
 
 describe('mentions in documents', () => {
@@ -104,6 +105,27 @@ describe('mentions in documents', () => {
     });
 
     expect(await fetchInbox(member, workspace)).toHaveLength(1);
+  });
+
+  it('does not notify when another member restores a deleted mention', async () => {
+    const { owner, member, workspace, item, replica, editAndCompact } =
+      await createDocumentWithMention();
+    const state = encodeBase64(Y.encodeStateAsUpdate(replica.doc));
+    const { body: version } = await owner
+      .post(`/items/${item.id}/versions`, { state })
+      .expect(201);
+    await editAndCompact(clearDocument);
+    await member.post('/inbox/read', { workspaceId: workspace.id }).expect(204);
+    const restorer = await addTestMember(server, owner, workspace);
+
+    await restorer
+      .post(`/items/${item.id}/versions/${version.id}/restore`)
+      .expect(201);
+    await compactItem(item);
+
+    expect(await fetchInbox(member, workspace)).toMatchObject([
+      { actorId: owner.id, readAt: expect.any(String) },
+    ]);
   });
 
   it('does not notify when a copy is made, emptied and restored', async () => {

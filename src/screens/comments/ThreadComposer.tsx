@@ -18,12 +18,12 @@ export function ReplyComposer({
 }: {
   item: Item;
   thread: CommentThread;
-  onSent(): void;
+  onSent(commentId: string): void;
 }) {
   const { mutateAsync: createReply } = useCreateReply(thread);
   const draft = useDraft(`thread:${thread.id}`);
   const submitReply = useCommentSubmit(item, (body, id) =>
-    createReply({ id, body }, { onSuccess: onSent }),
+    createReply({ id, body }, { onSuccess: () => onSent(id) }),
   );
   return (
     <Composer

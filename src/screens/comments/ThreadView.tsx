@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Comment, CommentThread } from '../../api/comments';
@@ -44,7 +44,16 @@ export function ThreadView({
         onSwipe(-Math.sign(translationX));
       }
     });
-  const scrollToEnd = () => listRef.current?.scrollToEnd();
+
+  const [sentCommentId, setSentCommentId] = useState<string>();
+  const isSentCommentListed = thread.comments.some(
+    ({ id }) => id === sentCommentId,
+  );
+  useEffect(() => {
+    if (isSentCommentListed) {
+      listRef.current?.scrollToEnd();
+    }
+  }, [isSentCommentListed, sentCommentId]);
 
   return (
     <>
@@ -93,7 +102,7 @@ export function ThreadView({
           onDone={() => setEditedCommentId(undefined)}
         />
       ) : (
-        <ReplyComposer item={item} thread={thread} onSent={scrollToEnd} />
+        <ReplyComposer item={item} thread={thread} onSent={setSentCommentId} />
       )}
     </>
   );
