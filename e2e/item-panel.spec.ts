@@ -12,15 +12,22 @@ test('the side chat’s sheet expands and closes by dragging', async ({
       (100 * (await panel.boundingBox()).height) / page.viewportSize().height,
     );
   async function dragHeaderTo(y: number) {
-    await panel.getByRole('heading', { name: 'Chat' }).hover();
+    const initialHeightPercent = await getHeightPercent();
+    const heading = await panel
+      .getByRole('heading', { name: 'Chat' })
+      .boundingBox();
+    await page.mouse.move(heading.x, heading.y);
     await page.mouse.down();
-    await page.mouse.move(40, y, { steps: 8 });
+    // A hand passes the drag threshold before it leaves the header.
+    await page.mouse.move(heading.x, heading.y + 40, { steps: 8 });
+    await expect.poll(getHeightPercent).toBeLessThan(initialHeightPercent);
+    await page.mouse.move(heading.x, y, { steps: 8 });
     await page.mouse.up();
   }
 
   await page.getByRole('button', { name: 'Chat', exact: true }).click();
   await expect.poll(getHeightPercent).toBe(58);
-  await dragHeaderTo(100);
+  await dragHeaderTo(40);
   await expect.poll(getHeightPercent).toBe(92);
   await dragHeaderTo(800);
 

@@ -25,7 +25,6 @@ import {
   ItemToolbar,
   type ItemToolbarProps,
   ToolbarOverlay,
-  useIsToolbarInHeader,
 } from './ItemToolbar';
 import { SaveStatusLabel } from './SaveStatusLabel';
 import type { ItemPanelState } from './useItemPanel';
@@ -76,9 +75,8 @@ export function ItemFrame({
     onTrashed: goBack,
   });
   const { data: threads = [] } = useThreads(item.id);
-  const { isWide } = useResponsiveLayout();
+  const { isWide, hasSidebar: isToolbarInHeader } = useResponsiveLayout();
   const { height: windowHeight } = useWindowDimensions();
-  const isToolbarInHeader = useIsToolbarInHeader();
   const openPanelKind = panel.content?.kind;
   const isSheetVisible = Boolean(panel.content) && !isWide && !isEditing;
 

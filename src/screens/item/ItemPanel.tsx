@@ -16,7 +16,10 @@ import {
 } from '../../components/SheetHeader';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useDismissHandler } from '../../components/useDismissHandler';
-import { useResponsiveLayout } from '../../components/useResponsiveLayout';
+import {
+  useAnnounceSidePanel,
+  useResponsiveLayout,
+} from '../../components/useResponsiveLayout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 
@@ -43,12 +46,14 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const { heightStyle, dragGesture } = useSheetHeight(
+  const { heightStyle, dragGesture, isDragging } = useSheetHeight(
     isKeyboardVisible,
     headerProps.onClose,
   );
+  const isFocused = useIsFocused();
+  useAnnounceSidePanel(isWide && isFocused);
   // Under a pushed screen, the back button belongs to that screen.
-  const dismissHandler = useIsFocused() && (
+  const dismissHandler = isFocused && (
     <DismissHandler onDismiss={headerProps.onClose} />
   );
   const paddingBottom = isKeyboardVisible ? KEYBOARD_GAP : bottomInset;
@@ -70,21 +75,25 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
     );
   }
   return (
-    <Animated.View
-      role="complementary"
-      aria-label={headerProps.title}
-      style={[styles.sheet, { paddingBottom }, heightStyle]}
-    >
-      {dismissHandler}
-      <SheetBackground />
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false}>
-          <SheetHandle />
-          <SheetHeader {...headerProps} />
-        </View>
-      </GestureDetector>
-      <View style={styles.content}>{children}</View>
-    </Animated.View>
+    <>
+      {/* The editor page would otherwise take a pointer that moves over it. */}
+      {isDragging && <View style={StyleSheet.absoluteFill} />}
+      <Animated.View
+        role="complementary"
+        aria-label={headerProps.title}
+        style={[styles.sheet, { paddingBottom }, heightStyle]}
+      >
+        {dismissHandler}
+        <SheetBackground />
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <SheetHandle />
+            <SheetHeader {...headerProps} />
+          </View>
+        </GestureDetector>
+        <View style={styles.content}>{children}</View>
+      </Animated.View>
+    </>
   );
 }
 
@@ -95,6 +104,7 @@ function DismissHandler({ onDismiss }: { onDismiss(): void }) {
 
 function useSheetHeight(isKeyboardVisible: boolean, onClose: () => void) {
   const { height: windowHeight } = useWindowDimensions();
+  const [isDragging, setIsDragging] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const restingRatio =
     isExpanded || isKeyboardVisible
@@ -109,6 +119,8 @@ function useSheetHeight(isKeyboardVisible: boolean, onClose: () => void) {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(() => setIsDragging(true))
+    .onFinalize(() => setIsDragging(false))
     .onUpdate(({ translationY }) =>
       heightRatio.set(
         Math.min(
@@ -133,7 +145,7 @@ function useSheetHeight(isKeyboardVisible: boolean, onClose: () => void) {
   const heightStyle = useAnimatedStyle(() => ({
     height: `${heightRatio.get() * 100}%`,
   }));
-  return { heightStyle, dragGesture };
+  return { heightStyle, dragGesture, isDragging };
 }
 
 function createStyles({ colors }: Theme) {

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonGroup } from '../../components/ButtonGroup';
 import { IconButton } from '../../components/IconButton';
 import { useBottomInset } from '../../components/useBottomInset';
+import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { gutters, MAX_FORM_WIDTH } from '../../theme/layout';
 import type { PanelContent } from './useItemPanel';
 
 const TOOLBAR_HEIGHT = 52;
 const TOOLBAR_GAP = 8;
-const MIN_HEADER_TOOLBAR_WINDOW_WIDTH = 1000;
 
 export interface ItemToolbarProps {
   openPanelKind: PanelContent['kind'] | undefined;
@@ -21,15 +21,10 @@ export interface ItemToolbarProps {
   onChat(): void;
 }
 
-export function useIsToolbarInHeader(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width >= MIN_HEADER_TOOLBAR_WINDOW_WIDTH && width > height;
-}
-
 /** The bottom padding that lets an editor's content scroll clear of the floating toolbar. */
 export function useItemToolbarClearance(): number {
   const bottomInset = useBottomInset();
-  return useIsToolbarInHeader()
+  return useResponsiveLayout().hasSidebar
     ? bottomInset
     : bottomInset + TOOLBAR_HEIGHT + TOOLBAR_GAP;
 }
