@@ -20,8 +20,13 @@ test('what is edited and created without a server reaches the team after a force
   openApp,
 }) => {
   const item = await createItem(team.maya, team.workspaceId);
-  const page = await openApp(team.maya, `items/${item.id}`);
+  const page = await openApp(team.maya);
+  await page.getByRole('button', { name: item.title }).first().click();
   await expect(getDocumentText(page)).toBeVisible();
+  await page.addLocatorHandler(
+    page.getByRole('button', { name: 'Keep working offline' }),
+    button => button.click(),
+  );
   const unblockServer = await blockServer(page);
   await page.reload();
   await expect(getOfflineBanner(page)).toBeVisible();

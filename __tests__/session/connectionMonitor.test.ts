@@ -2,6 +2,7 @@ import { ConnectionMonitor } from '../../src/session/ConnectionMonitor';
 import { createInvalidator } from '../../src/session/createInvalidator';
 import {
   cacheFilled,
+  editorClosed,
   editorOpened,
   problemDismissed,
   selectConnectionProblem,
@@ -55,6 +56,17 @@ describe('an unreachable server', () => {
       null,
       true,
     ]);
+  });
+
+  it('is not reported to someone who has been editing during the outage', async () => {
+    const { store, getProblem } = await startMonitor();
+    store.dispatch(cacheFilled());
+    store.dispatch(editorOpened());
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    store.dispatch(editorClosed());
+
+    expect(getProblem()).toBeNull();
   });
 
   it('is noticed again by itself when it answers', async () => {

@@ -20,12 +20,13 @@ import {
   pendingItemRemoved,
   pendingItemSaved,
 } from '../store/pendingItemsSlice';
-import type { AppStore } from '../store/store';
 import { useSyncClient } from '../sync/SyncClient';
 import { type ApiClient, useApi } from './client';
 import { NetworkError } from './errors';
 import type { Item, Schemas } from './types';
 import { unwrapResponse } from './unwrapResponse';
+
+const CREATION_TIMEOUT_MS = 5000;
 
 export function getItemKey(itemId: string) {
   return ['items', 'detail', itemId];
@@ -58,9 +59,10 @@ export function sendItemUpdate(
   );
 }
 
-export function cacheItem(queryClient: QueryClient, item: Item): void {
+/** Resolves when the lists on screen have been refetched. */
+export function cacheItem(queryClient: QueryClient, item: Item): Promise<void> {
   queryClient.setQueryData(getItemKey(item.id), item);
-  queryClient.invalidateQueries({
+  return queryClient.invalidateQueries({
     queryKey: ['items'],
     predicate: ({ queryKey }) => queryKey[1] !== 'detail',
   });
@@ -158,19 +160,19 @@ export function useItem(itemId: string) {
   });
 }
 
-/** Resolves with undefined when the server cannot be reached. */
-async function sendIfOnline(
-  store: AppStore,
-  sendRequest: () => Promise<Item>,
+/** Resolves with undefined when the server gives no answer within CREATION_TIMEOUT_MS. */
+function tryItemCreation(
+  api: ApiClient,
+  item: Item,
 ): Promise<Item | undefined> {
-  try {
-    return selectIsOffline(store.getState()) ? undefined : await sendRequest();
-  } catch (error) {
-    if (error instanceof NetworkError) {
-      return undefined;
-    }
-    throw error;
-  }
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(undefined), CREATION_TIMEOUT_MS);
+    sendItemCreation(api, item)
+      .then(resolve, error =>
+        error instanceof NetworkError ? resolve(undefined) : reject(error),
+      )
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 type NewItem = Omit<Schemas['CreateItem'], 'id' | 'workspaceId'> & {
@@ -210,9 +212,9 @@ export function useCreateItem() {
         updatedAt: createdAt,
         deletedAt: null,
       };
-      const serverItem = await sendIfOnline(store, () =>
-        sendItemCreation(api, localItem),
-      );
+      const serverItem = selectIsOffline(store.getState())
+        ? undefined
+        : await tryItemCreation(api, localItem);
       if (!serverItem) {
         store.dispatch(
           pendingItemSaved({ operation: 'create', item: localItem }),
@@ -246,7 +248,7 @@ function findCachedItem(
   );
 }
 
-/** A rename works without a connection, as does any change to an item that the server does not have yet. */
+/** A rename is queued, so it shows at once and works offline. So is any change to an item that the server does not have yet. */
 export function useUpdateItem() {
   const api = useApi();
   const store = useAppStore();
@@ -258,26 +260,16 @@ export function useUpdateItem() {
     }: { itemId: string } & Schemas['UpdateItem']) => {
       const pending = store.getState().pendingItems[itemId];
       const isRename = Object.keys(changes).every(name => name === 'title');
-      const isQueueable = isRename || pending?.operation === 'create';
-      // A change that follows a pending one is queued behind it.
-      const serverItem =
-        pending && isQueueable
-          ? undefined
-          : await sendIfOnline(store, () =>
-              sendItemUpdate(api, itemId, changes),
-            );
-      if (serverItem) {
-        cacheItem(queryClient, serverItem);
-        return serverItem;
-      }
       const cachedItem = pending?.item ?? findCachedItem(queryClient, itemId);
-      if (!isQueueable || !cachedItem) {
-        throw new NetworkError(`update of item ${itemId} needs the server`);
+      if (cachedItem && (isRename || pending?.operation === 'create')) {
+        const item = { ...cachedItem, ...changes };
+        store.dispatch(
+          pendingItemSaved({ operation: 'rename', ...pending, item }),
+        );
+        return item;
       }
-      const item = { ...cachedItem, ...changes };
-      store.dispatch(
-        pendingItemSaved({ operation: 'rename', ...pending, item }),
-      );
+      const item = await sendItemUpdate(api, itemId, changes);
+      cacheItem(queryClient, item);
       return item;
     },
   });

@@ -7,6 +7,7 @@ import type { Item } from '../api/types';
 import { createSerialTask } from '../sync/createSerialTask';
 import { listStoredItems } from '../sync/itemRecords';
 import type { Replica } from '../sync/Replica';
+import { dropQueriesMentioning } from './dropRefusedQueries';
 import type { SessionContext } from './SessionContext';
 
 export const FAVORITES_KEY = ['items', 'favorites'];
@@ -116,6 +117,7 @@ export class ItemCache {
       // After any other error the next refresh tries again.
       if (hasErrorCode(error, 'not_found')) {
         this.unavailableItemIds.add(itemId);
+        dropQueriesMentioning(this.context, itemId);
         this.removeEntry(itemId);
       }
     }

@@ -76,7 +76,12 @@ export class UserSession implements SessionContext {
   readonly signal = this.controller.signal;
   private readonly stopFunctions: (() => void)[] = [];
   private readonly sendPendingItems = createSerialTask(async () => {
-    if (!selectIsOffline(this.store.getState())) {
+    const state = this.store.getState();
+    if (!selectIsOffline(state) && Object.keys(state.pendingItems).length > 0) {
+      // Another browser tab may have renamed or sent an item since this one read it.
+      await restoreUserSlices(this.store, this.storage, this.signal).catch(
+        this.reportReadError,
+      );
       await sendPendingItems(this);
     }
   });

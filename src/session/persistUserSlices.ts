@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   type AppStore,
   subscribeToValue,
@@ -41,7 +42,7 @@ export function persistUserSlices(
   };
 }
 
-/** Adds the stored entries that the store lacks: those of an earlier launch or of another browser tab. */
+/** Makes each slice equal to its stored entries, which an earlier launch or another browser tab may have changed. */
 export async function restoreUserSlices(
   store: AppStore,
   storage: UserStorage,
@@ -49,19 +50,21 @@ export async function restoreUserSlices(
 ): Promise<void> {
   for (const name of SLICE_NAMES) {
     const prefix = getSlicePrefix(name);
-    const isMissing = (key: string) =>
-      !(key.slice(prefix.length) in store.getState()[name]);
-    const storedEntries = await storage.readEntries(prefix, isMissing);
-    if (storedEntries.length > 0 && !signal.aborted) {
-      const entries = Object.fromEntries(
-        storedEntries.map(([key, value]) => [key.slice(prefix.length), value]),
-      );
-      store.dispatch(
-        userSliceReplaced({
-          name,
-          entries: { ...entries, ...store.getState()[name] },
-        }),
-      );
+    const previousEntries = store.getState()[name];
+    const storedEntries = await storage.readEntries(prefix);
+    if (signal.aborted) {
+      return;
     }
+    if (store.getState()[name] !== previousEntries) {
+      // The read may lack the change that was made during it.
+      return restoreUserSlices(store, storage, signal);
+    }
+    const entries = replaceEqualDeep(
+      previousEntries,
+      Object.fromEntries(
+        storedEntries.map(([key, value]) => [key.slice(prefix.length), value]),
+      ),
+    );
+    store.dispatch(userSliceReplaced({ name, entries }));
   }
 }

@@ -10,7 +10,7 @@ import {
 import type { SessionContext } from './SessionContext';
 import { showUpgradeSheet } from '../billing/showUpgradeSheet';
 
-/** Sends the creations and renames that were made offline. One that fails does not hold up the others. */
+/** Sends the queued creations and renames. One that fails does not hold up the others. */
 export async function sendPendingItems(context: SessionContext): Promise<void> {
   for (const itemId of Object.keys(context.store.getState().pendingItems)) {
     await sendPendingItem(context, itemId);
@@ -30,11 +30,14 @@ async function sendPendingItem(
     const item = await (pending.operation === 'create'
       ? createItem(context, pending.item)
       : sendItemUpdate(api, itemId, { title: pending.item.title }));
+    // The lists have the server's item before the pending one leaves them.
+    if (!signal.aborted) {
+      await cacheItem(queryClient, item);
+    }
     const latestTitle = store.getState().pendingItems[itemId]?.item.title;
     if (latestTitle === undefined) {
       return;
     }
-    cacheItem(queryClient, item);
     // The user renamed it during the request, or an earlier attempt had already created it.
     if (
       latestTitle !==

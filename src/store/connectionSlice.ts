@@ -12,7 +12,7 @@ export interface ConnectionState {
   authFailure: AuthFailure | null;
   isSocketDown: boolean;
   isUpdateRequired: boolean;
-  /** The user chose "Keep working offline" during this outage. */
+  /** The user has chosen to keep working during this outage. */
   isProblemDismissed: boolean;
   hasCache: boolean;
   hasStorageFailure: boolean;
@@ -69,6 +69,8 @@ export const connectionSlice = createSlice({
     },
     editorClosed(state) {
       state.openEditorCount -= 1;
+      // Someone who has worked through the outage need not be asked whether to.
+      state.isProblemDismissed ||= isOffline(state) && state.hasCache;
     },
   },
   extraReducers: builder =>

@@ -5,6 +5,7 @@ import {
   waitForEditor,
   leaveAirplaneMode,
   OFFLINE_BANNER,
+  readStoredText,
   relaunchApp,
   renderOpenDocument,
   returnToForeground,
@@ -155,5 +156,32 @@ it('refreshes the stored user on returning to the foreground', async () => {
 
   await waitFor(async () =>
     expect(await services.storage.getItem('device')).toContain('Maya Lin'),
+  );
+});
+
+it('asks for an update, and sends no queued edit, when the server has a newer schema', async () => {
+  const { backend, page } = await renderOpenDocument();
+  await enterAirplaneMode(backend);
+  typeInPage(page, 'Pier 9');
+  backend.sockets.use((_socket, next) =>
+    next(Object.assign(new Error(), { data: { code: 'update_required' } })),
+  );
+
+  leaveAirplaneMode(backend);
+
+  expect(await screen.findByText('Update Sheaf')).toBeOnTheScreen();
+  expect(backend.content.getDoc(ITEM.id).getText('text').toJSON()).toBe('');
+});
+
+it('deletes the user’s stored data at sign-out', async () => {
+  const { services } = await renderSignedInApp();
+  await screen.findByText('Create your first document');
+  expect(await readStoredText(services)).toContain(`v1/${TEST_USER.id}`);
+
+  await pressButton('Workspace', 'tab');
+  await pressButton('Sign out');
+
+  await waitFor(async () =>
+    expect(await readStoredText(services)).not.toContain(TEST_USER.id),
   );
 });

@@ -11,7 +11,9 @@ export function ConnectionBanner() {
   const hasStorageFailure = useAppSelector(
     state => state.connection.hasStorageFailure,
   );
-  const isSignedIn = useAppSelector(state => state.auth.session !== null);
+  const canSync = useAppSelector(
+    state => state.auth.session !== null && !state.connection.isUpdateRequired,
+  );
   const isSyncPaused = useAppSelector(selectIsSyncPaused);
   if (hasStorageFailure) {
     return (
@@ -22,7 +24,7 @@ export function ConnectionBanner() {
       />
     );
   }
-  return isSignedIn && isSyncPaused ? (
+  return canSync && isSyncPaused ? (
     <Banner
       tone="warning"
       icon="cloud-offline-outline"

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useItem } from '../../api/items';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import type { RecoveryVersion } from '../../session/uploadRecoveryState';
 import { useUserSession } from '../../session/UserSession';
 import { useAppSelector } from '../../store/hooks';
@@ -46,16 +49,21 @@ function RecoveryVersionSheet({
 }) {
   const navigation = useNavigation();
   const title = useItem(version.itemId).data?.title;
+  function openVersion() {
+    onClose();
+    navigation.navigate('VersionPreview', version);
+  }
   return (
-    <ConfirmSheet
-      title="Your text is in version history"
-      message={`A teammate removed or reshaped the part of ${title ? `“${title}”` : 'a document'} you were writing in. We saved your copy as a version, so nothing is lost.`}
-      confirmLabel="View my version"
-      onConfirm={() => {
-        onClose();
-        navigation.navigate('VersionPreview', version);
-      }}
-      onClose={onClose}
-    />
+    <BottomSheet title="We saved your text" onClose={onClose}>
+      <Text color="textMetadata" style={styles.message}>
+        {`A teammate removed or reshaped the part of ${title ? `“${title}”` : 'a document'} you were writing in. Your copy is in its version history.`}
+      </Text>
+      <Button label="View my version" onPress={openVersion} />
+      <Button label="Not now" variant="outline" onPress={onClose} />
+    </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: 4, paddingBottom: 8 },
+});

@@ -11,9 +11,7 @@ export function SaveStatusLabel({ replica }: { replica: Replica }) {
   const syncClient = useSyncClient();
   const saveStatus = useObservableValue(replica.saveStatus);
   const isSyncPaused = useAppSelector(selectIsSyncPaused);
-  const isPending = useAppSelector(
-    state => replica.itemId in state.pendingItems,
-  );
+  const pending = useAppSelector(state => state.pendingItems[replica.itemId]);
   if (saveStatus === 'refused') {
     return (
       <Pressable
@@ -27,8 +25,9 @@ export function SaveStatusLabel({ replica }: { replica: Replica }) {
       </Pressable>
     );
   }
-  const isWaiting = isPending || (saveStatus === 'unsynced' && isSyncPaused);
-  const progressLabel = saveStatus === 'saved' ? 'Saved' : 'Saving…';
+  const isSaved = saveStatus === 'saved' && !pending;
+  const isWaiting = !isSaved && (isSyncPaused || pending?.isOverLimit);
+  const progressLabel = isSaved ? 'Saved' : 'Saving…';
   return (
     <Text
       variant="caption"
