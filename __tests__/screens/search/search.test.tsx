@@ -10,7 +10,7 @@ import { createTestItem } from '../../support/testData';
 async function searchFor(query, response) {
   await renderSignedInApp({ routes: { 'GET /search': response } });
   await pressButton('Search', 'tab');
-  await typeInto('Search', query);
+  await typeInto('Search words', query);
 }
 
 describe('search', () => {

@@ -31,7 +31,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label="Search"
+        aria-label="Search words"
         value={value}
         onChangeText={onChange}
         maxLength={MAX_TITLE_LENGTH}
