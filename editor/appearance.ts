@@ -11,6 +11,11 @@ export function installAppearance(): void {
     style.colorScheme = isDark ? 'dark' : 'light';
   });
   addHostListener('bottomPadding', ({ height }) =>
-    style.setProperty('--bottomPadding', `${height}px`),
+    document.body.style.setProperty('padding-bottom', `${height}px`),
   );
+}
+
+/** A font that loads after the content would lay the whole document out a second time. */
+export function loadFonts(): Promise<unknown> {
+  return Promise.allSettled(Array.from(document.fonts, font => font.load()));
 }

@@ -1,5 +1,6 @@
 import type { Editor } from '@tiptap/core';
 import { findBlockPosition } from './blockPositions';
+import { showAllBlocks } from './firstScreen';
 import { addHostListener } from './host';
 
 const HIGHLIGHT_DURATION_MS = 1200;
@@ -14,6 +15,7 @@ function revealBlock({ state, view }: Editor, blockId: string): void {
   const block = findBlockPosition(state.doc, blockId);
   const element = block && view.nodeDOM(block.position);
   if (element instanceof HTMLElement) {
+    showAllBlocks();
     element.scrollIntoView({
       block: element.offsetHeight < window.innerHeight ? 'center' : 'start',
     });
@@ -37,6 +39,7 @@ export function installScrolling(editor: Editor): void {
     )?.threadId;
     if (threadId !== activeThreadId) {
       activeThreadId = threadId;
+      showAllBlocks();
       revealActiveThread();
     }
   });

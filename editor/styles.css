@@ -58,7 +58,11 @@ p.is-editor-empty::before {
 
 .tiptap {
   min-height: 60vh;
-  padding-bottom: calc(var(--bottomPadding, 0px) + 48px);
+  padding-bottom: 48px;
   outline: 0;
   overflow-wrap: anywhere;
+}
+
+.shows-first-screen .tiptap > :nth-child(n + 50) {
+  display: none;
 }

@@ -73,11 +73,13 @@ export class EditorBridge {
     switch (message.type) {
       case 'ready':
         this.isPageListening = true;
+        // First the appearance, so that the content is styled and laid out once.
+        this.notifyListeners(message);
         this.sendMessage({
           type: 'sync',
           update: fromByteArray(Y.encodeStateAsUpdate(this.replica.doc)),
         });
-        break;
+        return;
       case 'loaded':
         this.pageLoadCount.setValue(this.pageLoadCount.getValue() + 1);
         break;
@@ -89,6 +91,10 @@ export class EditorBridge {
         this.replica.setCursor(message.cursor);
         break;
     }
-    this.listeners.forEach(listener => listener(message));
+    this.notifyListeners(message);
   };
+
+  private notifyListeners(message: PageMessage): void {
+    this.listeners.forEach(listener => listener(message));
+  }
 }

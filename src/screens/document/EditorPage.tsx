@@ -22,7 +22,9 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
 
   useEffect(() => bridge.forwardUpdates(), [bridge]);
   usePageMessage(bridge, 'loaded', () => setStatus('loaded'));
-  usePageState(bridge, { type: 'appearance', colors, isDark, fontScale });
+  const appearance = { type: 'appearance', colors, isDark, fontScale } as const;
+  usePageMessage(bridge, 'ready', () => bridge.sendMessage(appearance));
+  usePageState(bridge, appearance);
   useHealthCheck(bridge, status === 'loaded', remountPage);
   useEffect(() => {
     const timer =

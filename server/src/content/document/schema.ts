@@ -41,4 +41,4 @@ export const documentExtensions: Extensions = [
   }),
 ];
 
-export const documentSchema = getSchema(documentExtensions);
+export const documentSchema = /* @__PURE__ */ getSchema(documentExtensions);
