@@ -75,3 +75,35 @@ test('a removed member returns to the picker, even from an open sheet', async ({
   await expect(page.getByText('A place for your team')).toBeVisible();
   await expect(page.getByText('Move plan')).toBeHidden();
 });
+
+test('an owner buys admin controls, uses them, hands over and leaves', async ({
+  team,
+  openApp,
+}) => {
+  const page = await openApp(team.maya, 'workspace/members');
+  const chooseMenuAction = async (menuName: string, name: string) => {
+    await clickButton(page, menuName);
+    await page.getByRole('menuitem', { name }).click();
+  };
+
+  await chooseMenuAction('Options for Sam Okafor', 'Make admin');
+  await clickButton(page, 'Upgrade to Business');
+  await expect(
+    page.getByRole('heading', { name: 'Business plan' }),
+  ).toBeVisible();
+  await chooseMenuAction('Options for Sam Okafor', 'Make admin');
+  await expect(page.getByText('Admin', { exact: true })).toBeVisible();
+  await clickButton(page, /Guest links/);
+  await page.getByRole('radio', { name: /Off/ }).click();
+  await expect(
+    page.getByRole('button', { name: 'Guest links Off' }),
+  ).toBeVisible();
+  await chooseMenuAction('Options for Sam Okafor', 'Transfer ownership');
+  await clickButton(page, 'Transfer ownership');
+  await expect(page.getByLabel('Options for Sam Okafor')).toBeHidden();
+  await page.goto('workspace');
+  await chooseMenuAction('Workspace options', 'Leave workspace');
+  await clickButton(page, 'Leave workspace');
+
+  await expect(page.getByText('A place for your team')).toBeVisible();
+});

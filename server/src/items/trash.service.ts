@@ -67,7 +67,7 @@ export class TrashService {
       }
     });
     await this.subscriptions.revalidateWorkspace(workspaceId);
-    this.announceChange(workspaceId);
+    this.realtime.invalidateForWorkspace(workspaceId, ['items']);
     return this.getItem(actor, itemId);
   }
 
@@ -90,7 +90,7 @@ export class TrashService {
         await this.itemRestored.emit(item, transaction);
       }
     });
-    this.announceChange(workspaceId);
+    this.realtime.invalidateForWorkspace(workspaceId, ['items']);
     return this.getItem(actor, itemId);
   }
 
@@ -98,10 +98,5 @@ export class TrashService {
     return this.access.requireItemAccess(actor, itemId, 'write', {
       includeTrashed: true,
     });
-  }
-
-  /** Rooms, notifications and search results follow an item's access too, so every query refetches. */
-  private announceChange(workspaceId: string): void {
-    this.realtime.invalidateForWorkspace(workspaceId, []);
   }
 }

@@ -11,6 +11,9 @@ import { ItemRow } from './ItemRow';
 import { useItemsRefreshControl } from './useItemsRefreshControl';
 import type { RowHandlers } from './useRowHandlers';
 
+// Without a limit, every row that a long jump mounted stays mounted.
+const MAX_RECYCLED_ROW_COUNT = 20;
+
 interface ContentListProps {
   folders: Folder[];
   items: Item[];
@@ -73,6 +76,7 @@ export function ContentList({
       renderItem={renderEntry}
       // An updated item moves to the top, where it should be seen instead of scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}
       refreshControl={useItemsRefreshControl()}

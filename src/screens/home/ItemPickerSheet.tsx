@@ -2,6 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useItems } from '../../api/items';
+import { loadNextPage } from '../../api/loadNextPage';
 import type { Item } from '../../api/types';
 import { BottomSheet } from '../../components/BottomSheet';
 import { CardSegment } from '../../components/Card';
@@ -33,8 +34,9 @@ export function ItemPickerSheet({
 }: ItemPickerSheetProps) {
   const paddingBottom = useBottomInset();
   const [filterText, setFilterText] = useState('');
+  const query = useItems({ type });
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useItems({ type });
+    query;
   const filter = filterText.trim().toLowerCase();
   const items =
     data?.filter(
@@ -90,7 +92,7 @@ export function ItemPickerSheet({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.list, { paddingBottom }]}
-        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(query)}
         ListEmptyComponent={renderEmptyState()}
         renderItem={({ item, index }) => (
           <CardSegment

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { TRASH_RETENTION_DAYS } from '#content/limits';
+import { loadNextPage } from '../../api/loadNextPage';
 import { useRestoreItem, useTrashedItems } from '../../api/trash';
 import type { Item } from '../../api/types';
 import { Button } from '../../components/Button';
@@ -33,7 +34,8 @@ export function TrashScreen() {
 function TrashList() {
   const navigation = useNavigation();
   const refreshControl = useItemsRefreshControl();
-  const { data: items, isError, refetch, fetchNextPage } = useTrashedItems();
+  const query = useTrashedItems();
+  const { data: items, isError, refetch } = query;
   const restore = useRestoreItem();
 
   function restoreItem({ id: itemId, title }: Item) {
@@ -70,7 +72,7 @@ function TrashList() {
       keyExtractor={item => item.id}
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
-      onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={
         <Text color="textMetadata" style={styles.introduction}>
           Items stay here for {TRASH_RETENTION_DAYS} days, then they’re gone for

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useFolders } from '../../api/folders';
 import { useItems } from '../../api/items';
+import { loadNextPage } from '../../api/loadNextPage';
 
 /** The children of `folderId`, or of the root when it is null. `content` is undefined until both lists have loaded. */
 export function useFolderContent(folderId: string | null) {
@@ -23,6 +24,6 @@ export function useFolderContent(folderId: string | null) {
     isEmpty: content?.folders.length === 0 && content.items.length === 0,
     isError: foldersQuery.isError || itemsQuery.isError,
     refetch: () => Promise.all([foldersQuery.refetch(), itemsQuery.refetch()]),
-    fetchNextPage: () => itemsQuery.fetchNextPage({ cancelRefetch: false }),
+    fetchNextPage: () => loadNextPage(itemsQuery),
   };
 }
