@@ -60,6 +60,20 @@ describe('the update queue', () => {
     expect(setMany).toHaveBeenCalledTimes(1);
   });
 
+  it('keeps a long queue in few records', async () => {
+    const { device, replica } = await openOffline('');
+    for (let index = 0; index < 1005; index++) {
+      appendText(replica, 'x');
+    }
+    await device.restart();
+    const [{ keys }] = await listStoredItems(device.storage);
+
+    await network.connectDevice(device);
+
+    expect(keys.length).toBeLessThan(20);
+    expect(getServerText()).toBe('x'.repeat(1005));
+  });
+
   it('delivers an offline edit that only deletes', async () => {
     const { device, replica } = await openOffline();
     const teammate = await network.openOnNewDevice();

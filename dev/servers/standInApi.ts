@@ -95,6 +95,8 @@ export function createStandInApi(): (call: Call) => unknown {
       case 'GET /favorites':
       case 'GET /folders':
       case 'GET /rooms':
+      case 'GET /inbox':
+      case 'GET /inbox/unread-counts':
       case 'GET /items/{id}/threads':
       case 'GET /items/{id}/versions':
         return createPage([]);

@@ -12,6 +12,7 @@ import type { UserStorage } from './UserStorage';
 
 // Small enough that a batch is acknowledged on a poor connection before the next one is sent.
 const MAX_BATCH_BYTES = 512 * 1024;
+const MAX_UNMERGED_COUNT = 100;
 
 interface ItemRecord {
   schemaVersion: number;
@@ -44,6 +45,8 @@ export class ItemLog {
   hasState = false;
 
   private contentKeys: string[] = [];
+  /** The entries at the end of `queue` that no merge has included. */
+  private unmergedCount = 0;
   private readonly knownKeys = new Set<string>();
   private readonly generateKey: (kind: RecordKind) => string;
 
@@ -98,10 +101,15 @@ export class ItemLog {
 
   enqueueUpdate(update: Uint8Array): void {
     this.queue.push({ keys: [this.writeRecord('queue', update)], update });
+    this.unmergedCount += 1;
+    if (this.unmergedCount === MAX_UNMERGED_COUNT) {
+      this.mergeNewestRecords();
+    }
   }
 
   /** Merges the oldest queued updates into one entry and returns it. */
   mergeNextBatch(): QueuedUpdate {
+    this.unmergedCount = 0;
     let totalBytes = 0;
     const overflowIndex = this.queue.findIndex(({ update }) => {
       totalBytes += update.byteLength;
@@ -165,7 +173,22 @@ export class ItemLog {
     this.removeContent();
     this.removeRecords([...this.knownKeys]);
     this.queue = [];
+    this.unmergedCount = 0;
     this.recoveryStates = [];
+  }
+
+  /** Keeps a long offline queue to few records, so that the next launch reads it quickly. */
+  private mergeNewestRecords(): void {
+    const entries = this.queue.slice(-this.unmergedCount);
+    const update = mergeUpdates(entries.map(entry => entry.update));
+    this.unmergedCount = 0;
+    if (update.byteLength <= MAX_BATCH_BYTES) {
+      this.queue.splice(-entries.length, entries.length, {
+        keys: [this.writeRecord('queue', update)],
+        update,
+      });
+      this.removeRecords(entries.flatMap(entry => entry.keys));
+    }
   }
 
   private writeRecord(

@@ -11,9 +11,13 @@ import {
   waitForEditor,
   waitForServerText,
 } from '../../support/offline';
-import { pressButton, renderSignedInApp } from '../../support/renderApp';
+import {
+  pressButton,
+  renderOpenItem,
+  renderSignedInApp,
+} from '../../support/renderApp';
 import { createErrorResponse, createPage } from '../../support/testBackend';
-import { createTestItem } from '../../support/testData';
+import { createTestItem, TEST_WORKSPACE } from '../../support/testData';
 import { createTestEditorPage } from '../../support/testServices';
 
 const ITEM = createTestItem();
@@ -211,4 +215,24 @@ describe('an item that was deleted meanwhile', () => {
       ),
     );
   });
+});
+
+it('switches to the workspace of an opened item', async () => {
+  const otherWorkspace = {
+    ...TEST_WORKSPACE,
+    id: '00000000-0000-4000-8000-000000000011',
+    name: 'Sales',
+  };
+
+  const { services } = await renderOpenItem({
+    item: createTestItem({ workspaceId: otherWorkspace.id }),
+    routes: { 'GET /workspaces': createPage([TEST_WORKSPACE, otherWorkspace]) },
+  });
+
+  await waitFor(async () =>
+    expect(await services.storage.getItem('device')).toContain(
+      otherWorkspace.id,
+    ),
+  );
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });

@@ -22,6 +22,7 @@ import { useReplica } from '../../sync/useReplica';
 import { DocumentEditor } from '../document/DocumentEditor';
 import { SheetEditor } from '../sheet/SheetEditor';
 import type { ItemRouteParams } from './itemEditor';
+import { useSelectItemWorkspace } from './useSelectItemWorkspace';
 
 /** Loads an item and its replica, then shows the editor of its type. */
 export function ItemScreen({
@@ -52,6 +53,7 @@ function ItemContent({
   const isSyncPaused = useAppSelector(selectIsSyncPaused);
   const { data: item, error, refetch } = useItem(params.itemId);
   const loadStatus = useObservableValue(replica.loadStatus);
+  useSelectItemWorkspace(item);
   useEffect(
     () => navigation.setOptions({ title: item?.title }),
     [navigation, item?.title],
