@@ -27,7 +27,7 @@ function getListItemType({ selection }: EditorState): string {
 }
 
 /** Inserts `node` beside the top-level block that holds the selection, with a paragraph to type in after it. */
-function insertBlock(node: Node): Command {
+export function insertBlock(node: Node): Command {
   return ({ tr, state }) => {
     const { $to } = tr.selection;
     const { paragraph } = state.schema.nodes;
