@@ -1,4 +1,6 @@
+import { joinWorkspace } from '../dev/seed/apiSession';
 import { findGeneralRoom, postMessage } from '../dev/seed/chatRequests';
+import { unwrapResponse } from '../src/api/unwrapResponse';
 import {
   getMessageRow,
   insertMessages,
@@ -107,4 +109,33 @@ test('a link opens a message 2,000 back, from which the list pages both ways', a
 
   await page.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(getMessageRow(page, 'Message 2300')).toBeInViewport();
+});
+
+test('the list follows a burst of messages in a room of another workspace', async ({
+  team,
+  openApp,
+}) => {
+  const page = await openApp(team.maya);
+  const workspace = await unwrapResponse(
+    team.sam.api.POST('/workspaces', { body: { name: 'Sales' } }),
+  );
+  await joinWorkspace(team.sam, workspace.id, team.maya);
+  const room = await findGeneralRoom(team.maya, workspace.id);
+  await page.goto(`rooms/${room.id}`);
+  await sendFromComposer(page, 'Hello');
+  await expect(page.getByText('Pending')).toBeHidden();
+
+  await Promise.all(
+    Array.from({ length: 20 }, () =>
+      postMessage(team.sam, room.id, 'Pallets\nand\ntrucks'),
+    ),
+  );
+  await postMessage(team.sam, room.id, 'Done');
+
+  await expect(getMessageRow(page, 'Done')).toBeInViewport();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: /Chat/ }).click();
+  await expect(
+    page.getByRole('button', { name: 'general, Sam: Done' }),
+  ).toBeVisible();
 });

@@ -19,6 +19,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBottomInset } from '../../components/useBottomInset';
 import { formatCount } from '../../formatting/formatCount';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useSwitchToWorkspace } from '../../hooks/useSwitchToWorkspace';
 import { useRoomIdentity } from './roomLabels';
 import { RoomView } from './RoomView';
 import { useRoomActions } from './useRoomActions';
@@ -32,6 +33,7 @@ export function ChatRoomScreen({
   const goBack = useGoBack();
   const paddingBottom = useBottomInset();
   const room = useRoom(params.roomId);
+  useSwitchToWorkspace(room?.workspaceId);
   const { name, partner } = useRoomIdentity(room);
   useEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
   const isTeamRoom = room?.kind === 'team';

@@ -1,12 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import {
-  ActivityIndicator,
-  type NativeScrollEvent,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import {
   useDeleteMessage,
   type useMessages,
@@ -20,10 +14,10 @@ import { MessageActionsSheet } from '../conversation/MessageActionsSheet';
 import { MessageListRow } from './MessageListRow';
 import type { MessageRow } from './messageRows';
 import { useMessageAuthor } from './roomLabels';
+import { useEndFollowing } from './useEndFollowing';
 
 /** A row this close to the end is visible when the list starts at the bottom. */
 const BOTTOM_ROW_COUNT = 3;
-const AUTOSCROLL_THRESHOLD = 0.2;
 
 interface MessageListProps {
   roomId: string;
@@ -46,41 +40,36 @@ export function MessageList({
   onShowLatest,
   onEdit,
 }: MessageListProps) {
-  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const {
+    listRef,
+    isFarFromEnd,
+    followEnd,
+    handleResize,
+    handleLoad,
+    handleScroll,
+  } = useEndFollowing(rows.length, !onShowLatest);
   const getAuthor = useMessageAuthor();
   const toggleReaction = useToggleMessageReaction(roomId);
   const deleteMessage = useDeleteMessage();
   const [initialIndex] = useState(() =>
     findInitialIndex(rows, targetMessageId),
   );
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedRow = rows.find(
     row => row.key === selectedKey && !row.message.deletedAt,
   );
-  const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: true });
 
   const lastRow = rows[rows.length - 1];
   const newestPendingKey =
     lastRow.outboxEntry?.status === 'pending' ? lastRow.key : undefined;
   useEffect(() => {
     if (newestPendingKey) {
-      scrollToEnd();
+      followEnd();
     }
-  }, [newestPendingKey]);
-
-  function trackScroll({
-    contentOffset,
-    contentSize,
-    layoutMeasurement,
-  }: NativeScrollEvent) {
-    setIsFarFromEnd(
-      contentSize.height - contentOffset.y > 2 * layoutMeasurement.height,
-    );
-  }
+  }, [newestPendingKey, followEnd]);
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={handleResize}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -89,11 +78,6 @@ export function MessageList({
         initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: initialIndex === undefined,
-          // Following the end of a history window would load every newer page.
-          autoscrollToBottomThreshold: onShowLatest
-            ? undefined
-            : AUTOSCROLL_THRESHOLD,
-          animateAutoScrollToBottom: false,
         }}
         // In a browser, `on-drag` also blurs the composer when a new message scrolls the list.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -102,7 +86,9 @@ export function MessageList({
         onStartReachedThreshold={1}
         onEndReached={paging.loadNewer}
         onEndReachedThreshold={1}
-        onScroll={event => trackScroll(event.nativeEvent)}
+        onLoad={handleLoad}
+        onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         renderItem={({ item: row }) => (
           <MessageListRow
             row={row}
@@ -123,7 +109,7 @@ export function MessageList({
           <IconButton
             icon="arrow-down"
             label="Go to the latest message"
-            onPress={onShowLatest ?? scrollToEnd}
+            onPress={onShowLatest ?? followEnd}
           />
         </View>
       )}

@@ -12,7 +12,7 @@ import { type MenuAnchor, MenuPressable } from '../../components/MenuPressable';
 import { Text } from '../../components/Text';
 import { ItemTile } from '../../components/Tile';
 import { useAppSelector, useCurrentUser } from '../../store/hooks';
-import { gutters, radii } from '../../theme/layout';
+import { radii } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
@@ -87,7 +87,7 @@ export function RoomRow({
     </View>
   );
   return (
-    <>
+    <View style={styles.container}>
       <MenuPressable
         aria-label={[name, status, preview].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Room', { roomId: room.id })}
@@ -108,7 +108,7 @@ export function RoomRow({
           onClose={() => setAnchor(undefined)}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -138,10 +138,8 @@ function useRoomPreview({ id, kind, lastMessage }: Room): string {
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    pressable: {
-      paddingHorizontal: gutters.document,
-      borderRadius: radii.card,
-    },
+    container: { paddingHorizontal: 8 },
+    pressable: { paddingHorizontal: 12, borderRadius: radii.card },
     lifted: { backgroundColor: colors.surfaceElevated },
     row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     body: {

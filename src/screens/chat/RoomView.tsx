@@ -45,11 +45,14 @@ export function RoomView({
     anchorMessageId,
   );
   const outboxEntries = useAppSelector(selectOutboxEntries);
-  const initialReadSequence = useReadMarker(
+  const isPreview = room !== undefined && !isRoomJoined(room, user.id);
+  const readSequence = useReadMarker(
     roomId,
-    room,
+    isPreview ? undefined : room,
     window && getNewestSequence(window),
   );
+  // A link to a message shows no unread divider, at which the list would otherwise open.
+  const initialReadSequence = targetMessageId ? Infinity : readSequence;
   const { typingLabel, announceTyping } = useTyping(
     roomId,
     window !== undefined,
@@ -106,7 +109,7 @@ export function RoomView({
   }
 
   function renderFooter() {
-    if (room && !isRoomJoined(room, user.id)) {
+    if (isPreview) {
       return (
         <Button
           label="Join room"

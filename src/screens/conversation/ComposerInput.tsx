@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { type Ref, useState } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -20,6 +20,9 @@ export function ComposerInput({
   ...props
 }: TextInputProps & { ref: Ref<TextInput> }) {
   const { colors, isDark } = useTheme();
+  // Until the first focus, a selection puts the caret after a draft or the text to edit.
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const endIndex = props.value?.length ?? 0;
   return (
     <View style={styles.container}>
       {/* A browser's textarea does not grow, so a hidden copy of the text sets the height. */}
@@ -43,6 +46,10 @@ export function ComposerInput({
       <TextInput
         multiline
         aria-label={placeholder}
+        selection={
+          hasBeenFocused ? undefined : { start: endIndex, end: endIndex }
+        }
+        onFocus={() => setHasBeenFocused(true)}
         selectionColor={colors.document}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}

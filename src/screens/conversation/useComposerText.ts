@@ -19,12 +19,15 @@ export function useComposerText(
   const [pickedIds, setPickedIds] = useState(() =>
     listMentionedIds(initialBody),
   );
-  const [caretIndex, setCaretIndex] = useState(0);
+  const [movedCaretIndex, setCaretIndex] = useState<number>();
   const candidates = participants.filter(participant => participant.isActive);
   const text =
     editedText ??
     decodeMentions(initialBody, id => getParticipant(id).displayName);
-  const mention = findMentionQuery(text, caretIndex);
+  const caretIndex = movedCaretIndex ?? text.length;
+  // A body that ends in a mention opens no picker before it is edited.
+  const mention =
+    editedText === undefined ? undefined : findMentionQuery(text, caretIndex);
 
   function changeText(nextText: string, nextPickedIds = pickedIds) {
     setEditedText(nextText);

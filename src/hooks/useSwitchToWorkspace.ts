@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAppDispatch, useWorkspaceId } from '../store/hooks';
+import { workspaceSelected } from '../store/preferencesSlice';
+
+/** A link can open content of another of the user's workspaces, which then becomes the current one. */
+export function useSwitchToWorkspace(workspaceId: string | undefined): void {
+  const dispatch = useAppDispatch();
+  const currentWorkspaceId = useWorkspaceId();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && workspaceId && workspaceId !== currentWorkspaceId) {
+      dispatch(workspaceSelected(workspaceId));
+    }
+  }, [dispatch, isFocused, workspaceId, currentWorkspaceId]);
+}
