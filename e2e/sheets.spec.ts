@@ -1,5 +1,6 @@
 import { getEditorFrame } from './support/editor';
 import { createItem, expect, test } from './support/fixtures';
+import { enterAirplaneMode, leaveAirplaneMode } from './support/offline';
 import {
   confirmFormula,
   createSheet,
@@ -34,6 +35,13 @@ test('a live table is edited in place while a teammate watches the sheet', async
 
   await enterCell(samPage, 'B1', '200');
   await expect(getLiveCell(mayaPage, 2, 1)).toHaveText('270');
+
+  await enterAirplaneMode(mayaPage);
+  await getLiveCell(mayaPage, 0, 1).tap();
+  await confirmFormula(mayaPage, '300');
+  await expect(getLiveCell(mayaPage, 2, 1)).toHaveText('370');
+  await leaveAirplaneMode(mayaPage);
+  await expect(getCell(samPage, 'B3')).toHaveText('370');
 
   await team.maya.api.DELETE('/items/{id}', {
     params: { path: { id: sheet.id } },

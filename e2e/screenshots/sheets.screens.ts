@@ -19,6 +19,7 @@ const BUDGET_ROWS = [
   ['Forklifts', '$4,200', '2', '=B5/C5'],
   ['Signage', '$860', '0', '=B6/C6'],
   ['Total', '=SUM(B2:B6)'],
+  ['Quotes are valid until March'],
 ];
 
 function pressButton(page, name) {

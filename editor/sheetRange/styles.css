@@ -7,7 +7,7 @@
   -webkit-user-select: none;
   user-select: none;
 }
-.live-table.ProseMirror-selectednode {
+.ProseMirror-focused .live-table.ProseMirror-selectednode {
   outline: 2px solid var(--spreadsheet);
 }
 

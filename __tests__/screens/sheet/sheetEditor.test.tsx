@@ -140,7 +140,7 @@ describe('the sheet editor', () => {
     pressCell('B2');
 
     await pressButton('Cell actions');
-    await pressButton('Paste');
+    fireEvent.press(screen.getByRole('button', { name: 'Paste' }));
 
     expect(await screen.findByLabelText('C3, 7')).toBeOnTheScreen();
   });

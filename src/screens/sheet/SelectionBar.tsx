@@ -20,6 +20,7 @@ interface SelectionBarProps {
   /** Plain icon buttons at the end of the bar. */
   children: ReactNode;
   onEdit(): void;
+  onDeselect(): void;
 }
 
 export function formatSelectionName({
@@ -42,17 +43,26 @@ export function SelectionBar({
   selection,
   children,
   onEdit,
+  onDeselect,
 }: SelectionBarProps) {
   const { anchor, range } = selection;
   const summary =
     countRangeCells(range) > 1
       ? sheet.summarizeRange(anchor.tabId, range)
       : null;
+  const name = formatSelectionName(selection);
   const cell = sheet.getCell(anchor);
   const problem = describeCellProblem(cell);
   return (
     <ButtonGroup style={styles.bar}>
-      <Badge label={formatSelectionName(selection)} tone="spreadsheet" />
+      <Pressable
+        role="button"
+        aria-label={`Deselect ${name}`}
+        onPress={() => onDeselect()}
+        style={({ pressed }) => [styles.name, pressed && styles.pressed]}
+      >
+        <Badge label={name} icon="close" tone="spreadsheet" />
+      </Pressable>
       {summary ? (
         <View style={styles.summary}>
           <SummaryValue label="Sum" value={summary.sum} />
@@ -81,6 +91,16 @@ export function SelectionBar({
   );
 }
 
+export function EmptyTabHint() {
+  return (
+    <ButtonGroup style={styles.hint}>
+      <Text variant="secondary" color="textMetadata" isCentered>
+        Tap a cell to type. Start with = for a formula.
+      </Text>
+    </ButtonGroup>
+  );
+}
+
 function SummaryValue({ label, value }: { label: string; value: string }) {
   return (
     <View
@@ -100,8 +120,10 @@ function SummaryValue({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: SELECTION_BAR_HEIGHT, paddingLeft: 14, paddingRight: 2 },
-  summary: { flex: 1, flexDirection: 'row', gap: 18, paddingLeft: 14 },
+  bar: { minHeight: SELECTION_BAR_HEIGHT, paddingRight: 2 },
+  name: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 14 },
+  hint: { justifyContent: 'center', padding: 12 },
+  summary: { flex: 1, flexDirection: 'row', gap: 16, paddingLeft: 12 },
   value: { flexShrink: 1 },
   cellText: {
     flex: 1,

@@ -1,6 +1,10 @@
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type CellPosition, createRange } from '#content/formula/address';
+import {
+  type CellPosition,
+  countRangeCells,
+  createRange,
+} from '#content/formula/address';
 import type { AxisName } from '#content/sheet/axis';
 import { getCalculatedSheet } from '#content/sheet/calculated-sheet';
 import type { MenuAction } from '../../components/ContextMenu';
@@ -12,7 +16,11 @@ import { CellActionsSheet } from './actions/CellActionsSheet';
 import { FormulaBar } from './formula/FormulaBar';
 import { useCellEditor } from './formula/useCellEditor';
 import { SpreadsheetGrid } from './grid/SpreadsheetGrid';
-import { SELECTION_BAR_HEIGHT, SelectionBar } from './SelectionBar';
+import {
+  EmptyTabHint,
+  SELECTION_BAR_HEIGHT,
+  SelectionBar,
+} from './SelectionBar';
 import { createSheetCommands, getUndoManager } from './sheetCommands';
 import { TabsSheet } from './TabsSheet';
 import { useCellComments } from './useCellComments';
@@ -38,7 +46,7 @@ export function SheetEditor(props: ItemEditorProps) {
     model,
     tab,
     commentedCellKeys,
-    draftText: editor.edit?.draft.text,
+    editor,
   });
   const [openSheet, setOpenSheet] = useState<'actions' | 'tabs'>();
   const toolbarClearance = useItemToolbarClearance();
@@ -125,22 +133,27 @@ export function SheetEditor(props: ItemEditorProps) {
         ...(undoManager.canRedo() ? [redoAction] : []),
       ]}
       toolbarAccessory={
-        selection && (
+        selection ? (
           <SelectionBar
             sheet={sheet}
             selection={selection}
+            onDeselect={() => selectTab(tab.id)}
             onEdit={() => editCell(selection.anchor)}
           >
-            {undoManager.canUndo() && !selectedThreadId && (
-              <IconButton
-                icon="arrow-undo-outline"
-                label="Undo"
-                variant="plain"
-                onPress={undoAction.onPress}
-              />
-            )}
+            {undoManager.canUndo() &&
+              !selectedThreadId &&
+              countRangeCells(selection.range) === 1 && (
+                <IconButton
+                  icon="arrow-undo-outline"
+                  label="Undo"
+                  variant="plain"
+                  onPress={undoAction.onPress}
+                />
+              )}
             {cellButtons}
           </SelectionBar>
+        ) : (
+          tab.rowCount === 0 && <EmptyTabHint />
         )
       }
     >

@@ -1,18 +1,20 @@
 import { useEffect } from 'react';
 import { createRange } from '#content/formula/address';
 import { listFormulaReferences } from '#content/formula/typing';
+import {
+  createRangeCursor,
+  findCursorRange,
+} from '#content/sheet/range-cursor';
 import type { SheetModel } from '#content/sheet/sheet-model';
 import { getShortName, useParticipants } from '../../api/participants';
 import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 import { getPresenceColor } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
+import type { CellEditor } from './formula/useCellEditor';
 import type { GridMark } from './grid/GridOverlays';
 import type { SheetSelection } from './useSheetSelection';
 import type { TabSnapshot } from './useTabSnapshot';
-
-/** A sheet's presence cursor is the key of one cell, or the keys of two opposite corners. */
-const CURSOR_SEPARATOR = ' ';
 
 /** Shows the selection to teammates. */
 export function useSharedSelection(
@@ -21,9 +23,7 @@ export function useSharedSelection(
   selection: SheetSelection | undefined,
 ): void {
   const cursor = selection
-    ? [selection.anchor, { ...selection.anchor, ...selection.focus }]
-        .map(corner => model.getCellKey(corner))
-        .join(CURSOR_SEPARATOR)
+    ? createRangeCursor(model, selection.anchor.tabId, selection.range)
     : null;
   useEffect(() => {
     replica.setCursor(cursor);
@@ -35,40 +35,38 @@ interface GridMarkOptions {
   replica: Replica;
   model: SheetModel;
   tab: TabSnapshot;
-  /** The text in the formula bar. */
-  draftText?: string;
+  editor: CellEditor;
   commentedCellKeys: string[];
 }
 
-/** Teammates' selections, comment markers, and the cells that the formula in the bar refers to. */
+/** Teammates' selections, comment markers, the text being typed, and the cells that it refers to. */
 export function useGridMarks({
   replica,
   model,
   tab,
-  draftText = '',
+  editor: { edit, address, isModified },
   commentedCellKeys,
 }: GridMarkOptions): GridMark[] {
   const theme = useTheme();
   const { getParticipant } = useParticipants();
   const entries = useObservableValue(replica.presence.entries);
   const { colors } = theme;
+  const draftText = edit?.draft.text ?? '';
 
-  function findRange(cellKeys: string[]) {
-    const [first, second] = cellKeys.map(key => model.findCell(key));
-    return first?.tabId === tab.id
-      ? createRange(first, second ?? first)
-      : undefined;
+  function findRange(cursor: string | null) {
+    const target = cursor ? findCursorRange(model, cursor) : null;
+    return target?.tabId === tab.id ? target.range : undefined;
   }
 
   const commentMarks = [...new Set(commentedCellKeys)].flatMap(
     (key): GridMark | [] => {
-      const range = findRange([key]);
+      const range = findRange(key);
       return range ? { key, kind: 'comment', range } : [];
     },
   );
   const presenceMarks = entries.flatMap(
     ({ connectionId, actorId, cursor }): GridMark | [] => {
-      const range = findRange(cursor?.split(CURSOR_SEPARATOR) ?? []);
+      const range = findRange(cursor);
       const participant = getParticipant(actorId);
       const color = participant.isAgent
         ? colors.agent
@@ -100,5 +98,16 @@ export function useGridMarks({
       range,
       color: referenceColors[index % referenceColors.length],
     }));
-  return [...commentMarks, ...presenceMarks, ...referenceMarks];
+  const draftMarks: GridMark[] =
+    address && isModified
+      ? [
+          {
+            key: 'draft',
+            kind: 'draft',
+            range: createRange(address),
+            text: draftText,
+          },
+        ]
+      : [];
+  return [...draftMarks, ...commentMarks, ...presenceMarks, ...referenceMarks];
 }

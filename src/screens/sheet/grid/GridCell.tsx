@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { type CellPosition, formatCellName } from '#content/formula/address';
 import { Badge } from '../../../components/Badge';
 import type { Theme } from '../../../theme/theme';
@@ -10,11 +10,16 @@ import type { DisplayCell } from '../displayCell';
 export const MAX_CELL_FONT_SCALE = 2;
 export const CELL_VERTICAL_PADDING = 12;
 const CELL_HORIZONTAL_PADDING = 8;
-/** The mean width of a number's characters in Inter, relative to the font size. */
+/** Mean character widths in Inter, relative to the font size. Measuring each cell would slow scrolling. */
 const DIGIT_WIDTH_RATIO = 0.6;
+const LETTER_WIDTH_RATIO = 0.54;
 
 interface GridCellProps extends CellPosition, DisplayCell {
   width: number;
+  /** The width of the empty cells to the right that the text runs into. */
+  overflowWidth: number;
+  /** False where text crosses the cell's right edge. */
+  hasBorder: boolean;
   onPress(position: CellPosition): void;
 }
 
@@ -23,6 +28,8 @@ export const GridCell = memo(function GridCellContent({
   rowIndex,
   columnIndex,
   width,
+  overflowWidth,
+  hasBorder,
   text,
   alignment,
   isBold,
@@ -52,6 +59,21 @@ export const GridCell = memo(function GridCellContent({
       </Pressable>
     );
   }
+  if (overflowWidth > 0) {
+    return (
+      <Pressable {...cellProps} tabIndex={-1} style={{ width }}>
+        <View style={[styles.overflow, { width: width + overflowWidth }]}>
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={[styles.text, isBold && styles.bold]}
+          >
+            {text}
+          </Text>
+        </View>
+      </Pressable>
+    );
+  }
   const fontSize =
     alignment === 'right'
       ? getNumberFontSize(text, width)
@@ -68,6 +90,7 @@ export const GridCell = memo(function GridCellContent({
         styles.text,
         styles[alignment],
         isBold && styles.bold,
+        !hasBorder && styles.borderless,
         { width, fontSize },
       ]}
     >
@@ -75,6 +98,13 @@ export const GridCell = memo(function GridCellContent({
     </Text>
   );
 });
+
+export function estimateTextWidth(text: string): number {
+  return (
+    text.length * typography.body.fontSize * LETTER_WIDTH_RATIO +
+    2 * CELL_HORIZONTAL_PADDING
+  );
+}
 
 /** A long number shrinks before it is cut off. */
 function getNumberFontSize(text: string, cellWidth: number): number {
@@ -90,6 +120,8 @@ function getNumberFontSize(text: string, cellWidth: number): number {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     cell: {
+      // A browser gives each positioned element a paint layer of its own.
+      position: 'static',
       flexShrink: 0,
       paddingHorizontal: CELL_HORIZONTAL_PADDING,
       borderRightWidth: 1,
@@ -98,13 +130,18 @@ function createStyles({ colors }: Theme) {
     text: {
       ...typography.body,
       paddingTop: CELL_VERTICAL_PADDING - 1,
-      fontVariant: ['tabular-nums'],
       color: colors.text,
       userSelect: 'none',
     },
     left: { textAlign: 'left' },
     center: { textAlign: 'center' },
-    right: { textAlign: 'right' },
+    right: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+    borderless: { borderRightWidth: 0 },
+    overflow: {
+      position: 'absolute',
+      paddingHorizontal: CELL_HORIZONTAL_PADDING,
+      pointerEvents: 'none',
+    },
     bold: { fontFamily: fonts.semiBold },
     badgeCell: { alignItems: 'flex-end', justifyContent: 'center' },
   });

@@ -5,7 +5,7 @@ import type { AxisName } from '#content/sheet/axis';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/ThemeProvider';
 import { fonts, typography } from '../../../theme/typography';
-import { MAX_CELL_FONT_SCALE } from './GridCell';
+import { CELL_VERTICAL_PADDING, MAX_CELL_FONT_SCALE } from './GridCell';
 
 interface GridHeaderProps {
   axis: AxisName;
@@ -31,10 +31,13 @@ export const GridHeader = memo(function GridHeaderContent({
   const styles = useStyles(createStyles);
   const isRow = axis === 'row';
   const name = isRow ? String(index + 1) : formatColumnName(index);
+  const textScale =
+    (height - 2 * CELL_VERTICAL_PADDING) / typography.body.lineHeight;
+  const lineHeight = typography.caption.lineHeight * textScale;
   const frame = {
     width,
     height,
-    paddingTop: height * 0.3,
+    paddingVertical: (height - lineHeight - 1) / 2,
     [isRow ? 'top' : 'left']: offset,
   };
   return (

@@ -13,6 +13,7 @@ export type GridMark = { key: string; range: CellRange } & (
   | { kind: 'fill' | 'outline' | 'dashedOutline'; color: string }
   | { kind: 'presence'; color: string; name: string }
   | { kind: 'comment' }
+  | { kind: 'draft'; text: string }
 );
 
 interface GridOverlaysProps {
@@ -59,6 +60,12 @@ function GridOverlay({ mark, frame }: { mark: GridMark; frame: ViewStyle }) {
           style={[styles.overlay, frame, { backgroundColor: mark.color }]}
         />
       );
+    case 'draft':
+      return (
+        <View aria-hidden style={[styles.overlay, styles.draft, frame]}>
+          <Text numberOfLines={1}>{mark.text}</Text>
+        </View>
+      );
     case 'comment':
       return (
         <View style={[styles.overlay, frame]}>
@@ -100,6 +107,11 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     overlay: { position: 'absolute', pointerEvents: 'none' },
     outline: { borderWidth: 2, borderRadius: 2 },
+    draft: {
+      justifyContent: 'center',
+      paddingHorizontal: 8,
+      backgroundColor: colors.surfaceEditor,
+    },
     dashed: { borderStyle: 'dashed' },
     name: {
       position: 'absolute',

@@ -4,7 +4,7 @@ import type { CellPosition } from '#content/formula/address';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/ThemeProvider';
 import type { TabSnapshot } from '../useTabSnapshot';
-import { GridCell } from './GridCell';
+import { estimateTextWidth, GridCell } from './GridCell';
 import type { GridColumn } from './GridLayout';
 
 interface GridRowProps {
@@ -32,19 +32,43 @@ export const GridRow = memo(function GridRowContent({
         { top: rowIndex * height, left: columns[0].left, height },
       ]}
     >
-      {columns.map(({ index, width }) => (
-        <GridCell
-          key={index}
-          rowIndex={rowIndex}
-          columnIndex={index}
-          width={width}
-          onPress={onCellPress}
-          {...tab.getDisplayCell(rowIndex, index)}
-        />
+      {layOutCells(tab, rowIndex, columns).map(cell => (
+        <GridCell key={cell.columnIndex} onPress={onCellPress} {...cell} />
       ))}
     </View>
   );
 });
+
+/** Long text runs into the empty cells to its right, as in other spreadsheets. */
+function layOutCells(
+  tab: TabSnapshot,
+  rowIndex: number,
+  columns: GridColumn[],
+) {
+  const cells = columns.map(({ index, width }) => ({
+    ...tab.getDisplayCell(rowIndex, index),
+    rowIndex,
+    columnIndex: index,
+    width,
+    overflowWidth: 0,
+    hasBorder: true,
+  }));
+  cells.forEach((cell, index) => {
+    const canOverflow = cell.alignment === 'left' && !cell.isImported;
+    const missingWidth = canOverflow
+      ? estimateTextWidth(cell.text) - cell.width
+      : 0;
+    for (
+      let nextIndex = index + 1;
+      cell.overflowWidth < missingWidth && cells[nextIndex]?.text === '';
+      nextIndex++
+    ) {
+      cell.overflowWidth += cells[nextIndex].width;
+      cells[nextIndex - 1].hasBorder = false;
+    }
+  });
+  return cells;
+}
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({

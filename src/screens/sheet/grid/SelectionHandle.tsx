@@ -70,7 +70,7 @@ export function SelectionHandle({
     });
 
   const position = isStart
-    ? { left: x, top: y }
+    ? { left: Math.max(x, DOT_SIZE / 2), top: Math.max(y, DOT_SIZE / 2) }
     : { left: x + width, top: y + height };
   return (
     <GestureDetector gesture={gesture}>

@@ -11,7 +11,8 @@ import type { GridLayout, Point } from './GridLayout';
 import { useStableCallback } from './useStableCallback';
 
 const LONG_PRESS_DELAY_MS = 350;
-const MOUSE_DRAG_DISTANCE = 10;
+/** Beyond this, a finger is scrolling and a mouse is selecting. */
+const DRAG_DISTANCE = 10;
 
 interface CellGestureOptions {
   layout: GridLayout;
@@ -62,12 +63,15 @@ export function useCellGestures({
     }
     return Gesture.Race(
       addDragHandlers(
-        Gesture.Pan().activateAfterLongPress(LONG_PRESS_DELAY_MS),
+        Gesture.Pan()
+          .activateAfterLongPress(LONG_PRESS_DELAY_MS)
+          .failOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
+          .failOffsetY([-DRAG_DISTANCE, DRAG_DISTANCE]),
         false,
       ),
       addDragHandlers(
         Gesture.Pan()
-          .minDistance(MOUSE_DRAG_DISTANCE)
+          .minDistance(DRAG_DISTANCE)
           .enabled(Platform.OS === 'web'),
         true,
       ),

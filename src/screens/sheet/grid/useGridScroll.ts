@@ -16,7 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getRevealingOffset, type Point } from './GridLayout';
 
 /** The rendered window moves in steps of this many points, so that most scroll events render nothing. */
-export const WINDOW_STEP = 96;
+export const WINDOW_STEP = 144;
 
 function roundToStep(offset: number): number {
   'worklet';

@@ -13,8 +13,8 @@ const MAX_CONTENT_HEIGHT = 2 ** 24;
 const MIN_COLUMN_COUNT = 26;
 const SPARE_COLUMN_COUNT = 10;
 const SPARE_ROW_COUNT = 100;
-const OVERSCAN_ROW_COUNT = 16;
-const OVERSCAN_WIDTH = 192;
+const OVERSCAN_ROW_COUNT = 24;
+const OVERSCAN_WIDTH = 120;
 
 export function getGridColumnCount(usedColumnCount: number): number {
   return Math.min(
