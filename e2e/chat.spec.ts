@@ -46,10 +46,12 @@ test('pending messages and a draft survive a restart, and missed messages are lo
   const room = await findGeneralRoom(team.maya, team.workspaceId);
   await postMessage(team.sam, room.id, 'Hello');
   const page = await openApp(team.maya);
-  let isSocketBlocked = true;
-  await page.routeWebSocket(/socket\.io/, socket =>
-    isSocketBlocked ? socket.close() : socket.connectToServer(),
-  );
+  let unblockSocket;
+  const socketUnblocked = new Promise(resolve => (unblockSocket = resolve));
+  await page.routeWebSocket(/socket\.io/, async socket => {
+    await socketUnblocked;
+    socket.connectToServer();
+  });
   await page.goto(`rooms/${room.id}`);
 
   await sendFromComposer(page, 'First');
@@ -61,7 +63,7 @@ test('pending messages and a draft survive a restart, and missed messages are lo
   await expect(page.getByLabel('Message #general')).toHaveValue('Unfinished');
 
   await insertMessages(backend, room.id, team.sam.user.id, 150);
-  isSocketBlocked = false;
+  unblockSocket();
 
   await expect(page.getByText('Pending')).toHaveCount(0, { timeout: 30_000 });
   await expect(getMessageRow(page, 'Message 151')).toBeInViewport();

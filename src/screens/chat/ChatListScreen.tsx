@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { isRoomJoined, type Room, useRooms } from '../../api/rooms';
 import { Button } from '../../components/Button';
 import type { MenuAction } from '../../components/ContextMenu';
@@ -100,10 +99,9 @@ function RoomList({ onOpenSheet }: { onOpenSheet(name: SheetName): void }) {
     onPress: () => onOpenSheet('browseRooms'),
   };
   return (
-    <FlashList
+    <FlatList
       data={joinedRooms}
       keyExtractor={room => room.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       renderItem={({ item: room, index }) => {
         const isFirstOfKind = joinedRooms[index - 1]?.kind !== room.kind;
