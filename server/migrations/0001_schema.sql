@@ -116,6 +116,27 @@ CREATE TABLE "comments" (
 	"edited_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "slide_snapshots" (
+	"deck_id" uuid NOT NULL,
+	"source_key" text NOT NULL,
+	"source_item_id" uuid NOT NULL,
+	"source" jsonb NOT NULL,
+	"slide_id" text,
+	"content" jsonb,
+	"saved_at" timestamp (3) with time zone,
+	"is_removed" boolean DEFAULT true NOT NULL,
+	"source_updated_at" timestamp (3) with time zone,
+	CONSTRAINT "slide_snapshots_deck_id_source_key_pk" PRIMARY KEY("deck_id","source_key")
+);
+--> statement-breakpoint
+CREATE TABLE "source_tombstones" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"folder_id" uuid,
+	"visibility" text NOT NULL,
+	"user_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "file_chunks" (
 	"file_id" uuid NOT NULL,
 	"chunk_index" integer NOT NULL,
@@ -371,6 +392,8 @@ ALTER TABLE "rooms" ADD CONSTRAINT "rooms_workspace_id_workspaces_id_fk" FOREIGN
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comment_threads" ADD CONSTRAINT "comment_threads_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_thread_id_comment_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."comment_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slide_snapshots" ADD CONSTRAINT "slide_snapshots_deck_id_items_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "source_tombstones" ADD CONSTRAINT "source_tombstones_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_chunks" ADD CONSTRAINT "file_chunks_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_images" ADD CONSTRAINT "item_images_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -423,6 +446,7 @@ CREATE UNIQUE INDEX "rooms_workspace_id_unique_key_index" ON "rooms" USING btree
 CREATE INDEX "rooms_workspace_id_kind_last_message_at_index" ON "rooms" USING btree ("workspace_id","kind","last_message_at");--> statement-breakpoint
 CREATE INDEX "comment_threads_item_id_created_at_id_index" ON "comment_threads" USING btree ("item_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_thread_id_created_at_index" ON "comments" USING btree ("thread_id","created_at");--> statement-breakpoint
+CREATE INDEX "slide_snapshots_source_item_id_index" ON "slide_snapshots" USING btree ("source_item_id");--> statement-breakpoint
 CREATE INDEX "files_workspace_id_index" ON "files" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "item_images_file_id_index" ON "item_images" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "folders_workspace_id_index" ON "folders" USING btree ("workspace_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type * as Y from 'yjs';
+import { readSlides } from './deck/slides.ts';
 import { flattenBlocks, getBlockText, readBlocks } from './document/blocks.ts';
 import { readCellContent } from './sheet/cell-content.ts';
 import { getSheetModel } from './sheet/sheet-model.ts';
@@ -13,7 +14,22 @@ export function createAnchorReader(
   doc: Y.Doc,
   itemType: AnchoredItemType,
 ): AnchorReader {
-  return itemType === 'sheet' ? createCellReader(doc) : createBlockReader(doc);
+  switch (itemType) {
+    case 'doc':
+      return createBlockReader(doc);
+    case 'sheet':
+      return createCellReader(doc);
+    case 'deck':
+      return createSlideReader(doc);
+  }
+}
+
+/** Names a slide by its number, because a reader of the thread may have no access to its text. */
+function createSlideReader(doc: Y.Doc): AnchorReader {
+  const labelById = new Map(
+    readSlides(doc).map(({ id }, index) => [id, `Slide ${index + 1}`]),
+  );
+  return slideId => labelById.get(slideId);
 }
 
 function createBlockReader(doc: Y.Doc): AnchorReader {
