@@ -2,6 +2,7 @@ import { Extension } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
 import { findBlockPosition } from '../blockPositions';
+import { insertBlock } from '../commands';
 import { addHostListener, sendToHost } from '../host';
 import { LiveTableView } from './LiveTableView';
 import type { LiveTableBlock, LiveTableContent } from './messages';
@@ -72,25 +73,8 @@ export const LiveTables = Extension.create({
       }
     });
     addHostListener('insertLiveTable', ({ source }) => {
-      const { $to } = editor.state.selection;
-      const isInEmptyParagraph =
-        $to.depth === 1 && $to.parent.content.size === 0;
-      const table = { type: NODE_NAME, attrs: source };
-      // A paragraph always follows the new table, so that there is somewhere to type.
-      const [position, content] = isInEmptyParagraph
-        ? [$to.before(1), [table]]
-        : [$to.after(1), [table, { type: 'paragraph' }]];
-      editor
-        .chain()
-        .command(({ tr, state }) => {
-          tr.insert(
-            position,
-            content.map(json => state.schema.nodeFromJSON(json)),
-          );
-          return true;
-        })
-        .scrollIntoView()
-        .run();
+      const table = editor.schema.node(NODE_NAME, source);
+      editor.chain().command(insertBlock(table)).scrollIntoView().run();
     });
     addHostListener('updateLiveTable', ({ blockId, source }) => {
       const position = findBlockPosition(editor.state.doc, blockId)?.position;
