@@ -28,7 +28,10 @@ test('writes with the toolbar, Markdown shortcuts, mentions and an image', async
   await pressKey(page, 'Bold');
   await pressKey(page, 'Checklist');
   await page.keyboard.type('Ask @S');
-  await pressKey(page, 'Sam Okafor', 'menuitem');
+  await expect(
+    page.getByRole('menuitem', { name: 'Sam Okafor' }),
+  ).toBeVisible();
+  await page.keyboard.press('Enter');
   await expect(getDocumentText(page)).toContainText('Ask @Sam');
   await page.keyboard.type('today\n@Sam calls');
   await pressKey(page, 'Text style');

@@ -21,7 +21,8 @@ const TYPED_MENTION = /(?:^|[\s(])(@[^@%\n]{2,70})$/;
 const isTypingKey = new PluginKey<boolean>('mentionInput');
 
 let candidates: PageParticipant[] = [];
-let isPickerOpen = false;
+/** Matches are assumed until the app says otherwise, so that a quick Enter still picks one. */
+let hasNoMatches = false;
 
 /** The text between "@" and the caret, while a mention is being typed. */
 export function getMentionQuery(state: EditorState): string | undefined {
@@ -110,7 +111,10 @@ export const MentionInput = Extension.create({
       ({ participants }) =>
         (candidates = participants.filter(({ isActive }) => isActive)),
     );
-    addHostListener('mentionPicker', ({ isOpen }) => (isPickerOpen = isOpen));
+    addHostListener(
+      'mentionMatches',
+      ({ isEmpty }) => (hasNoMatches = isEmpty),
+    );
     addHostListener('insertMention', ({ target }) =>
       insertMention(this.editor, target),
     );
@@ -143,7 +147,7 @@ export const MentionInput = Extension.create({
                 ]);
           },
           handleKeyDown(view, event) {
-            if (!isPickerOpen || getMentionQuery(view.state) === undefined) {
+            if (hasNoMatches || getMentionQuery(view.state) === undefined) {
               return false;
             }
             const key = PICKER_KEYS.find(name => name === event.key);

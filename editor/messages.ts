@@ -95,7 +95,7 @@ export type HostMessage =
   | { type: 'image'; fileId: string; dataUrl: string | null }
   | { type: 'participants'; participants: PageParticipant[] }
   | { type: 'itemLabel'; itemId: string; label: string; canOpen: boolean }
-  | { type: 'mentionPicker'; isOpen: boolean }
+  | { type: 'mentionMatches'; isEmpty: boolean }
   | { type: 'insertMention'; target: MentionTarget }
   | { type: 'threads'; anchors: ThreadAnchor[]; activeThreadId?: string }
   | { type: 'revealBlock'; blockId: string }

@@ -34,8 +34,8 @@ export function useMentionPicker(bridge: EditorBridge, item: Item) {
     });
 
   usePageState(bridge, {
-    type: 'mentionPicker',
-    isOpen: candidates.length > 0,
+    type: 'mentionMatches',
+    isEmpty: query !== undefined && candidates.length === 0,
   });
   usePageMessage(bridge, 'mentionQuery', message => {
     setQuery(message.query);
