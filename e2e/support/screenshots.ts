@@ -1,4 +1,5 @@
 import { type Page, test } from '@playwright/test';
+import { auditScreen } from './accessibility';
 
 const STABLE_FRAME_ATTEMPT_COUNT = 6;
 
@@ -14,7 +15,7 @@ async function takeStableScreenshot(page: Page, path: string) {
   }
 }
 
-/** Writes screenshots/<width>/<name>.light.png and .dark.png. */
+/** Writes screenshots/<width>/<name>.light.png and .dark.png, and audits the screen. */
 export async function captureScreen(page: Page, name: string) {
   const outputDirectory = `screenshots/${test.info().project.use.viewport.width}`;
   await page.mouse.move(0, 0);
@@ -25,4 +26,5 @@ export async function captureScreen(page: Page, name: string) {
       `${outputDirectory}/${name}.${colorScheme}.png`,
     );
   }
+  await auditScreen(page, name);
 }

@@ -16,7 +16,7 @@ import { hashSecret } from './tokens.ts';
 const CODE_EXPIRY_THRESHOLD = sql`now() - interval '10 minutes'`;
 const MAX_ATTEMPT_COUNT = 5;
 const ADDRESS_LIMIT = { description: 'sign-in codes per address', maxCount: 5 };
-const IP_ADDRESS_LIMIT = {
+export const IP_ADDRESS_LIMIT = {
   description: 'sign-in codes per IP address',
   maxCount: 300,
 };

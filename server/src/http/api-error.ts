@@ -63,6 +63,8 @@ export function requireFound<Value>(
 const clientErrorSchema = z.object({
   status: z.number().min(400).max(499),
   message: z.string(),
+  /** Set by the body parser on the error that Nest keeps as the cause. */
+  limit: z.number().optional(),
 });
 
 /** Converts errors of Nest and Express's parsers; anything else is an `internal_error`. */
@@ -72,7 +74,11 @@ export function convertToApiError(error: unknown): ApiError {
   }
   const { data: clientError } = clientErrorSchema.safeParse(
     error instanceof HttpException
-      ? { status: error.getStatus(), message: error.message }
+      ? {
+          ...Object(error.cause),
+          status: error.getStatus(),
+          message: error.message,
+        }
       : error,
   );
   if (!clientError) {
@@ -81,5 +87,9 @@ export function convertToApiError(error: unknown): ApiError {
   const code = errorCodes.find(
     candidate => STATUS_BY_CODE[candidate] === clientError.status,
   );
-  return new ApiError(code ?? 'validation_failed', clientError.message);
+  const { message, limit } = clientError;
+  return new ApiError(
+    code ?? 'validation_failed',
+    limit ? `${message}: the limit is ${limit} bytes` : message,
+  );
 }
