@@ -1,0 +1,40 @@
+import { MAX_TITLE_LENGTH } from '../../content/limits.ts';
+import { sanitizeText, truncateText } from '../../content/text.ts';
+import { ImportError } from '../import-error.ts';
+
+/** Drops a byte order mark. */
+export function decodeText(bytes: Uint8Array): string {
+  try {
+    return sanitizeText(
+      new TextDecoder('utf-8', { fatal: true }).decode(bytes),
+    );
+  } catch {
+    throw new ImportError(
+      'The file’s text isn’t in the UTF-8 encoding. Save it again as UTF-8 (in Excel, “CSV UTF-8”).',
+    );
+  }
+}
+
+export function adaptTitle(text: string, maxLength = MAX_TITLE_LENGTH): string {
+  const title = sanitizeText(text)
+    .replaceAll('\u200B', '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
+  return truncateText(title || 'Untitled', maxLength);
+}
+
+/** Ignores what a file name loses: punctuation, case, and a suffix such as ` (2)`. */
+export function isSameTitle(left: string, right: string): boolean {
+  const foldTitle = (title: string) =>
+    title
+      .normalize()
+      .replace(/ \(\d+\)$/, '')
+      .replace(/[^\p{L}\p{N}]/gu, '')
+      .toLowerCase();
+  return foldTitle(left) === foldTitle(right);
+}
+
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
