@@ -168,6 +168,47 @@ CREATE TABLE "folders" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_entries" (
+	"job_id" uuid NOT NULL,
+	"entry_index" integer NOT NULL,
+	"path" text NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"addresses" text[] NOT NULL,
+	"folder_path" text[] NOT NULL,
+	"is_restricted" boolean NOT NULL,
+	"is_starred" boolean NOT NULL,
+	"status" text NOT NULL,
+	"reason_code" text,
+	"reason" text,
+	CONSTRAINT "import_entries_job_id_entry_index_pk" PRIMARY KEY("job_id","entry_index")
+);
+--> statement-breakpoint
+CREATE TABLE "import_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"source_name" text NOT NULL,
+	"visibility" text NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"file_id" uuid,
+	"quip_token" text,
+	"quip_folder_ids" text[],
+	"total" integer,
+	"imported" integer DEFAULT 0 NOT NULL,
+	"skipped" integer DEFAULT 0 NOT NULL,
+	"failed" integer DEFAULT 0 NOT NULL,
+	"current" jsonb,
+	"waiting_until" timestamp (3) with time zone,
+	"failure_reason" text,
+	"lease_id" uuid,
+	"lease_expires_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "favorites" (
 	"user_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -400,6 +441,10 @@ ALTER TABLE "item_images" ADD CONSTRAINT "item_images_item_id_items_id_fk" FOREI
 ALTER TABLE "item_images" ADD CONSTRAINT "item_images_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_entries" ADD CONSTRAINT "import_entries_job_id_import_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."import_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_shares" ADD CONSTRAINT "item_shares_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -451,6 +496,8 @@ CREATE INDEX "files_workspace_id_index" ON "files" USING btree ("workspace_id");
 CREATE INDEX "item_images_file_id_index" ON "item_images" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "folders_workspace_id_index" ON "folders" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "folders_parent_id_index" ON "folders" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "import_jobs_workspace_id_created_at_index" ON "import_jobs" USING btree ("workspace_id","created_at");--> statement-breakpoint
+CREATE INDEX "import_jobs_status_index" ON "import_jobs" USING btree ("status");--> statement-breakpoint
 CREATE INDEX "favorites_item_id_index" ON "favorites" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "item_shares_user_id_index" ON "item_shares" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "item_views_item_id_index" ON "item_views" USING btree ("item_id");--> statement-breakpoint

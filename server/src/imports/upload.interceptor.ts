@@ -8,6 +8,8 @@ import {
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import type { Request } from 'express';
+// Declares `Request.file` and `Express.Multer`.
+import type {} from 'multer';
 import { finalize } from 'rxjs';
 import { MAX_IMPORT_UPLOAD_BYTES } from '../content/limits.ts';
 import { ApiError } from '../http/api-error.ts';
