@@ -3,6 +3,14 @@ import type { Settings } from '../config/settings.ts';
 /** The iOS bundle id and the Android package name. */
 const APP_ID = 'com.sheaf.app';
 
+/** The paths that AndroidManifest.xml also lists. Guest links open in the browser. */
+const APP_LINK_PATHS = [
+  '/app/items/*',
+  '/app/rooms/*',
+  '/app/folders/*',
+  '/app/join/*',
+];
+
 function listFingerprints(settings: Settings): string[] {
   return (settings.ANDROID_CERTIFICATE_FINGERPRINTS ?? '')
     .split(',')
@@ -24,7 +32,12 @@ export function buildAppleAssociation({ APPLE_TEAM_ID }: Settings) {
   return {
     webcredentials: { apps: appIds },
     applinks: {
-      details: [{ appIDs: appIds, components: [{ '/': '/app/*' }] }],
+      details: [
+        {
+          appIDs: appIds,
+          components: APP_LINK_PATHS.map(path => ({ '/': path })),
+        },
+      ],
     },
   };
 }

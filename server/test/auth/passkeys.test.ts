@@ -144,7 +144,12 @@ describe('the association files', () => {
         details: [
           {
             appIDs: ['TEAM123456.com.sheaf.app'],
-            components: [{ '/': '/app/*' }],
+            components: [
+              { '/': '/app/items/*' },
+              { '/': '/app/rooms/*' },
+              { '/': '/app/folders/*' },
+              { '/': '/app/join/*' },
+            ],
           },
         ],
       },
