@@ -308,6 +308,7 @@ CREATE TABLE "item_search_rows" (
 	"item_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"comment_id" uuid,
+	"source_item_id" uuid,
 	"hash" text,
 	"segments" jsonb NOT NULL,
 	"workspace_id" uuid NOT NULL,

@@ -3,6 +3,7 @@ import * as Y from 'yjs';
 import { getDocumentBody } from '#content/document/body';
 import { hasErrorCode } from '../api/errors';
 import { fetchItem, getItemKey } from '../api/items';
+import { getSlidesQuery } from '../api/slides';
 import type { Item } from '../api/types';
 import { createSerialTask } from '../sync/createSerialTask';
 import { listStoredItems } from '../sync/itemRecords';
@@ -22,7 +23,7 @@ interface CacheEntry {
   embeddedItemIds?: string[];
 }
 
-/** Keeps the recently opened items, the favorites and their embedded sheets on the device, and nothing else. */
+/** Keeps the recently opened items, the favorites, their embedded sheets and their slide snapshots on the device, and nothing else. */
 export class ItemCache {
   /** Evicts what is no longer retained, and downloads the retained items that are missing. */
   readonly fillCache = createSerialTask(() =>
@@ -99,7 +100,7 @@ export class ItemCache {
       return;
     }
     try {
-      const { updatedAt } = await queryClient.fetchQuery({
+      const { type, updatedAt } = await queryClient.fetchQuery({
         queryKey: getItemKey(itemId),
         queryFn: () => fetchItem(api, itemId),
         staleTime: 0,
@@ -112,6 +113,13 @@ export class ItemCache {
         (await syncClient.synchronizeItem(itemId))
       ) {
         this.updateEntry(itemId, { updatedAt });
+      }
+      // The snapshots follow the deck's sources, so they can change while `updatedAt` does not.
+      if (type === 'deck') {
+        await queryClient.fetchQuery({
+          ...getSlidesQuery(api, itemId),
+          staleTime: 0,
+        });
       }
     } catch (error) {
       // After any other error the next refresh tries again.

@@ -2,11 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { splitWords } from '../content/document/align.ts';
 import { type DiffEntry, diffSequences } from '../content/diff-sequences.ts';
 import type {
-  ChangeCounts,
   RenderedBlock,
   RenderedSpan,
   RenderedTableCell,
-} from './rendering.schemas.ts';
+} from '../content/document/rendered-blocks.ts';
+import type { ChangeCounts } from './rendering.schemas.ts';
 
 /** Such as $9,600.50 or 9:30, which is unreadable when its digit groups are marked one by one. */
 const FIGURE = /(?<![\p{L}\d])(\p{Sc}?\d+(?:[.,:]\d+)*)/u;

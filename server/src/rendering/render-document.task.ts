@@ -7,7 +7,10 @@ import {
 import { createDocFromState } from '../content/yjs-state.ts';
 import { defineWorkerTask } from '../workers/worker-task.ts';
 import { countChanges, markChanges } from './mark-changes.ts';
-import { type References, renderBlocks } from './render-blocks.ts';
+import {
+  type References,
+  renderBlocks,
+} from '../content/document/render-blocks.ts';
 import type { Rendering } from './rendering.schemas.ts';
 
 export interface RenderedStates {

@@ -10,7 +10,7 @@ import type {
 } from '../content/sheet/sheet-model.ts';
 import { createDocFromState } from '../content/yjs-state.ts';
 import { defineWorkerTask } from '../workers/worker-task.ts';
-import type { LiveRange } from './render-blocks.ts';
+import type { LiveRange } from '../content/document/render-blocks.ts';
 import type { RenderedStates } from './render-document.task.ts';
 import type {
   RenderedSheetCell,

@@ -1,77 +1,12 @@
 import { z } from 'zod';
-
-const changeSchema = z
-  .enum(['inserted', 'deleted'])
-  .optional()
-  .describe('Set only in the preview of a version.');
-const alignSchema = z.enum(['left', 'center', 'right']);
-const flagSchema = z.boolean().optional();
-
-const spanSchema = z
-  .object({
-    text: z.string(),
-    bold: flagSchema,
-    italic: flagSchema,
-    underline: flagSchema,
-    strike: flagSchema,
-    code: flagSchema,
-    href: z.string().optional(),
-    isMention: flagSchema,
-    change: changeSchema,
-  })
-  .meta({ id: 'RenderedSpan' });
-
-const tableCellSchema = z
-  .object({
-    id: z.string(),
-    spans: z.array(spanSchema),
-    isHeader: z.boolean(),
-    align: alignSchema,
-  })
-  .meta({ id: 'RenderedTableCell' });
-
-const markerSchema = z
-  .discriminatedUnion('type', [
-    z.object({ type: z.literal('bullet') }),
-    z.object({ type: z.literal('number'), number: z.number() }),
-    z.object({ type: z.literal('checkbox'), isChecked: z.boolean() }),
-  ])
-  .meta({ id: 'RenderedMarker' });
-
-const blockLayoutSchema = z.object({
-  id: z.string(),
-  listDepth: z.number(),
-  isQuoted: z.boolean(),
-  marker: markerSchema.optional(),
-  change: changeSchema,
-});
-
-const blockSchema = z
-  .discriminatedUnion('type', [
-    blockLayoutSchema.extend({
-      type: z.literal('text'),
-      style: z.enum(['paragraph', 'heading1', 'heading2', 'heading3', 'code']),
-      spans: z.array(spanSchema),
-    }),
-    blockLayoutSchema.extend({ type: z.literal('divider') }),
-    blockLayoutSchema.extend({
-      type: z.literal('image'),
-      fileId: z.string(),
-      alt: z.string(),
-      width: z.number().nullable(),
-      height: z.number().nullable(),
-    }),
-    blockLayoutSchema.extend({
-      type: z.literal('table'),
-      rows: z.array(z.array(tableCellSchema)),
-      sheetTitle: z.string().optional().describe('Set for a live sheet range.'),
-    }),
-    blockLayoutSchema.extend({
-      type: z.literal('unavailable'),
-      reason: z.enum(['no_access', 'removed']),
-    }),
-  ])
-  .meta({ id: 'RenderedBlock' });
+import {
+  alignSchema,
+  blockSchema,
+  changeSchema,
+  flagSchema,
+} from '../content/document/rendered-blocks.ts';
+import { timestampSchema } from '../http/common.schemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
 
 const sheetCellSchema = z
   .object({
@@ -98,21 +33,48 @@ const tabSchema = z
   })
   .meta({ id: 'RenderedTab' });
 
+const linkSchema = z
+  .object({
+    id: z.string(),
+    status: z.enum(['live', 'removed', 'no_access']),
+    blocks: z
+      .array(blockSchema)
+      .describe(
+        'The last snapshot when `status` is `removed`; empty without access.',
+      ),
+    sourceKey: z
+      .string()
+      .nullable()
+      .describe('Equal for links to the same content. Null for a guest.'),
+    sourceTitle: z.string().nullable(),
+    rangeName: z.string().nullable(),
+    savedAt: timestampSchema
+      .nullable()
+      .describe('When `blocks` was last the content of the source.'),
+  })
+  .meta({ id: 'RenderedLink' });
+
+const slideSchema = z
+  .object({ id: z.string(), links: z.array(linkSchema), change: changeSchema })
+  .meta({ id: 'RenderedSlide' });
+
+export const slidePageSchema = createPageSchema(slideSchema).meta({
+  id: 'SlidePage',
+});
+
 /** An item for display only: names and values are resolved, and a document's block tree is a flat list. */
 export const renderedContentSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('doc'), blocks: z.array(blockSchema) }),
     z.object({ type: z.literal('sheet'), tabs: z.array(tabSchema) }),
+    z.object({ type: z.literal('deck'), slides: z.array(slideSchema) }),
   ])
   .meta({ id: 'RenderedContent' });
 
-export type RenderedSpan = z.infer<typeof spanSchema>;
-export type RenderedTableCell = z.infer<typeof tableCellSchema>;
-export type RenderedMarker = z.infer<typeof markerSchema>;
-export type RenderedBlock = z.infer<typeof blockSchema>;
 export type RenderedSheetCell = z.infer<typeof sheetCellSchema>;
 export type RenderedTab = z.infer<typeof tabSchema>;
-export type RenderedContent = z.infer<typeof renderedContentSchema>;
+export type RenderedSlide = z.input<typeof slideSchema>;
+export type RenderedContent = z.input<typeof renderedContentSchema>;
 
 export interface ChangeCounts {
   insertionCount: number;

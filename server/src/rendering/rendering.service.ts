@@ -1,9 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { buildItemAccessCondition } from '../access/item-conditions.ts';
-import type { SheetRangeBlock } from '../content/document/blocks.ts';
+import {
+  listMentions,
+  type SheetRangeBlock,
+} from '../content/document/blocks.ts';
 import { Database } from '../database/database.ts';
+import { SlidesService } from '../decks/slides.service.ts';
+import type { Viewer } from '../decks/source-access.ts';
+import { createSinglePage, type Page } from '../http/pagination.ts';
 import { type Item, items } from '../items/items.tables.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
@@ -12,29 +19,31 @@ import {
   getRangeKey,
   type LiveRange,
   type References,
-} from './render-blocks.ts';
+} from '../content/document/render-blocks.ts';
 import {
   listReferencesTask,
   renderDocumentTask,
   type RenderedStates,
 } from './render-document.task.ts';
 import { renderRangesTask, renderSheetTask } from './render-sheet.task.ts';
-import type { Rendering } from './rendering.schemas.ts';
-
-export type Viewer = Actor | { kind: 'guest' };
+import { markSlideChanges, renderSlide } from './render-slides.ts';
+import type { RenderedSlide, Rendering } from './rendering.schemas.ts';
 
 /** The title of a guest's live range; a guest cannot open the sheet, so its title stays hidden. */
 const GUEST_SHEET_TITLE = 'Sheet';
 
-/** Renders an item for the guest page and the preview of a version. The caller checks access to the item itself. */
+/** Renders items for the guest page and the preview of a version, and the slides of a deck. */
 @Injectable()
 export class RenderingService {
   constructor(
     private readonly database: Database,
+    private readonly access: AccessService,
+    private readonly slides: SlidesService,
     private readonly content: ContentService,
     private readonly workers: WorkerPool,
   ) {}
 
+  /** The caller checks access to `item` itself. */
   async renderItem(
     viewer: Viewer,
     item: Item,
@@ -43,23 +52,71 @@ export class RenderingService {
     switch (item.type) {
       case 'sheet':
         return this.workers.runTask(renderSheetTask, states);
-      default:
+      case 'deck':
+        return this.renderDeck(viewer, item, states);
+      case 'doc':
         return this.workers.runTask(renderDocumentTask, {
           ...states,
-          references: await this.resolveReferences(viewer, item, states),
+          references: await this.resolveReferences(
+            viewer,
+            item,
+            await this.workers.runTask(listReferencesTask, states),
+          ),
         });
     }
+  }
+
+  async listSlides(actor: Actor, deckId: string): Promise<Page<RenderedSlide>> {
+    const deck = await this.access.requireItemAccess(actor, deckId, 'read', {
+      type: 'deck',
+    });
+    return createSinglePage(
+      await this.renderSlides(
+        actor,
+        deck,
+        await this.content.readState(deckId),
+      ),
+    );
+  }
+
+  private async renderDeck(
+    viewer: Viewer,
+    deck: Item,
+    { state, previousState }: RenderedStates,
+  ): Promise<Rendering> {
+    const slides = await this.renderSlides(viewer, deck, state);
+    return markSlideChanges(
+      previousState
+        ? await this.renderSlides(viewer, deck, previousState)
+        : slides,
+      slides,
+    );
+  }
+
+  private async renderSlides(
+    viewer: Viewer,
+    deck: Item,
+    state: Uint8Array,
+  ): Promise<RenderedSlide[]> {
+    const slides = await this.slides.resolveSlides(viewer, deck, state);
+    const blocks = slides.flatMap(slide =>
+      slide.links.flatMap(link => link.content?.block ?? []),
+    );
+    const { namesById } = await this.resolveReferences(viewer, deck, {
+      mentionedIds: listMentions(blocks).map(mention => mention.targetId),
+      ranges: [],
+    });
+    return slides.map(slide => renderSlide(slide, viewer, namesById));
   }
 
   private async resolveReferences(
     viewer: Viewer,
     { workspaceId }: Item,
-    states: RenderedStates,
+    {
+      mentionedIds,
+      ranges,
+    }: { mentionedIds: string[]; ranges: SheetRangeBlock[] },
   ): Promise<References> {
-    const { mentionedIds, ranges } = await this.workers.runTask(
-      listReferencesTask,
-      states,
-    );
     const participants = await selectParticipants(this.database, workspaceId);
     const sources = await this.database
       .select()

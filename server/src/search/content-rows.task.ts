@@ -71,7 +71,8 @@ function listSegmentGroups(type: Item['type'], doc: Y.Doc): SearchSegment[][] {
       return listDocumentGroups(doc);
     case 'sheet':
       return listSheetGroups(doc);
-    default:
+    case 'deck':
+      // A deck holds no text; its rows come from the slide snapshots.
       return [];
   }
 }
@@ -103,7 +104,7 @@ function listDocumentGroups(doc: Y.Doc): SearchSegment[][] {
   );
 }
 
-function splitIntoRows(segments: SearchSegment[]): SearchSegment[][] {
+export function splitIntoRows(segments: SearchSegment[]): SearchSegment[][] {
   const rows: SearchSegment[][] = [];
   let rowLength = Infinity;
   for (const segment of segments) {

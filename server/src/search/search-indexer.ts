@@ -8,16 +8,20 @@ import { CommentsService } from '../comments/comments.service.ts';
 import type { CommentRow } from '../comments/comments.tables.ts';
 import { decodeMentions } from '../content/mentions.ts';
 import type { Executor } from '../database/database.ts';
+import { SlideSnapshotsService } from '../decks/slide-snapshots.service.ts';
 import { ItemsService } from '../items/items.service.ts';
 import type { Item } from '../items/items.tables.ts';
 import { CompactionService } from '../sync/compaction.service.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
 import { diffContentRowsTask } from './content-rows.task.ts';
-import { itemSearchRows, messageSearchRows } from './search.tables.ts';
+import {
+  INSERT_BATCH_SIZE,
+  itemSearchRows,
+  messageSearchRows,
+} from './search.tables.ts';
+import { indexSlides } from './slide-rows.ts';
 import { buildTerms } from './terms.ts';
-
-const INSERT_BATCH_SIZE = 500;
 
 /** Keeps the search rows in step, in the transaction that changes their source. */
 @Injectable()
@@ -29,6 +33,7 @@ export class SearchIndexer implements OnModuleInit {
     private readonly compaction: CompactionService,
     private readonly comments: CommentsService,
     private readonly messages: MessagesService,
+    private readonly slideSnapshots: SlideSnapshotsService,
   ) {}
 
   onModuleInit(): void {
@@ -39,6 +44,7 @@ export class SearchIndexer implements OnModuleInit {
     this.compaction.contentChanged.subscribe((event, transaction) =>
       this.indexContent(event, transaction),
     );
+    this.slideSnapshots.snapshotsChanged.subscribe(indexSlides);
     this.comments.commentSaved.subscribe(indexComment);
     this.messages.messageSaved.subscribe(indexMessage);
     this.messages.messageDeleted.subscribe(async ({ message }, transaction) => {
@@ -108,15 +114,13 @@ async function indexTitle(
     .where(
       and(eq(itemSearchRows.itemId, id), eq(itemSearchRows.kind, 'title')),
     );
-  await transaction
-    .insert(itemSearchRows)
-    .values({
-      itemId: id,
-      workspaceId,
-      kind: 'title',
-      segments: [],
-      terms: buildTerms(title),
-    });
+  await transaction.insert(itemSearchRows).values({
+    itemId: id,
+    workspaceId,
+    kind: 'title',
+    segments: [],
+    terms: buildTerms(title),
+  });
 }
 
 async function indexComment(

@@ -3,8 +3,11 @@ import {
   type AnyColumn,
   desc,
   eq,
+  exists,
   inArray,
+  isNull,
   ne,
+  or,
   type SQL,
   sql,
 } from 'drizzle-orm';
@@ -63,10 +66,21 @@ export async function selectContentMatches(
     ne(itemSearchRows.kind, 'title'),
     buildMatchCondition(itemSearchRows.searchVector, tsQuery),
   );
+  // Inside this subquery `items` is the source of a slide, not the matching item.
+  const readableSources = executor
+    .select({ id: items.id })
+    .from(items)
+    .where(
+      and(
+        eq(items.id, itemSearchRows.sourceItemId),
+        buildItemAccessCondition(actor),
+      ),
+    );
   // `is true` keeps the planner on the index of item ids, which is cheaper for one item.
   const isMatchInItem = and(
     eq(itemSearchRows.itemId, items.id),
     sql`(${isMatch}) is true`,
+    or(isNull(itemSearchRows.sourceItemId), exists(readableSources)),
   );
   const firstMatch = executor
     .select({ segments: itemSearchRows.segments })

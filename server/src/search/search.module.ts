@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ChatModule } from '../chat/chat.module.ts';
 import { CommentsModule } from '../comments/comments.module.ts';
+import { DecksModule } from '../decks/decks.module.ts';
 import { ItemsModule } from '../items/items.module.ts';
 import { SyncModule } from '../sync/sync.module.ts';
 import { SearchController } from './search.controller.ts';
@@ -8,7 +9,7 @@ import { SearchIndexer } from './search-indexer.ts';
 import { SearchService } from './search.service.ts';
 
 @Module({
-  imports: [ChatModule, CommentsModule, ItemsModule, SyncModule],
+  imports: [ChatModule, CommentsModule, DecksModule, ItemsModule, SyncModule],
   controllers: [SearchController],
   providers: [SearchIndexer, SearchService],
   exports: [SearchService],

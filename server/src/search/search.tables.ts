@@ -12,10 +12,12 @@ import { comments } from '../comments/comments.tables.ts';
 import { createIdColumn, createTimestampColumn } from '../database/columns.ts';
 import { createItemIdColumn } from '../items/items.tables.ts';
 
+export const INSERT_BATCH_SIZE = 500;
+
 /** The text of one block, cell, comment or title. */
 export interface SearchSegment {
   text: string;
-  /** The block id or cell key at which the result opens. */
+  /** The block id, cell key or slide id at which the result opens. */
   anchorId?: string;
   /** Shown before the snippet, such as a cell's address. */
   label?: string;
@@ -39,8 +41,10 @@ export const itemSearchRows = pgTable(
   {
     id: createIdColumn(),
     itemId: createItemIdColumn(),
-    kind: text({ enum: ['title', 'content', 'comment'] }).notNull(),
+    kind: text({ enum: ['title', 'content', 'comment', 'slide'] }).notNull(),
     commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
+    /** The item that a slide's text comes from; the row matches only for those who may open it. */
+    sourceItemId: uuid(),
     /** Of `segments`, so that an edit rewrites only the rows that changed. */
     hash: text(),
     segments: jsonb().$type<SearchSegment[]>().notNull(),

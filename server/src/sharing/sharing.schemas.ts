@@ -29,7 +29,7 @@ export const guestItemSchema = z
   .object({ title: z.string(), content: renderedContentSchema })
   .meta({ id: 'GuestItem' });
 
-export type GuestItem = z.infer<typeof guestItemSchema>;
+export type GuestItem = z.input<typeof guestItemSchema>;
 export type Sharing = z.infer<typeof sharingSchema>;
 export type ShareItemInput = z.infer<typeof shareItemSchema>;
 export type GuestLink = z.infer<typeof guestLinkSchema>;

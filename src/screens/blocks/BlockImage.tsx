@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Icon } from '../../components/Icon';
@@ -13,6 +13,9 @@ export type RenderedImage = Extract<
   { type: 'image' }
 >;
 
+/** True inside a slide, where an image fits the space that it is given instead of setting its own height. */
+export const FitImageContext = createContext(false);
+
 /** Holds the image's space while `uri` is undefined, and when it fails to load. */
 export function BlockImage({
   image: { alt, width, height },
@@ -23,6 +26,8 @@ export function BlockImage({
 }) {
   const styles = useStyles(createStyles);
   const [failedUri, setFailedUri] = useState<string>();
+  const isFitted = useContext(FitImageContext);
+  const isLoadable = uri !== undefined && uri !== failedUri;
   const size = {
     aspectRatio: width && height ? width / height : DEFAULT_ASPECT_RATIO,
     maxWidth: width,
@@ -32,9 +37,13 @@ export function BlockImage({
       accessible
       role="img"
       aria-label={alt || 'Image'}
-      style={[styles.frame, size]}
+      style={[
+        styles.frame,
+        isFitted ? styles.fitted : size,
+        isFitted && isLoadable && styles.unframed,
+      ]}
     >
-      {uri && uri !== failedUri ? (
+      {isLoadable ? (
         <Image
           aria-hidden
           source={{ uri }}
@@ -51,6 +60,8 @@ export function BlockImage({
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
+    fitted: { flex: 1, borderRadius: radii.checkbox },
+    unframed: { borderRadius: 0, backgroundColor: 'transparent' },
     frame: {
       width: '100%',
       alignItems: 'center',

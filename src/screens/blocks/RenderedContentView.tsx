@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Text } from '../../components/Text';
 import { gutters } from '../../theme/layout';
+import { ReadOnlySlideList } from '../deck/ReadOnlySlideList';
 import { BlockView, type BlockViewProps } from './BlockView';
 import { SheetView } from './SheetView';
 
@@ -48,6 +49,15 @@ export function RenderedContentView({
           renderItem={({ item: block }) => (
             <BlockView block={block} renderImage={renderImage} />
           )}
+        />
+      );
+    case 'deck':
+      return (
+        <ReadOnlySlideList
+          title={title}
+          slides={content.slides}
+          header={header}
+          renderImage={renderImage}
         />
       );
     case 'sheet':

@@ -28,7 +28,7 @@ import { RenderedContentView } from '../blocks/RenderedContentView';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { ChangeSummary } from './ChangeSummary';
 import { describeVersion, formatVersionTime } from './describeVersion';
-import { VersionImage } from './VersionImage';
+import { ItemImage } from '../blocks/ItemImage';
 
 export function VersionPreviewScreen({
   route,
@@ -95,7 +95,7 @@ export function VersionPreviewScreen({
         title={item?.title ?? ''}
         content={preview.content}
         summary={<ChangeSummary preview={preview} />}
-        renderImage={image => <VersionImage itemId={itemId} image={image} />}
+        renderImage={image => <ItemImage itemId={itemId} image={image} />}
       />
       <RestoreFooter
         itemId={itemId}

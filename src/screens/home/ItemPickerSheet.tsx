@@ -18,7 +18,10 @@ import { ItemRow } from './ItemRow';
 interface ItemPickerSheetProps {
   title: string;
   type?: Item['type'];
+  /** For a choice among several types. */
+  includedTypes?: Item['type'][];
   excludedItemId?: string;
+  emptyTexts?: { title: string; message: string };
   /** The caller closes the sheet. */
   onSelect(item: Item): void;
   onClose(): void;
@@ -28,7 +31,9 @@ interface ItemPickerSheetProps {
 export function ItemPickerSheet({
   title,
   type,
+  includedTypes,
   excludedItemId,
+  emptyTexts,
   onSelect,
   onClose,
 }: ItemPickerSheetProps) {
@@ -41,7 +46,9 @@ export function ItemPickerSheet({
   const items =
     data?.filter(
       item =>
-        item.id !== excludedItemId && item.title.toLowerCase().includes(filter),
+        item.id !== excludedItemId &&
+        (!includedTypes || includedTypes.includes(item.type)) &&
+        item.title.toLowerCase().includes(filter),
     ) ?? [];
   const isFilterIncomplete = filter !== '' && hasNextPage && !isError;
   useEffect(() => {
@@ -71,6 +78,7 @@ export function ItemPickerSheet({
         icon="documents-outline"
         title={`No ${typeName}s to choose from`}
         message="Create one from Home first."
+        {...emptyTexts}
       />
     );
   }

@@ -11,6 +11,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { MenuAction } from '../../components/ContextMenu';
 import { TextPromptSheet } from '../../components/TextPromptSheet';
 import { showToast } from '../../components/Toast';
+import { useCreateDeckAction } from '../deck/useCreateDeckAction';
 import { ShareSheet } from '../share/ShareSheet';
 import { useFavoriteAction } from './FavoriteButton';
 import { MoveSheet } from './MoveSheet';
@@ -41,6 +42,7 @@ export function useItemActions(
   const trashItem = useTrashItem();
   const restoreItem = useRestoreItem();
   const discardPendingItem = useDiscardPendingItem(item.id);
+  const createDeckAction = useCreateDeckAction(item);
   const closeSheet = () => setOpenSheet(undefined);
   const openRename = () => setOpenSheet('rename');
   const openShare = () => setOpenSheet('share');
@@ -84,6 +86,7 @@ export function useItemActions(
     },
     { label: 'Duplicate', icon: 'copy-outline', onPress: createCopy },
     { label: 'Share', icon: 'share-outline', onPress: openShare },
+    ...(item.type === 'doc' ? [createDeckAction] : []),
     ...extraActions,
     {
       label: 'Delete',

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { useGoBack } from '../../hooks/useGoBack';
+import type { ColorName } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import { SideChat } from '../chat/SideChat';
 import { CommentsPanel } from '../comments/CommentsPanel';
@@ -33,8 +34,9 @@ interface ItemFrameProps extends ItemEditorProps {
   /** The result of the editor's `useItemPanel` call. */
   panel: ItemPanelState;
   /** While true, the header offers Done and the floating toolbar is hidden. */
-  isEditing: boolean;
-  onDone(): void;
+  isEditing?: boolean;
+  onDone?(): void;
+  background?: ColorName;
   /** The current selection, for a new comment thread. */
   getCommentAnchor?(): CommentAnchor | undefined;
   /** The toolbar's @ button. Without it, the button starts a comment. */
@@ -59,6 +61,7 @@ export function ItemFrame({
   panel,
   isEditing,
   onDone,
+  background = 'surfaceEditor',
   getCommentAnchor,
   onMention,
   menuActions,
@@ -80,7 +83,9 @@ export function ItemFrame({
   const openPanelKind = panel.content?.kind;
   const isSheetVisible = Boolean(panel.content) && !isWide && !isEditing;
 
-  const finishEditing = useEffectEvent(() => isEditing && !isWide && onDone());
+  const finishEditing = useEffectEvent(
+    () => isEditing && !isWide && onDone?.(),
+  );
   useEffect(() => {
     if (panel.content) {
       finishEditing();
@@ -110,7 +115,7 @@ export function ItemFrame({
       {headerActions}
       {isToolbarInHeader && <HeaderItemToolbar {...toolbarProps} />}
       {hasDoneButton ? (
-        <Button label="Done" isSmall onPress={onDone} />
+        <Button label="Done" isSmall onPress={() => onDone?.()} />
       ) : (
         <ButtonGroup>
           {isCompact ? (
@@ -149,7 +154,7 @@ export function ItemFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.columns}>
-        <Screen background="surfaceEditor" isFullWidth header={header}>
+        <Screen background={background} isFullWidth header={header}>
           <View style={[styles.fill, { marginBottom }]}>{children}</View>
           {!isEditing && !isSheetVisible && (
             <ToolbarOverlay>

@@ -19,10 +19,13 @@ import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 import { useSyncClient } from '../../sync/SyncClient';
 import { useReplica } from '../../sync/useReplica';
+import { DeckEditor } from '../deck/DeckEditor';
 import { DocumentEditor } from '../document/DocumentEditor';
 import { SheetEditor } from '../sheet/SheetEditor';
 import type { ItemRouteParams } from './itemEditor';
 import { useSelectItemWorkspace } from './useSelectItemWorkspace';
+
+const EDITORS = { doc: DocumentEditor, sheet: SheetEditor, deck: DeckEditor };
 
 /** Loads an item and its replica, then shows the editor of its type. */
 export function ItemScreen({
@@ -89,7 +92,7 @@ function ItemContent({
     );
   }
   if (item && loadStatus === 'ready') {
-    const Editor = item.type === 'sheet' ? SheetEditor : DocumentEditor;
+    const Editor = EDITORS[item.type];
     return <Editor item={item} replica={replica} params={params} />;
   }
   if (isSyncPaused && (error || loadStatus === 'failed')) {

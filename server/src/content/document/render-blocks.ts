@@ -4,13 +4,13 @@ import type {
   ListBlock,
   SheetRangeBlock,
   TableCell,
-} from '../content/document/blocks.ts';
+} from './blocks.ts';
 import type {
   RenderedBlock,
   RenderedMarker,
   RenderedSpan,
   RenderedTableCell,
-} from './rendering.schemas.ts';
+} from './rendered-blocks.ts';
 
 export interface LiveRange {
   sheetTitle: string;

@@ -1,7 +1,7 @@
 import { useItemImage } from '../../api/images';
-import { BlockImage, type RenderedImage } from '../blocks/BlockImage';
+import { BlockImage, type RenderedImage } from './BlockImage';
 
-export function VersionImage({
+export function ItemImage({
   itemId,
   image,
 }: {

@@ -1,0 +1,28 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useAppSelector } from '../store/hooks';
+import { type ApiClient, useApi } from './client';
+import { unwrapResponse } from './unwrapResponse';
+
+/** Under `items`, which the server invalidates when a source's content or visibility changes. */
+export function getSlidesQuery(api: ApiClient, deckId: string) {
+  return queryOptions({
+    queryKey: ['items', 'slides', deckId],
+    queryFn: async () =>
+      (
+        await unwrapResponse(
+          api.GET('/items/{id}/slides', { params: { path: { id: deckId } } }),
+        )
+      ).data,
+  });
+}
+
+/** The deck's slides as the server last saw them, with the content that this user may see. */
+export function useSlideSnapshots(deckId: string) {
+  const isAwaitingCreation = useAppSelector(
+    state => state.pendingItems[deckId]?.operation === 'create',
+  );
+  return useQuery({
+    ...getSlidesQuery(useApi(), deckId),
+    enabled: !isAwaitingCreation,
+  });
+}

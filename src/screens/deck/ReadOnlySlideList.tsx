@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { Badge } from '../../components/Badge';
+import { Text } from '../../components/Text';
+import { gutters } from '../../theme/layout';
+import type { RenderedImage } from '../blocks/BlockImage';
+import { SlideView } from './slide/SlideView';
+
+interface ReadOnlySlideListProps {
+  title: string;
+  slides: Schemas['RenderedSlide'][];
+  header: ReactElement;
+  renderImage(image: RenderedImage): ReactNode;
+}
+
+/** A deck on the guest page and in the preview of a version. */
+export function ReadOnlySlideList({
+  title,
+  slides,
+  header,
+  renderImage,
+}: ReadOnlySlideListProps) {
+  const keptSlides = slides.filter(slide => slide.change !== 'deleted');
+  return (
+    <FlashList
+      data={slides}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Text color="textMetadata">This deck has no slides.</Text>
+      }
+      contentContainerStyle={styles.list}
+      renderItem={({ item: slide }) => (
+        <View style={styles.row}>
+          <SlideView
+            views={slide.links}
+            deckTitle={title}
+            renderImage={({ image }) => renderImage(image)}
+          />
+          <View style={styles.caption}>
+            {slide.change === 'deleted' ? (
+              <Badge icon="remove" tone="error" label="Removed" />
+            ) : (
+              <Text variant="label">{keptSlides.indexOf(slide) + 1}</Text>
+            )}
+            {slide.change === 'inserted' && (
+              <Badge icon="add" tone="spreadsheet" label="Added" />
+            )}
+          </View>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: gutters.document, paddingBottom: 48 },
+  row: { paddingTop: 4 },
+  caption: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 4,
+  },
+});
