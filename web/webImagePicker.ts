@@ -1,18 +1,7 @@
 import type { ImagePicker, PickedImage } from '../src/services/ImagePicker';
+import { chooseFile } from './chooseFile';
 
 const JPEG_QUALITY = 0.8;
-
-function chooseFile(): Promise<File | undefined> {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/png,image/jpeg,image/gif,image/webp',
-    });
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
-    input.click();
-  });
-}
 
 /** A JPEG is always encoded again, which removes its location metadata. */
 async function downscaleImage(
@@ -41,7 +30,7 @@ async function downscaleImage(
 
 export const webImagePicker: ImagePicker = {
   async pickImage(maxDimension) {
-    const file = await chooseFile();
+    const file = await chooseFile('image/png,image/jpeg,image/gif,image/webp');
     return file ? downscaleImage(file, maxDimension) : null;
   },
 };

@@ -1,36 +1,18 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { MAX_IMAGE_BYTES } from '#content/limits';
-import type { FileResponse } from '../services/FileCache';
 import { useServices } from '../services/ServicesContext';
-import { useAppSelector } from '../store/hooks';
 import { useApi } from './client';
 import { ApiError, describeError, NetworkError } from './errors';
+import {
+  requireSuccess,
+  throwNetworkError,
+  useFileEndpoint,
+} from './fileRequests';
 import type { Schemas } from './types';
 import { unwrapResponse } from './unwrapResponse';
 
 const MAX_IMAGE_DIMENSION = 2048;
 const UNSUPPORTED_MESSAGE = 'Choose a PNG, JPEG, GIF or WebP image.';
-
-/** File transfers bypass the API client, so that their bytes never pass through JavaScript. */
-function useFileEndpoint(path: string) {
-  const { serverUrl } = useServices();
-  const token = useAppSelector(state => state.auth.session?.token);
-  return {
-    url: `${serverUrl}${path}`,
-    headers: { Authorization: `Bearer ${token}` },
-  };
-}
-
-function throwNetworkError(): never {
-  throw new NetworkError('file transfer got no response');
-}
-
-function requireSuccess({ status, body }: FileResponse): string {
-  if (status >= 400) {
-    throw new ApiError(JSON.parse(body));
-  }
-  return body;
-}
 
 /** The local address of an image of the item, which is downloaded once. */
 export function useItemImage(itemId: string, fileId: string) {

@@ -1,5 +1,6 @@
 import type {
   Block,
+  ImageBlock,
   ListBlock,
   ListItemBlock,
   TableBlock,
@@ -14,14 +15,24 @@ import {
 const EMPTY_PARAGRAPH = '<p></p>';
 const ALIGNMENT_RULES = { left: ':--', center: ':-:', right: '--:' };
 
+/** Returns what follows `![alt]`: an address in parentheses, or a label in brackets. */
+export type ImageTargetFormatter = (image: ImageBlock) => string;
+
 /** GitHub-flavoured Markdown that `parseMarkdown` reads back as the same blocks, apart from ids. */
-export function serializeMarkdown(blocks: Block[]): string {
-  const markdown = serializeBlocks(blocks).join('\n\n');
+export function serializeMarkdown(
+  blocks: Block[],
+  formatImageTarget: ImageTargetFormatter = image =>
+    `(${formatImageAddress(image)})`,
+): string {
+  const markdown = serializeBlocks(blocks, formatImageTarget).join('\n\n');
   return markdown === EMPTY_PARAGRAPH ? '' : markdown;
 }
 
 /** Neighbouring lists alternate their markers, because Markdown would join them otherwise. */
-function serializeBlocks(blocks: Block[]): string[] {
+function serializeBlocks(
+  blocks: Block[],
+  formatImageTarget: ImageTargetFormatter,
+): string[] {
   let usesAlternateMarker = false;
   return blocks.map((block, index) => {
     const previous = blocks[index - 1];
@@ -30,12 +41,15 @@ function serializeBlocks(blocks: Block[]): string[] {
       (previous.type === 'orderedList') === (block.type === 'orderedList') &&
       !usesAlternateMarker;
     return isList(block)
-      ? serializeList(block, usesAlternateMarker)
-      : serializeBlock(block);
+      ? serializeList(block, usesAlternateMarker, formatImageTarget)
+      : serializeBlock(block, formatImageTarget);
   });
 }
 
-function serializeBlock(block: Exclude<Block, ListBlock>): string {
+function serializeBlock(
+  block: Exclude<Block, ListBlock>,
+  formatImageTarget: ImageTargetFormatter,
+): string {
   switch (block.type) {
     case 'paragraph':
       return serializeInlines(block.inlines) || EMPTY_PARAGRAPH;
@@ -46,24 +60,29 @@ function serializeBlock(block: Exclude<Block, ListBlock>): string {
       return `${fence}${block.language?.replace(/[\s`]/g, '') ?? ''}\n${block.text}\n${fence}`;
     }
     case 'blockquote':
-      return prefixLines(serializeMarkdown(block.children), '> ', '> ');
+      return prefixLines(
+        serializeMarkdown(block.children, formatImageTarget),
+        '> ',
+        '> ',
+      );
     case 'horizontalRule':
       return '---';
     case 'image':
-      return `![${escapeText(block.alt)}](${formatImageAddress(block)})`;
+      return `![${escapeText(block.alt)}]${formatImageTarget(block)}`;
     case 'sheetRange':
       return `[Live table](${formatRangeAddress(block)})`;
     case 'table':
       return serializeTable(block);
     case 'listItem':
     case 'taskItem':
-      return serializeItemContent(block);
+      return serializeItemContent(block, formatImageTarget);
   }
 }
 
 function serializeList(
   { type, start, children }: ListBlock,
   usesAlternateMarker: boolean,
+  formatImageTarget: ImageTargetFormatter,
 ): string {
   const [bullet, delimiter] = usesAlternateMarker ? '*)' : '-.';
   return children
@@ -73,7 +92,7 @@ function serializeList(
       const checkbox =
         type === 'taskList' ? `[${item.isChecked ? 'x' : ' '}] ` : '';
       return prefixLines(
-        checkbox + serializeItemContent(item),
+        checkbox + serializeItemContent(item, formatImageTarget),
         marker,
         ' '.repeat(marker.length),
       );
@@ -81,8 +100,14 @@ function serializeList(
     .join('\n');
 }
 
-function serializeItemContent({ children }: ListItemBlock): string {
-  const [first = EMPTY_PARAGRAPH, ...rest] = serializeBlocks(children);
+function serializeItemContent(
+  { children }: ListItemBlock,
+  formatImageTarget: ImageTargetFormatter,
+): string {
+  const [first = EMPTY_PARAGRAPH, ...rest] = serializeBlocks(
+    children,
+    formatImageTarget,
+  );
   // Only a list that starts at 1 may follow a paragraph without a blank line.
   const isTight = isList(children[1]) && children[1].start === 1;
   return rest.length > 0
