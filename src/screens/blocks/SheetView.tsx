@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatColumnName } from '#content/formula/address';
@@ -6,6 +5,7 @@ import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters, TAP_TARGET_SIZE } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
@@ -96,7 +96,7 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
             </View>
           ))}
         </View>
-        <FlashList
+        <RecyclingList
           data={rows}
           initialScrollIndex={Math.max(
             0,

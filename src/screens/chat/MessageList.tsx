@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import {
@@ -9,6 +8,7 @@ import {
 import type { Message } from '../../api/messageWindow';
 import { IconButton } from '../../components/IconButton';
 import { formatClockTime } from '../../formatting/formatTime';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import { MessageActionsSheet } from '../conversation/MessageActionsSheet';
 import { MessageListRow } from './MessageListRow';
@@ -70,7 +70,7 @@ export function MessageList({
 
   return (
     <View style={styles.container} onLayout={handleResize}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={row => row.key}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { decodeMentions } from '#content/mentions';
 import type { CommentThread } from '../../api/comments';
@@ -10,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { EmptyState } from '../../components/EmptyState';
 import { formatCount } from '../../formatting/formatCount';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import { MessageLayout } from '../conversation/MessageLayout';
 import { ThreadQuote } from './ThreadQuote';
@@ -56,7 +56,7 @@ export function ThreadList({
   }
   const resolvedThreads = threads.filter(thread => thread.resolved);
   return (
-    <FlashList
+    <RecyclingList
       data={[...threads.filter(thread => !thread.resolved), ...resolvedThreads]}
       keyExtractor={thread => thread.id}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Comment, CommentThread } from '../../api/comments';
 import type { Item } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import { CommentRow } from './CommentRow';
 import { EditComposer, ReplyComposer } from './ThreadComposer';
@@ -73,7 +74,7 @@ export function ThreadView({
               onPress={onShowAll}
             />
           </View>
-          <FlashList
+          <RecyclingList
             ref={listRef}
             data={thread.comments}
             keyExtractor={comment => comment.id}

@@ -2,7 +2,6 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useItem } from '../../api/items';
 import { useVersions } from '../../api/versions';
@@ -15,6 +14,7 @@ import { SkeletonList } from '../../components/Skeleton';
 import { useBottomInset } from '../../components/useBottomInset';
 import { formatDay } from '../../formatting/formatTime';
 import { useGoBack } from '../../hooks/useGoBack';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { VersionRow } from './VersionRow';
@@ -65,7 +65,7 @@ function VersionList({ itemId }: { itemId: string }) {
   }
   const days = versions.map(version => formatDay(version.createdAt));
   return (
-    <FlashList
+    <RecyclingList
       data={versions}
       keyExtractor={version => version.id}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Folder } from '../../api/folders';
 import type { Item } from '../../api/types';
 import { CardSegment } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { CARD_GAP, gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
 import { FolderRow } from './FolderRow';
 import { ItemRow } from './ItemRow';
@@ -69,7 +69,7 @@ export function ContentList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={entries}
       keyExtractor={entry => entry.id}
       getItemType={entry => ('type' in entry ? 'item' : 'folder')}

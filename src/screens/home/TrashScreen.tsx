@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { TRASH_RETENTION_DAYS } from '#content/limits';
@@ -18,6 +17,7 @@ import { ItemTile } from '../../components/Tile';
 import { showToast } from '../../components/Toast';
 import { formatCount } from '../../formatting/formatCount';
 import { useGoBack } from '../../hooks/useGoBack';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { quoteTitle } from './useItemActions';
@@ -67,7 +67,7 @@ function TrashList() {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={item => item.id}
       contentContainerStyle={styles.content}

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -15,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
+import { RecyclingList } from '../../lists/RecyclingList';
 import {
   isPermissionTrigger,
   usePushRegistration,
@@ -90,7 +90,7 @@ function NotificationList({
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={listSectionRows(notifications)}
       keyExtractor={row => row.notification.id}
       contentContainerStyle={styles.content}
