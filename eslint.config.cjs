@@ -17,7 +17,7 @@ const ENTRY_POINT_ONLY = {
 
 function restrictImports(files, forbiddenLayers = []) {
   const layerRestrictions = forbiddenLayers.map(layer => ({
-    regex: `^(\\.\\./)+${layer}/`,
+    regex: `^(\\.\\./)+${layer}/(?!types$)`,
     message: `This layer must not depend on ${layer}/. See docs/architecture.md.`,
   }));
   const patterns = [

@@ -1,11 +1,16 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
-import { EDITOR_PAGE_HTML } from '../editor/generated/page';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { EditorHostProps } from '../src/services/EditorHost';
+import { loadEditorPage } from './editorPage';
 
 const FRAME_STYLE = { flex: 1, width: '100%', border: 0 };
 
 export function IframeEditorHost({ ref, onMessage }: EditorHostProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const [html, setHtml] = useState<string>();
+  useEffect(() => {
+    // On a failure the handshake times out, which shows the error.
+    loadEditorPage().then(setHtml, console.error);
+  }, []);
   useImperativeHandle(
     ref,
     () => ({
@@ -26,12 +31,14 @@ export function IframeEditorHost({ ref, onMessage }: EditorHostProps) {
     return () => window.removeEventListener('message', handleMessage);
   }, [onMessage]);
   return (
-    <iframe
-      ref={frameRef}
-      title="Document"
-      srcDoc={EDITOR_PAGE_HTML}
-      sandbox="allow-scripts"
-      style={FRAME_STYLE}
-    />
+    html && (
+      <iframe
+        ref={frameRef}
+        title="Document"
+        srcDoc={html}
+        sandbox="allow-scripts"
+        style={FRAME_STYLE}
+      />
+    )
   );
 }

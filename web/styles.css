@@ -38,3 +38,10 @@ input,
 textarea {
   outline: none;
 }
+
+/* The inner ring is light and the outer dark, so that one of them shows on any surface. */
+:is(button, a, [tabindex='0']):focus-visible {
+  outline: 2px solid #e2e8f0;
+  outline-offset: -4px;
+  box-shadow: inset 0 0 0 2px #0f172a !important;
+}

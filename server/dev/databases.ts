@@ -47,9 +47,14 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   return {
     url,
     drop: () =>
-      useMaintenanceClient(url, client =>
-        client.query(`drop database ${name} with (force)`),
-      ),
+      useMaintenanceClient(url, async client => {
+        // `with (force)` fails on an autovacuum worker, which only a superuser may end; a plain drop cancels it.
+        await client.query(
+          'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+          [name],
+        );
+        await client.query(`drop database ${name}`);
+      }),
   };
 }
 

@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, gutters, MAX_FORM_WIDTH, radii } from '../theme/layout';
@@ -15,6 +15,7 @@ import { useBottomInset } from './useBottomInset';
 import { useDismissHandler } from './useDismissHandler';
 import { useResponsiveLayout } from './useResponsiveLayout';
 import { hideToast } from './Toast';
+import { CanFocusContext } from './TextField';
 
 const DIALOG_BOTTOM_INSET = 96;
 
@@ -40,6 +41,7 @@ export function BottomSheet({
   const paddingBottom = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const [isOpened, setIsOpened] = useState(false);
   useDismissHandler(headerProps.onClose);
   useEffect(() => {
     isMountedRef.current = true;
@@ -61,6 +63,7 @@ export function BottomSheet({
       ref={modalRef}
       // An unmounted sheet reports its dismissal after the animation, when another may be open.
       onDismiss={() => isMountedRef.current && headerProps.onClose()}
+      onChange={index => setIsOpened(index >= 0)}
       stackBehavior="push"
       accessible={false}
       accessibilityRole="none"
@@ -77,19 +80,23 @@ export function BottomSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      {height ? (
-        <View style={styles.fixedContent} {...dialogProps}>
-          <SheetHeader {...headerProps} />
-          {children}
-        </View>
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View {...dialogProps}>
+      <CanFocusContext value={isOpened}>
+        {height ? (
+          <View style={styles.fixedContent} {...dialogProps}>
             <SheetHeader {...headerProps} />
-            <View style={[styles.content, { paddingBottom }]}>{children}</View>
+            {children}
           </View>
-        </BottomSheetScrollView>
-      )}
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View {...dialogProps}>
+              <SheetHeader {...headerProps} />
+              <View style={[styles.content, { paddingBottom }]}>
+                {children}
+              </View>
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </CanFocusContext>
     </BottomSheetModal>
   );
 }

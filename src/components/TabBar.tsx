@@ -8,6 +8,7 @@ import { ButtonGroup } from './ButtonGroup';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
+import { BottomFade } from './BottomFade';
 
 export interface Tab {
   label: string;
@@ -22,56 +23,59 @@ export function TabBar({ tabs }: { tabs: Tab[] }) {
   const styles = useStyles(createStyles);
   const bottom = useBottomInset();
   return (
-    <View style={[styles.container, { bottom }]}>
-      <ButtonGroup role="tablist" style={styles.bar}>
-        {tabs.map(
-          ({
-            label,
-            icon,
-            selectedIcon,
-            badgeCount = 0,
-            isSelected,
-            onPress,
-          }) => (
-            <Pressable
-              key={label}
-              role="tab"
-              aria-label={
-                badgeCount > 0 ? `${label}, ${badgeCount} unread` : label
-              }
-              aria-selected={isSelected}
-              onPress={onPress}
-              style={({ pressed }) => [
-                styles.tab,
-                (isSelected || pressed) && styles.selectedTab,
-              ]}
-            >
-              <View>
-                <Icon
-                  name={isSelected ? selectedIcon : icon}
-                  size={24}
-                  color={isSelected ? 'text' : 'textMetadata'}
-                />
-                {badgeCount > 0 && (
-                  <View style={styles.badge}>
-                    <CountBadge count={badgeCount} />
-                  </View>
-                )}
-              </View>
-              <Text
-                variant="caption"
-                color={isSelected ? 'text' : 'textMetadata'}
-                maxFontSizeMultiplier={1.15}
-                numberOfLines={1}
-                style={isSelected && styles.selectedLabel}
+    <>
+      <BottomFade color="background" />
+      <View style={[styles.container, { bottom }]}>
+        <ButtonGroup role="tablist" style={styles.bar}>
+          {tabs.map(
+            ({
+              label,
+              icon,
+              selectedIcon,
+              badgeCount = 0,
+              isSelected,
+              onPress,
+            }) => (
+              <Pressable
+                key={label}
+                role="tab"
+                aria-label={
+                  badgeCount > 0 ? `${label}, ${badgeCount} unread` : label
+                }
+                aria-selected={isSelected}
+                onPress={onPress}
+                style={({ pressed }) => [
+                  styles.tab,
+                  (isSelected || pressed) && styles.selectedTab,
+                ]}
               >
-                {label}
-              </Text>
-            </Pressable>
-          ),
-        )}
-      </ButtonGroup>
-    </View>
+                <View>
+                  <Icon
+                    name={isSelected ? selectedIcon : icon}
+                    size={24}
+                    color={isSelected ? 'text' : 'textMetadata'}
+                  />
+                  {badgeCount > 0 && (
+                    <View style={styles.badge}>
+                      <CountBadge count={badgeCount} />
+                    </View>
+                  )}
+                </View>
+                <Text
+                  variant="caption"
+                  color={isSelected ? 'text' : 'textMetadata'}
+                  maxFontSizeMultiplier={1.15}
+                  numberOfLines={1}
+                  style={isSelected && styles.selectedLabel}
+                >
+                  {label}
+                </Text>
+              </Pressable>
+            ),
+          )}
+        </ButtonGroup>
+      </View>
+    </>
   );
 }
 

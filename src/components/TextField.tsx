@@ -2,7 +2,7 @@ import {
   useBottomSheetInternal,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -18,6 +18,9 @@ import { typography } from '../theme/typography';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
+/** False while a sheet slides in: focusing an input that is still off screen scrolls the page. */
+export const CanFocusContext = createContext(true);
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string;
@@ -29,12 +32,19 @@ export function TextField({
   label,
   error,
   lengthLimit,
+  autoFocus,
   onBlur,
   ...props
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<Pick<TextInput, 'focus'>>(null);
+  const shouldFocus = useContext(CanFocusContext) && autoFocus;
+  useEffect(
+    () => (shouldFocus ? inputRef.current?.focus() : undefined),
+    [shouldFocus],
+  );
   // BottomSheetTextInput moves its sheet above the keyboard; on the web it throws on blur.
   const isInNativeSheet =
     useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
@@ -52,6 +62,9 @@ export function TextField({
         ]}
       >
         <Input
+          ref={(input: Pick<TextInput, 'focus'> | null | undefined) => {
+            inputRef.current = input ?? null;
+          }}
           aria-label={label}
           placeholderTextColor={colors.textMetadata}
           selectionColor={colors.document}

@@ -10,6 +10,9 @@ import {
 } from '../components/useResponsiveLayout';
 import { Sidebar } from './Sidebar';
 import { useNavigationStage } from './useNavigationStage';
+import { useSearchShortcut } from './useSearchShortcut';
+
+const FULL_WINDOW_ROUTES = ['Guest', 'Present'];
 
 /** Puts the sidebar beside the stack of screens in a wide, landscape window. */
 export function SidebarLayout({
@@ -23,7 +26,9 @@ export function SidebarLayout({
   const [isSidePanelOpen, setIsSidePanelOpen] = useState(false);
   const route = findFocusedRoute(state);
   const isInWorkspace =
-    useNavigationStage() === 'workspace' && route?.name !== 'Guest';
+    useNavigationStage() === 'workspace' &&
+    !FULL_WINDOW_ROUTES.includes(route?.name ?? '');
+  useSearchShortcut(isInWorkspace);
   // The tab navigator has no state until its first change.
   const focusedRoute = route?.name === 'Tabs' ? { name: 'Home' } : route;
   return (

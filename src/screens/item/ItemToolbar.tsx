@@ -7,6 +7,7 @@ import { useBottomInset } from '../../components/useBottomInset';
 import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { gutters, MAX_FORM_WIDTH } from '../../theme/layout';
 import type { PanelContent } from './useItemPanel';
+import { BottomFade } from '../../components/BottomFade';
 
 const TOOLBAR_HEIGHT = 52;
 const TOOLBAR_GAP = 8;
@@ -105,7 +106,13 @@ export function ItemToolbar(props: ItemToolbarProps) {
 /** Floats its children over the bottom of the item. */
 export function ToolbarOverlay({ children }: { children: ReactNode }) {
   const bottom = useBottomInset();
-  return <View style={[styles.overlay, { bottom }]}>{children}</View>;
+  const { hasSidebar } = useResponsiveLayout();
+  return (
+    <>
+      {!hasSidebar && <BottomFade color="surfaceEditor" />}
+      <View style={[styles.overlay, { bottom }]}>{children}</View>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
