@@ -482,6 +482,7 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "agents_workspace_id_index" ON "agents" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "passkey_challenges_user_id_index" ON "passkey_challenges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_workspace_id_index" ON "purchases" USING btree ("workspace_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_sequence_index" ON "messages" USING btree ("room_id","sequence");--> statement-breakpoint
@@ -505,11 +506,14 @@ CREATE INDEX "item_views_item_id_index" ON "item_views" USING btree ("item_id");
 CREATE INDEX "items_workspace_id_updated_at_id_index" ON "items" USING btree ("workspace_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "items_folder_id_updated_at_id_index" ON "items" USING btree ("folder_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "mentions_target_index" ON "mentions" USING btree ("target_id","mentioned_id",coalesce("item_id", "room_id"));--> statement-breakpoint
+CREATE INDEX "mentions_workspace_id_index" ON "mentions" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "mentions_item_id_index" ON "mentions" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "mentions_room_id_index" ON "mentions" USING btree ("room_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_target_index" ON "notifications" USING btree ("target_id","user_id","kind",coalesce("item_id", "room_id"));--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","workspace_id","created_at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_read_index" ON "notifications" USING btree ("user_id","workspace_id","created_at","id") WHERE "notifications"."read_at" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notifications_workspace_id_index" ON "notifications" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "notifications_item_id_index" ON "notifications" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "notifications_room_id_index" ON "notifications" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "attempts_key_created_at_index" ON "attempts" USING btree ("key","created_at");--> statement-breakpoint
@@ -521,7 +525,10 @@ CREATE INDEX "item_search_rows_search_vector_index" ON "item_search_rows" USING 
 CREATE INDEX "item_search_titles_index" ON "item_search_rows" USING gin ("workspace_id","search_vector") WHERE kind = 'title';--> statement-breakpoint
 CREATE INDEX "message_search_rows_workspace_id_created_at_index" ON "message_search_rows" USING btree ("workspace_id","created_at");--> statement-breakpoint
 CREATE INDEX "message_search_rows_search_vector_index" ON "message_search_rows" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "guest_links_created_by_index" ON "guest_links" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "item_updates_item_id_index" ON "item_updates" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "quarantined_updates_item_id_index" ON "quarantined_updates" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "versions_item_id_sequence_number_index" ON "versions" USING btree ("item_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "invites_workspace_id_index" ON "invites" USING btree ("workspace_id");--> statement-breakpoint
-CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "workspaces_owner_id_index" ON "workspaces" USING btree ("owner_id");

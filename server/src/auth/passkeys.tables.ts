@@ -22,11 +22,15 @@ export const passkeys = pgTable(
   table => [index().on(table.userId)],
 );
 
-export const passkeyChallenges = pgTable('passkey_challenges', {
-  challenge: text().primaryKey(),
-  /** The registering user; null for a sign-in. */
-  userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-  createdAt: createInsertTimeColumn(),
-});
+export const passkeyChallenges = pgTable(
+  'passkey_challenges',
+  {
+    challenge: text().primaryKey(),
+    /** The registering user; null for a sign-in. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: createInsertTimeColumn(),
+  },
+  table => [index().on(table.userId)],
+);
 
 export type Passkey = typeof passkeys.$inferSelect;

@@ -7,6 +7,7 @@ import {
 } from '@nestjs/websockets';
 import { ApiError } from '../http/api-error.ts';
 import { ErrorFilter } from '../http/error.filter.ts';
+import { KeyedQueue } from '../jobs/keyed-queue.ts';
 import { type ClientSocket, getChannelName } from '../realtime/channels.ts';
 import {
   messageSchema,
@@ -21,7 +22,7 @@ import { MessagesService } from './messages.service.ts';
 @WebSocketGateway()
 @UseFilters(ErrorFilter)
 export class ChatGateway {
-  private readonly lastSends = new WeakMap<ClientSocket, Promise<unknown>>();
+  private readonly sendQueue = new KeyedQueue();
 
   constructor(private readonly messages: MessagesService) {}
 
@@ -31,11 +32,10 @@ export class ChatGateway {
     @MessageBody({ schema: sendRequestSchema }) request: SendRequest,
   ) {
     // A socket's messages keep their order even when it does not wait for acknowledgements.
-    const send = Promise.allSettled([this.lastSends.get(socket)]).then(() =>
+    const message = await this.sendQueue.runTask(socket.id, () =>
       this.messages.sendMessage(socket.data.actor, request.roomId, request),
     );
-    this.lastSends.set(socket, send);
-    return { message: messageSchema.parse(await send) };
+    return { message: messageSchema.parse(message) };
   }
 
   @SubscribeMessage('chat:typing')

@@ -1,8 +1,11 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
 import type { z } from 'zod';
 import { parseSettings } from '../config/settings.ts';
 import { exitWithError, StartupError } from '../config/startup-error.ts';
-import { createPool, type Executor } from '../database/database.ts';
+import {
+  createDatabase,
+  createPool,
+  type Executor,
+} from '../database/database.ts';
 import { migrateDatabase } from '../database/migrate.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 
@@ -28,9 +31,7 @@ export async function runCommand<Arguments>(
     }
     const settings = parseSettings(process.env);
     await migrateDatabase(settings.DATABASE_URL);
-    const database = drizzle(createPool(settings.DATABASE_URL, 1), {
-      casing: 'snake_case',
-    });
+    const database = createDatabase(createPool(settings.DATABASE_URL, 1));
     console.log(
       await database.transaction(transaction =>
         command.execute(result.data, transaction, new JobsService(settings)),

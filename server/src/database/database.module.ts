@@ -1,7 +1,6 @@
 import { Global, Module, type OnApplicationShutdown } from '@nestjs/common';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { SETTINGS, type Settings } from '../config/settings.ts';
-import { createPool, Database } from './database.ts';
+import { createDatabase, createPool, Database } from './database.ts';
 
 const MAX_CONNECTION_COUNT = 12;
 
@@ -12,9 +11,7 @@ const MAX_CONNECTION_COUNT = 12;
       provide: Database,
       inject: [SETTINGS],
       useFactory: (settings: Settings) =>
-        drizzle(createPool(settings.DATABASE_URL, MAX_CONNECTION_COUNT), {
-          casing: 'snake_case',
-        }),
+        createDatabase(createPool(settings.DATABASE_URL, MAX_CONNECTION_COUNT)),
     },
   ],
   exports: [Database],

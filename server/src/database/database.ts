@@ -1,5 +1,6 @@
 import { Logger } from '@nestjs/common';
 import {
+  drizzle,
   NodePgDatabase,
   type NodePgQueryResultHKT,
 } from 'drizzle-orm/node-postgres';
@@ -16,6 +17,7 @@ export abstract class Database extends NodePgDatabase {
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 export function createPool(
   connectionString: string,
@@ -32,4 +34,21 @@ export function createPool(
   pool.on('error', logError);
   pool.on('connect', client => client.on('error', logError));
   return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  const database: Database = drizzle(pool, DRIZZLE_CONFIG);
+  database.transaction = async (callback, config) => {
+    // Drizzle's own method never releases a connection on which `begin` fails.
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(
+        callback,
+        config,
+      );
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

@@ -22,6 +22,7 @@ import {
 } from '../content/folder-tree.ts';
 import { MAX_FOLDER_DEPTH } from '../content/limits.ts';
 import { Database, type Executor } from '../database/database.ts';
+import { retryOnDeadlock } from '../database/errors.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import { createSinglePage, type Page } from '../http/pagination.ts';
 import { items } from '../items/items.tables.ts';
@@ -120,10 +121,12 @@ export class FoldersService {
       folderId,
       'write',
     );
-    await this.database.transaction(async transaction => {
-      await lockWorkspace(transaction, workspaceId);
-      await transaction.delete(folders).where(eq(folders.id, folderId));
-    });
+    await retryOnDeadlock(() =>
+      this.database.transaction(async transaction => {
+        await lockWorkspace(transaction, workspaceId);
+        await transaction.delete(folders).where(eq(folders.id, folderId));
+      }),
+    );
     this.realtime.invalidateForWorkspace(workspaceId, ['items']);
   }
 

@@ -1,5 +1,6 @@
 import { HttpException } from '@nestjs/common';
 import { z } from 'zod';
+import { isDatabaseError } from '../database/errors.ts';
 
 const STATUS_BY_CODE = {
   validation_failed: 400,
@@ -67,10 +68,16 @@ const clientErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
-/** Converts errors of Nest and Express's parsers; anything else is an `internal_error`. */
+/** Converts errors of Nest, Express's parsers and PostgreSQL; anything else is an `internal_error`. */
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isDatabaseError(error, 'foreign_key_violation')) {
+    return new ApiError(
+      'not_found',
+      'a resource that the request names was deleted meanwhile',
+    );
   }
   const { data: clientError } = clientErrorSchema.safeParse(
     error instanceof HttpException

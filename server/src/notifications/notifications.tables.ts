@@ -62,6 +62,8 @@ export const notifications = pgTable(
     index('notifications_read_index')
       .on(table.userId, table.workspaceId, table.createdAt, table.id)
       .where(sql`${table.readAt} is not null`),
+    index().on(table.userId),
+    index().on(table.workspaceId),
     index().on(table.itemId),
     index().on(table.roomId),
   ],
@@ -81,6 +83,7 @@ export const mentions = pgTable(
       table.mentionedId,
       sql`coalesce(${table.itemId}, ${table.roomId})`,
     ),
+    index().on(table.workspaceId),
     index().on(table.itemId),
     index().on(table.roomId),
   ],

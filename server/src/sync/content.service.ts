@@ -6,6 +6,7 @@ import { Database, type Executor } from '../database/database.ts';
 import { acquireLock } from '../database/locks.ts';
 import { EventHook } from '../events/event-hook.ts';
 import type { Item } from '../items/items.tables.ts';
+import { KeyedQueue } from '../jobs/keyed-queue.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
 import { encodeBase64 } from './base64.ts';
 import { ItemBroadcaster } from './item-broadcaster.ts';
@@ -23,6 +24,11 @@ export interface ContentEdit {
   cursor?: string;
 }
 
+type EditFactory<Edit> = (
+  state: Uint8Array,
+  transaction: Executor,
+) => Promise<Edit>;
+
 export interface AppliedEdit {
   actor: Actor;
   item: Item;
@@ -39,6 +45,7 @@ export class ContentService {
     item: Item;
     state: Uint8Array;
   }>();
+  private readonly editQueue = new KeyedQueue();
 
   constructor(
     private readonly database: Database,
@@ -78,25 +85,12 @@ export class ContentService {
   async editContent<Edit extends ContentEdit>(
     actor: Actor,
     item: Item,
-    createEdit: (state: Uint8Array, transaction: Executor) => Promise<Edit>,
+    createEdit: EditFactory<Edit>,
   ): Promise<Edit> {
-    const edit = await this.database.transaction(async transaction => {
-      await acquireLock(transaction, getContentLockKey(item.id));
-      const previousState = await this.readState(item.id, transaction);
-      const result = await createEdit(previousState, transaction);
-      const { update } = result;
-      if (update) {
-        requireStateSize(previousState.byteLength + update.byteLength);
-        await transaction
-          .insert(itemUpdates)
-          .values({ itemId: item.id, actorId: actor.id, update });
-        await this.editApplied.emit(
-          { actor, item, previousState, update },
-          transaction,
-        );
-      }
-      return result;
-    });
+    // Edits that waited for the item's lock instead would each hold a connection of the pool.
+    const edit = await this.editQueue.runTask(item.id, () =>
+      this.storeEdit(actor, item, createEdit),
+    );
     if (edit.update) {
       const entry = {
         connectionId: actor.id,
@@ -119,14 +113,36 @@ export class ContentService {
     state: Uint8Array,
   ): Promise<void> {
     requireStateSize(state.byteLength);
-    await transaction
-      .insert(itemStates)
-      .values({
-        itemId: item.id,
-        state,
-        stateVector: Y.encodeStateVectorFromUpdate(state),
-      });
+    await transaction.insert(itemStates).values({
+      itemId: item.id,
+      state,
+      stateVector: Y.encodeStateVectorFromUpdate(state),
+    });
     await this.initialContentStored.emit({ item, state }, transaction);
+  }
+
+  private storeEdit<Edit extends ContentEdit>(
+    actor: Actor,
+    item: Item,
+    createEdit: EditFactory<Edit>,
+  ): Promise<Edit> {
+    return this.database.transaction(async transaction => {
+      await acquireLock(transaction, getContentLockKey(item.id));
+      const previousState = await this.readState(item.id, transaction);
+      const result = await createEdit(previousState, transaction);
+      const { update } = result;
+      if (update) {
+        requireStateSize(previousState.byteLength + update.byteLength);
+        await transaction
+          .insert(itemUpdates)
+          .values({ itemId: item.id, actorId: actor.id, update });
+        await this.editApplied.emit(
+          { actor, item, previousState, update },
+          transaction,
+        );
+      }
+      return result;
+    });
   }
 }
 

@@ -18,8 +18,8 @@ export interface UpdateRow extends ValidatedUpdate {
 export type InsertOutcome = 'stored' | 'not_found' | 'trashed' | 'too_large';
 
 /**
- * Checks access and size and inserts in one statement. The join skips a purged item, whose foreign
- * key violation would fail the whole batch.
+ * Checks access and size and inserts in one statement. It skips an item that is deleted or being
+ * deleted, whose foreign key would fail the whole batch or hold it up until the deletion commits.
  */
 const INSERT_QUERY = new PgDialect({ casing: 'snake_case' }).sqlToQuery(sql`
     with batch as (
@@ -41,6 +41,7 @@ const INSERT_QUERY = new PgDialect({ casing: 'snake_case' }).sqlToQuery(sql`
         else 'stored' end as outcome
       from batch join ${items} on ${items.id} = batch.item_id
       where ${buildUserItemCondition(sql`batch.user_id`)}
+      for key share of ${items} skip locked
     ), inserted as (
       insert into ${itemUpdates} (item_id, actor_id, "update")
       select item_id, user_id, bytes from checked where outcome = 'stored' order by row_number

@@ -29,4 +29,5 @@ export const itemUpdates = pgTable(
 export const quarantinedUpdates = pgTable(
   'quarantined_updates',
   createUpdateColumns(),
+  table => [index().on(table.itemId)],
 );

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { Database } from '../database/database.ts';
+import { retryOnDeadlock } from '../database/errors.ts';
 import { ApiError } from '../http/api-error.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { getChannelName } from '../realtime/channels.ts';
@@ -33,29 +34,31 @@ export class AccountsService implements OnModuleInit {
 
   /** The user's edits, comments and messages remain, because author ids have no foreign key. */
   async deleteAccount(userId: string): Promise<void> {
-    const workspaceIds = await this.database.transaction(async transaction => {
-      const rows = await transaction
-        .select()
-        .from(memberships)
-        .where(eq(memberships.userId, userId))
-        .for('update');
-      if (rows.some(row => row.role === 'owner')) {
-        throw new ApiError(
-          'conflict',
-          'user owns a workspace; transfer or delete it first',
-          { reason: 'owns_workspace' },
-        );
-      }
-      for (const { workspaceId } of rows) {
-        await this.membershipsService.removeMember(
-          transaction,
-          workspaceId,
-          userId,
-        );
-      }
-      await transaction.delete(users).where(eq(users.id, userId));
-      return rows.map(row => row.workspaceId);
-    });
+    const workspaceIds = await retryOnDeadlock(() =>
+      this.database.transaction(async transaction => {
+        const rows = await transaction
+          .select()
+          .from(memberships)
+          .where(eq(memberships.userId, userId))
+          .for('update');
+        if (rows.some(row => row.role === 'owner')) {
+          throw new ApiError(
+            'conflict',
+            'user owns a workspace; transfer or delete it first',
+            { reason: 'owns_workspace' },
+          );
+        }
+        for (const { workspaceId } of rows) {
+          await this.membershipsService.removeMember(
+            transaction,
+            workspaceId,
+            userId,
+          );
+        }
+        await transaction.delete(users).where(eq(users.id, userId));
+        return rows.map(row => row.workspaceId);
+      }),
+    );
     this.disconnectUser(userId);
     for (const workspaceId of workspaceIds) {
       await this.membershipsService.announceRemovedMember(workspaceId);

@@ -4,6 +4,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { Database } from '../database/database.ts';
+import { retryOnDeadlock } from '../database/errors.ts';
 import { requireFound } from '../http/api-error.ts';
 import { createSinglePage, type Page } from '../http/pagination.ts';
 import { getItemLimit } from '../items/item-limit.ts';
@@ -88,12 +89,14 @@ export class WorkspacesService {
   /** Every row of the workspace cascades from its own. */
   async deleteWorkspace(actor: Actor, workspaceId: string): Promise<void> {
     await this.access.requireMembership(actor, workspaceId);
-    await this.database.transaction(async transaction => {
-      await lockOwnedWorkspace(transaction, workspaceId, actor.id);
-      await transaction
-        .delete(workspaces)
-        .where(eq(workspaces.id, workspaceId));
-    });
+    await retryOnDeadlock(() =>
+      this.database.transaction(async transaction => {
+        await lockOwnedWorkspace(transaction, workspaceId, actor.id);
+        await transaction
+          .delete(workspaces)
+          .where(eq(workspaces.id, workspaceId));
+      }),
+    );
     await this.subscriptions.revalidateWorkspace(workspaceId);
   }
 

@@ -10,18 +10,22 @@ export const PLANS = ['free', 'pro', 'team', 'business'] as const;
 export const ROLES = ['owner', 'admin', 'member'] as const;
 export const GUEST_LINK_POLICIES = ['everyone', 'admins', 'off'] as const;
 
-export const workspaces = pgTable('workspaces', {
-  id: createIdColumn(),
-  name: text().notNull(),
-  plan: text({ enum: PLANS }).notNull().default('free'),
-  ownerId: uuid()
-    .notNull()
-    .references(() => users.id),
-  guestLinkPolicy: text({ enum: GUEST_LINK_POLICIES })
-    .notNull()
-    .default('everyone'),
-  createdAt: createInsertTimeColumn(),
-});
+export const workspaces = pgTable(
+  'workspaces',
+  {
+    id: createIdColumn(),
+    name: text().notNull(),
+    plan: text({ enum: PLANS }).notNull().default('free'),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    guestLinkPolicy: text({ enum: GUEST_LINK_POLICIES })
+      .notNull()
+      .default('everyone'),
+    createdAt: createInsertTimeColumn(),
+  },
+  table => [index().on(table.ownerId)],
+);
 
 export function createWorkspaceIdColumn() {
   return uuid()
