@@ -176,6 +176,7 @@ CREATE TABLE "import_entries" (
 	"type" text NOT NULL,
 	"target_id" uuid NOT NULL,
 	"addresses" text[] NOT NULL,
+	"source_type" text NOT NULL,
 	"folder_path" text[] NOT NULL,
 	"is_restricted" boolean NOT NULL,
 	"is_starred" boolean NOT NULL,
@@ -500,6 +501,8 @@ CREATE INDEX "folders_workspace_id_index" ON "folders" USING btree ("workspace_i
 CREATE INDEX "folders_parent_id_index" ON "folders" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "import_jobs_workspace_id_created_at_index" ON "import_jobs" USING btree ("workspace_id","created_at");--> statement-breakpoint
 CREATE INDEX "import_jobs_status_index" ON "import_jobs" USING btree ("status");--> statement-breakpoint
+CREATE INDEX "import_jobs_user_id_index" ON "import_jobs" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "import_jobs_file_id_index" ON "import_jobs" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "favorites_item_id_index" ON "favorites" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "item_shares_user_id_index" ON "item_shares" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "item_views_item_id_index" ON "item_views" USING btree ("item_id");--> statement-breakpoint

@@ -222,7 +222,7 @@ export class RoomsService {
   }
 }
 
-function getTeamRoomValues(workspaceId: string, name: string) {
+export function getTeamRoomValues(workspaceId: string, name: string) {
   return {
     workspaceId,
     kind: 'team',

@@ -14,7 +14,7 @@ import {
   type OUTCOMES,
 } from './imports.tables.ts';
 
-const LEASE_EXPIRY = sql`now() + interval '10 seconds'`;
+const LEASE_EXPIRY = sql`clock_timestamp() + interval '10 seconds'`;
 const INSERT_BATCH_SIZE = 200;
 const isActive = inArray(importJobs.status, ['queued', 'running']);
 

@@ -11,6 +11,7 @@ import { createSinglePage, PAGE_SIZE, type Page } from '../http/pagination.ts';
 import { validateUpload } from './archive/archive.ts';
 import { adaptTitle } from './convert/text.ts';
 import { ImportJobStore } from './import-job-store.ts';
+import { ImportScheduler } from './import-scheduler.ts';
 import type {
   CreateImportInput,
   ImportJob,
@@ -36,6 +37,7 @@ export class ImportsService {
     private readonly access: AccessService,
     private readonly fileStore: FileStore,
     private readonly jobs: ImportJobStore,
+    private readonly scheduler: ImportScheduler,
   ) {}
 
   /** Newest first. */
@@ -74,6 +76,7 @@ export class ImportsService {
       visibility,
       ...sourceFields,
     });
+    await this.scheduler.claimJobs();
     return { ...job, report: [] };
   }
 

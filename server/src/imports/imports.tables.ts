@@ -27,6 +27,13 @@ export const JOB_STATUSES = [
   'cancelled',
 ] as const;
 export const ENTRY_TYPES = ['doc', 'sheet', 'chat', 'file'] as const;
+export const SOURCE_TYPES = [
+  'document',
+  'spreadsheet',
+  'slides',
+  'chat',
+  'other',
+] as const;
 export const OUTCOMES = ['imported', 'skipped', 'failed'] as const;
 export const REASON_CODES = [
   'item_limit_reached',
@@ -65,6 +72,8 @@ export const importJobs = pgTable(
   table => [
     index().on(table.workspaceId, table.createdAt),
     index().on(table.status),
+    index().on(table.userId),
+    index().on(table.fileId),
   ],
 );
 
@@ -83,6 +92,7 @@ export const importEntries = pgTable(
     targetId: uuid().notNull(),
     /** File paths or Quip ids by which links name this entry. The first one locates the content. */
     addresses: text().array().notNull(),
+    sourceType: text({ enum: SOURCE_TYPES }).notNull(),
     folderPath: text().array().notNull(),
     isRestricted: boolean().notNull(),
     isStarred: boolean().notNull(),

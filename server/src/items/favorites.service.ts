@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { buildItemAccessCondition } from '../access/item-conditions.ts';
-import { Database } from '../database/database.ts';
+import { Database, type Executor } from '../database/database.ts';
 import { createSinglePage, type Page } from '../http/pagination.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { favorites, type Item, items } from './items.tables.ts';
@@ -35,11 +35,7 @@ export class FavoritesService {
 
   async addFavorite(actor: Actor, itemId: string): Promise<void> {
     await this.access.requireItemAccess(actor, itemId, 'read');
-    const position = sql`(select coalesce(max(position) + 1, 0) from ${favorites} where user_id = ${actor.id})`;
-    await this.database
-      .insert(favorites)
-      .values({ userId: actor.id, itemId, position })
-      .onConflictDoNothing();
+    await insertFavorite(this.database, actor.id, itemId);
     this.announceChange(actor);
   }
 
@@ -66,4 +62,17 @@ export class FavoritesService {
   private announceChange(actor: Actor): void {
     this.realtime.invalidateForUser(actor.id, ['items', 'favorites']);
   }
+}
+
+/** Appends to the user's favorites, without an access check. */
+export async function insertFavorite(
+  executor: Executor,
+  userId: string,
+  itemId: string,
+): Promise<void> {
+  const position = sql`(select coalesce(max(position) + 1, 0) from ${favorites} where user_id = ${userId})`;
+  await executor
+    .insert(favorites)
+    .values({ userId, itemId, position })
+    .onConflictDoNothing();
 }

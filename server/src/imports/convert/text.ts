@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH } from '../../content/limits.ts';
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../content/limits.ts';
 import { sanitizeText, truncateText } from '../../content/text.ts';
 import { ImportError } from '../import-error.ts';
 
@@ -24,17 +24,32 @@ export function adaptTitle(text: string, maxLength = MAX_TITLE_LENGTH): string {
   return truncateText(title || 'Untitled', maxLength);
 }
 
-/** Ignores what a file name loses: punctuation, case, and a suffix such as ` (2)`. */
+/** Removes what a file name loses or gains: punctuation, case, and a suffix such as ` (2)`. */
+export function foldTitle(title: string): string {
+  return title
+    .normalize()
+    .replace(/ \(\d+\)$/, '')
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .toLowerCase();
+}
+
 export function isSameTitle(left: string, right: string): boolean {
-  const foldTitle = (title: string) =>
-    title
-      .normalize()
-      .replace(/ \(\d+\)$/, '')
-      .replace(/[^\p{L}\p{N}]/gu, '')
-      .toLowerCase();
   return foldTitle(left) === foldTitle(right);
 }
 
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Numbers `name` until it differs from `usedNames`, ignoring case, within MAX_NAME_LENGTH. */
+export function createUniqueName(name: string, usedNames: string[]): string {
+  const foldedNames = new Set(
+    usedNames.map(usedName => usedName.toLowerCase()),
+  );
+  let uniqueName = name;
+  for (let number = 2; foldedNames.has(uniqueName.toLowerCase()); number++) {
+    const suffix = ` (${number})`;
+    uniqueName = truncateText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return uniqueName;
 }

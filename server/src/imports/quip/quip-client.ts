@@ -27,7 +27,7 @@ export class QuipError extends Error {
 interface QuipClientOptions {
   baseUrl: string;
   token: string;
-  /** For network errors and outages. A throttled request is repeated without limit. */
+  /** For server errors, and twice as many for an outage. A throttled request is repeated without limit. */
   maxAttemptCount: number;
   /** Called with the end of a rate-limit wait, and with null after it. */
   onWait: (endTime: Date | null) => void;
@@ -139,7 +139,11 @@ export class QuipClient {
         return bytes;
       }
       if (!wasThrottled) {
-        if ((status > 0 && status < 500) || ++attemptCount >= maxAttemptCount) {
+        const isOutage = status === 0 || status === 503;
+        if (
+          (status < 500 && !isOutage) ||
+          ++attemptCount >= maxAttemptCount * (isOutage ? 2 : 1)
+        ) {
           throw new QuipError(status);
         }
         await delay(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), undefined, {

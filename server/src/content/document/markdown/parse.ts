@@ -33,6 +33,13 @@ export function parseMarkdown(
     sanitizeText(markdown).replace(/^\uFEFF/, ''),
     {},
   );
+  return parseMarkdownTokens(tokens, agentIds);
+}
+
+export function parseMarkdownTokens(
+  tokens: Token[],
+  agentIds: string[] = [],
+): Block[] {
   return parseBlocks(buildTokenTree(tokens), agentIds);
 }
 
