@@ -21,6 +21,7 @@ import {
 } from '../../server/dev/server-process.ts';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { getWorkspaceRow, signInThroughScreens } from './signIn';
+import { startFakeQuipServer } from '../../server/dev/quip/fake-quip-server.ts';
 
 export interface Backend {
   server: ServerProcess;
@@ -62,9 +63,11 @@ export const test = base.extend<
     async ({ serverSettings }, provide) => {
       const database = await createTemporaryDatabase();
       const mail = await startMailServer();
+      const quip = await startFakeQuipServer();
       const server = new ServerProcess(await findFreePort(), {
         DATABASE_URL: database.url,
         SMTP_URL: mail.url,
+        QUIP_API_URL: quip.url,
         WEB_BUILD_DIRECTORY: path.resolve('dev/web/dist'),
         ...serverSettings,
       });
@@ -72,6 +75,7 @@ export const test = base.extend<
       await provide({ server, databaseUrl: database.url, codes: mail.codes });
       await server.stop();
       await mail.stop();
+      await quip.stop();
       await database.drop();
     },
     { scope: 'worker', timeout: 120_000 },

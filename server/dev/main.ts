@@ -13,6 +13,7 @@ try {
     SMTP_URL: 'smtp://127.0.0.1:2525',
     MAIL_FROM: 'Sheaf <sheaf@example.com>',
     PUBLIC_URL: 'http://localhost:5173',
+    QUIP_API_URL: 'http://127.0.0.1:3001',
     LOG_LEVEL: 'warn',
     ...process.env,
   });
