@@ -1,5 +1,6 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Dimensions } from 'react-native';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { NameScreen } from '../screens/auth/NameScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -22,8 +23,18 @@ import { deckScreens } from '../screens/deck/deckScreens';
 import { agentScreens } from '../screens/agents/agentScreens';
 import { importScreens } from '../screens/imports/importScreens';
 
+const MIN_TABLET_SHORT_SIDE = 600;
+
+const { width, height } = Dimensions.get('screen');
+const isTablet = Math.min(width, height) >= MIN_TABLET_SHORT_SIDE;
+
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: {
+    headerShown: false,
+    orientation: isTablet ? 'default' : 'portrait_up',
+    // From iOS 26 a swipe anywhere goes back, which takes the drags of grids, threads and slides.
+    fullScreenGestureEnabled: false,
+  },
   layout: ({ state, children }) => (
     <OverlayHosts>
       <SidebarLayout state={state}>{children}</SidebarLayout>

@@ -11,6 +11,15 @@ function getRequiredStage(path: string) {
   return path.startsWith('/app/join/') ? 'workspacePicker' : 'workspace';
 }
 
+/** The path of `url` when its screen does not exist in `stage`. */
+export function findUnavailablePath(
+  url: string | null,
+  stage: ReturnType<typeof useNavigationStage>,
+): string | undefined {
+  const path = url?.match(RESUMABLE_PATH)?.[0];
+  return path && getRequiredStage(path) !== stage ? path : undefined;
+}
+
 /** Keeps a link whose screen is not available yet, such as before sign-in, and opens it when it is. */
 export function usePendingLink(): void {
   const stage = useNavigationStage();
@@ -19,8 +28,8 @@ export function usePendingLink(): void {
   const [pendingPath, setPendingPath] = useState<string>();
 
   const receiveUrl = useEffectEvent((url: string | null) => {
-    const path = url?.match(RESUMABLE_PATH)?.[0];
-    if (path && getRequiredStage(path) !== stage) {
+    const path = findUnavailablePath(url, stage);
+    if (path) {
       setPendingPath(path);
     }
   });

@@ -1,18 +1,15 @@
 import { Fragment } from 'react';
-import { Linking, StyleSheet, Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { showToast } from '../../components/Toast';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
 
-function openLink(href: string) {
-  Linking.openURL(href).catch(() => showToast('Couldn’t open that link.'));
-}
-
 /** Styled runs of text, for use inside a Text, whose size and colour they inherit. */
 export function Spans({ spans }: { spans: Schemas['RenderedSpan'][] }) {
   const styles = useStyles(createStyles);
+  const openLink = useOpenLink();
   return spans.map(({ text, href, change, ...marks }, index) => (
     <Fragment key={index}>
       {change === 'inserted' && spans[index - 1]?.change === 'deleted' && ' '}

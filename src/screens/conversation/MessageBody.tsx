@@ -1,8 +1,8 @@
-import { Linking, StyleSheet, Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { splitMentions } from '#content/mentions';
 import { getShortName, useParticipants } from '../../api/participants';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
@@ -23,6 +23,7 @@ export function MessageBody({
   numberOfLines,
 }: MessageBodyProps) {
   const styles = useStyles(createStyles);
+  const openLink = useOpenLink();
   const { getParticipant } = useParticipants();
   const color = isInBubble ? 'textOnOwnMessage' : 'text';
 
@@ -72,10 +73,6 @@ export function MessageBody({
       )}
     </Text>
   );
-}
-
-function openLink(href: string) {
-  Linking.openURL(href).catch(() => showToast('Couldn’t open that link.'));
 }
 
 function createStyles({ colors }: Theme) {

@@ -5,6 +5,8 @@ import { EDITOR_PAGE_HTML } from '../../../editor/generated/page';
 import type { EditorHostProps } from '../EditorHost';
 
 const SOURCE = { html: EDITOR_PAGE_HTML };
+// iOS zooms in on a focused field whose text is under 16 px, as it is at a small font scale.
+const DISABLE_ZOOM_SCRIPT = `document.querySelector('meta[name=viewport]').content += ', maximum-scale=1'; true;`;
 
 export function WebViewEditorHost({
   ref,
@@ -34,6 +36,12 @@ export function WebViewEditorHost({
       onMessage={event => onMessage(event.nativeEvent.data)}
       onContentProcessDidTerminate={onTerminate}
       onRenderProcessGone={onTerminate}
+      injectedJavaScript={DISABLE_ZOOM_SCRIPT}
+      // By default iOS rewrites phone numbers in the page as links.
+      dataDetectorTypes={['none']}
+      allowsLinkPreview={false}
+      // The screen already shortens the view for the keyboard; WebKit would add the height again.
+      removeIosKeyboardObserver
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}
       automaticallyAdjustContentInsets={false}

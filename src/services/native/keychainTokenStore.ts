@@ -10,7 +10,8 @@ const service = 'com.sheaf.app.session';
 
 export const keychainTokenStore: TokenStore = {
   async getToken() {
-    const credentials = await getGenericPassword({ service });
+    // Android can lose the key that decrypts the entry. The user then signs in again.
+    const credentials = await getGenericPassword({ service }).catch(() => null);
     return credentials ? credentials.password : null;
   },
   async setToken(token) {

@@ -14,8 +14,9 @@ export const nativeImagePicker: ImagePicker = {
     if (didCancel) {
       return null;
     }
-    const { uri, width, height } = assets?.[0] ?? {};
-    if (!uri || !width || !height) {
+    const { uri, width = 0, height = 0 } = assets?.[0] ?? {};
+    // Android reports a size of -1 for a file that it cannot decode.
+    if (!uri || width <= 0 || height <= 0) {
       throw new Error(
         `the photo picker returned no image, errorCode ${errorCode}`,
       );

@@ -3,8 +3,8 @@ import type { EditorCommand } from '../../../../editor/messages';
 import type { MenuAction } from '../../../components/ContextMenu';
 import { MenuPressable } from '../../../components/MenuPressable';
 import { Text } from '../../../components/Text';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { radii, TAP_TARGET_SIZE } from '../../../theme/layout';
-import { openLink } from '../openLink';
 import { FloatingCard } from './FloatingCard';
 import type { CommandProps } from './FormatKey';
 import { KeyRow } from './KeyRow';
@@ -16,7 +16,7 @@ interface SelectionActionsProps extends CommandProps {
 
 /** What applies to the comment, link, image or table at the caret; nothing in plain text. */
 export function SelectionActions(props: SelectionActionsProps) {
-  const actions = listActions(props);
+  const actions = listActions(props, useOpenLink());
   if (actions.length === 0) {
     return null;
   }
@@ -40,12 +40,15 @@ export function SelectionActions(props: SelectionActionsProps) {
   );
 }
 
-function listActions({
-  format: { threadId, href, isImageSelected, isInTable },
-  onCommand,
-  onEditLink,
-  onOpenThread,
-}: SelectionActionsProps): MenuAction[] {
+function listActions(
+  {
+    format: { threadId, href, isImageSelected, isInTable },
+    onCommand,
+    onEditLink,
+    onOpenThread,
+  }: SelectionActionsProps,
+  openLink: (href: string) => void,
+): MenuAction[] {
   const createAction = (
     label: string,
     command: EditorCommand,
