@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
 import concurrently from 'concurrently';
+import { runDemoAgent } from './demoAgent';
 import { METRO_PORT, SERVER_PORT, SMTP_PORT, WEB_PORT } from './ports';
 import { DEMO_DOMAIN } from './seed/demoWorkspace';
+import { DEMO_AGENT_NAME } from './seed/seedAgents';
 import { seedDemo } from './seed/seedDemo';
 
 const SERVER_URL = `http://localhost:${SERVER_PORT}`;
@@ -22,6 +24,7 @@ if (!existsSync('server/node_modules')) {
 // Imported after the check above, because these modules load the server's packages.
 const { createDatabaseIfMissing, DEVELOPMENT_DATABASE_URL, hasUser } =
   await import('../server/dev/databases.ts');
+const { replaceAgentToken } = await import('../server/dev/agent-tokens.ts');
 const { startMailServer } = await import('../server/dev/mail-server.ts');
 const { isServerHealthy } = await import('../server/dev/server-process.ts');
 
@@ -76,6 +79,15 @@ if (!(await hasUser(DEVELOPMENT_DATABASE_URL, `maya@${DEMO_DOMAIN}`))) {
   isSeeding = false;
 }
 
+const agentToken = await replaceAgentToken(
+  DEVELOPMENT_DATABASE_URL,
+  `maya@${DEMO_DOMAIN}`,
+  DEMO_AGENT_NAME,
+);
+if (agentToken) {
+  void runDemoAgent(SERVER_URL, agentToken);
+}
+
 console.log(`
 Sheaf is running.
   Web      http://localhost:${WEB_PORT}/app/
@@ -83,4 +95,5 @@ Sheaf is running.
   Metro    http://localhost:${METRO_PORT}  (then "npm run ios" or "npm run android")
   Mail     ${mail.url}  (sign-in codes are printed here)
   Logins   maya@${DEMO_DOMAIN}, sam@${DEMO_DOMAIN}
+  Agent    ${agentToken ? `mention @${DEMO_AGENT_NAME} in a comment or a message` : 'revoked'}
 `);

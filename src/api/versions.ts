@@ -5,9 +5,31 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApi } from './client';
+import type { Schemas } from './types';
 import { unwrapResponse } from './unwrapResponse';
 
-/** Newest first. */
+type ListedVersion = Schemas['ListedVersion'];
+
+export interface HistoryEntry extends ListedVersion {
+  /** For the first version of an agent's run, how many edits the run has; otherwise 1. */
+  editCount: number;
+}
+
+/** A run's entry has the id of its first version, which may be on a later page. */
+function groupAgentRuns(versions: ListedVersion[]): HistoryEntry[] {
+  const entryByRunId = new Map<string, HistoryEntry>();
+  for (const version of versions) {
+    const runId = version.runId ?? version.id;
+    entryByRunId.set(runId, {
+      ...version,
+      id: runId,
+      editCount: (entryByRunId.get(runId)?.editCount ?? 0) + 1,
+    });
+  }
+  return [...entryByRunId.values()];
+}
+
+/** Newest first, with one entry for each run of agent edits. */
 export function useVersions(itemId: string) {
   const api = useApi();
   return useInfiniteQuery({
@@ -23,7 +45,7 @@ export function useVersions(itemId: string) {
       ),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.data),
+    select: ({ pages }) => groupAgentRuns(pages.flatMap(page => page.data)),
     // Any edit changes which version is current.
     staleTime: 0,
     meta: { isTransient: true },
@@ -40,7 +62,29 @@ export function useVersionPreview(itemId: string, versionId: string) {
           params: { path: { id: itemId, versionId } },
         }),
       ),
+    // A run grows while its agent works, and any member can undo it.
+    refetchOnMount: query => (query.state.data?.agentRun ? 'always' : true),
     meta: { isTransient: true },
+  });
+}
+
+export function useUndoAgentRun(itemId: string, versionId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { handlesErrors: true },
+    mutationFn: () =>
+      unwrapResponse(
+        api.POST('/items/{id}/versions/{versionId}/undo', {
+          params: { path: { id: itemId, versionId } },
+        }),
+      ),
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey: ['versions', itemId] });
+      queryClient.invalidateQueries({
+        queryKey: ['versionPreviews', itemId, versionId],
+      });
+    },
   });
 }
 

@@ -9,6 +9,8 @@ import {
   useMarkNotificationsRead,
 } from '../api/inbox';
 import type { Schemas } from '../api/types';
+import { showToast } from '../components/Toast';
+import { describeOutOfScope } from '../screens/agents/agentLabels';
 import type { PushEvent } from '../services/Push';
 import { useServices } from '../services/ServicesContext';
 import { addForegroundListener } from '../session/addForegroundListener';
@@ -42,6 +44,10 @@ function SessionListener() {
       requestPermission();
     }
   });
+  useSocketEvent<Schemas['AgentOutOfScopeEvent']>(
+    'agent:out-of-scope',
+    ({ agentName }) => showToast(describeOutOfScope(agentName)),
+  );
   // Renaming, trashing or restricting an item changes its entries.
   useSocketEvent<Schemas['InvalidateEvent']>('invalidate', ({ queryKey }) => {
     if (queryKey[0] === 'items') {

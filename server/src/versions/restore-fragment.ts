@@ -4,7 +4,7 @@ import { readTextRuns } from '../content/document/read-inlines.ts';
 import { updateText } from '../content/document/update-text.ts';
 import { diffSequences } from '../content/diff-sequences.ts';
 
-type XmlNode = Y.XmlElement | Y.XmlText;
+export type XmlNode = Y.XmlElement | Y.XmlText;
 
 /**
  * Makes `fragment` equal to `source` and keeps every node and word that they share, so that carets,
@@ -33,7 +33,7 @@ export function restoreFragment(
   }
 }
 
-function listNodes(fragment: Y.XmlFragment): XmlNode[] {
+export function listNodes(fragment: Y.XmlFragment): XmlNode[] {
   return fragment
     .toArray()
     .filter(node => node instanceof Y.XmlElement || node instanceof Y.XmlText);
@@ -45,7 +45,7 @@ function getNodeKey(node: XmlNode): string {
     : '#text';
 }
 
-function insertEmptyCopy(
+export function insertEmptyCopy(
   fragment: Y.XmlFragment,
   index: number,
   source: XmlNode,
@@ -58,7 +58,7 @@ function insertEmptyCopy(
   return node;
 }
 
-function restoreNode(node: XmlNode, source: XmlNode): void {
+export function restoreNode(node: XmlNode, source: XmlNode): void {
   if (node instanceof Y.XmlElement && source instanceof Y.XmlElement) {
     restoreAttributes(node, source);
     restoreFragment(node, source);
@@ -67,7 +67,10 @@ function restoreNode(node: XmlNode, source: XmlNode): void {
   }
 }
 
-function restoreAttributes(element: Y.XmlElement, source: Y.XmlElement): void {
+export function restoreAttributes(
+  element: Y.XmlElement,
+  source: Y.XmlElement,
+): void {
   const attributes = source.getAttributes();
   for (const name of Object.keys({
     ...element.getAttributes(),

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { agents } from '../agents/agents.tables.ts';
 import { Database, type Executor } from '../database/database.ts';
 import { acquireLock } from '../database/locks.ts';
+import { EventHook } from '../events/event-hook.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { getChannelName } from '../realtime/channels.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
@@ -24,7 +25,7 @@ import { unversionedEdits, versions } from './versions.tables.ts';
 
 const IDLE_DELAY_MS = 2 * 60_000;
 const ACTIVITY_INTERVAL_MS = 10 * 60_000;
-const AGENT_RUN_RETENTION = sql`interval '30 days'`;
+export const AGENT_RUN_RETENTION_DAYS = 30;
 
 const SAVE_VERSION_JOB = {
   name: 'save_version',
@@ -34,6 +35,9 @@ const SAVE_VERSION_JOB = {
 /** Decides when a version is saved and how long it is kept. */
 @Injectable()
 export class SnapshotsService implements OnModuleInit {
+  /** Emitted in the transaction of each agent edit, once its version is stored. */
+  readonly agentEditSaved = new EventHook<{ itemId: string; runId: string }>();
+
   constructor(
     private readonly database: Database,
     private readonly content: ContentService,
@@ -103,7 +107,10 @@ export class SnapshotsService implements OnModuleInit {
       .where(
         and(
           ne(versions.runId, versions.id),
-          lt(versions.createdAt, sql`now() - ${AGENT_RUN_RETENTION}`),
+          lt(
+            versions.createdAt,
+            sql`now() - make_interval(days => ${AGENT_RUN_RETENTION_DAYS})`,
+          ),
         ),
       );
   }
@@ -154,6 +161,7 @@ export class SnapshotsService implements OnModuleInit {
     const latestVersion = await findLatestVersion(transaction, item.id);
     const currentRunId =
       latestVersion?.authorId === actor.id ? latestVersion.runId : null;
+    const runId = currentRunId ?? id;
     await insertVersion(transaction, {
       id,
       itemId: item.id,
@@ -162,8 +170,9 @@ export class SnapshotsService implements OnModuleInit {
       authorId: actor.id,
       authorIsAgent: true,
       agentUpdate: update,
-      runId: currentRunId ?? id,
+      runId,
     });
+    await this.agentEditSaved.emit({ itemId: item.id, runId }, transaction);
   }
 }
 

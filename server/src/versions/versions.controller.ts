@@ -2,11 +2,13 @@ import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import type { Actor } from '../access/actor.ts';
 import { AllowAgents, CurrentActor } from '../auth/auth.decorators.ts';
 import { IdParam, Returns } from '../http/decorators.ts';
+import { AgentRunsService } from './agent-runs.service.ts';
 import {
   type CreateVersionInput,
   createVersionSchema,
   type ListVersionsQuery,
   listVersionsSchema,
+  undoResultSchema,
   versionPageSchema,
   versionPreviewSchema,
   versionSchema,
@@ -15,7 +17,10 @@ import { VersionsService } from './versions.service.ts';
 
 @Controller('items/:id/versions')
 export class VersionsController {
-  constructor(private readonly versions: VersionsService) {}
+  constructor(
+    private readonly versions: VersionsService,
+    private readonly agentRuns: AgentRunsService,
+  ) {}
 
   @Get()
   @AllowAgents()
@@ -56,5 +61,15 @@ export class VersionsController {
     @IdParam('versionId') versionId: string,
   ) {
     return this.versions.restoreVersion(actor, itemId, versionId);
+  }
+
+  @Post(':versionId/undo')
+  @Returns(undoResultSchema)
+  undoAgentRun(
+    @CurrentActor() actor: Actor,
+    @IdParam() itemId: string,
+    @IdParam('versionId') runId: string,
+  ) {
+    return this.agentRuns.undoRun(actor, itemId, runId);
   }
 }

@@ -41,8 +41,25 @@ export const versionPreviewSchema = z
       .describe('`createdAt` of the version since which changes are marked.'),
     insertionCount: z.number(),
     deletionCount: z.number(),
+    agentRun: z
+      .object({ editCount: z.number(), undoneAt: timestampSchema.nullable() })
+      .optional()
+      .describe(
+        'Present when the version begins a run of agent edits, whose changes `content` then shows.',
+      ),
   })
   .meta({ id: 'VersionPreview' });
+
+export const undoResultSchema = z
+  .object({
+    isChanged: z.boolean(),
+    conflicts: z
+      .array(z.string())
+      .describe(
+        'The text of each block, or the name of each cell, that was left because it has changed since.',
+      ),
+  })
+  .meta({ id: 'UndoResult' });
 
 export const listVersionsSchema = z.object({
   cursor: z
@@ -63,5 +80,6 @@ export const createVersionSchema = z
   .meta({ id: 'CreateVersion' });
 
 export type VersionPreview = z.input<typeof versionPreviewSchema>;
+export type UndoResult = z.infer<typeof undoResultSchema>;
 export type ListVersionsQuery = z.infer<typeof listVersionsSchema>;
 export type CreateVersionInput = z.infer<typeof createVersionSchema>;

@@ -12,6 +12,7 @@ import { ContentService } from '../sync/content.service.ts';
 import { mergeContentTask } from '../sync/merge-content.task.ts';
 import { validateUpdate } from '../sync/validation.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
+import { AgentRunsService, isReviewableRun } from './agent-runs.service.ts';
 import { restoreContentTask } from './restore-content.task.ts';
 import { SnapshotsService } from './snapshots.service.ts';
 import {
@@ -35,6 +36,7 @@ export class VersionsService {
     private readonly access: AccessService,
     private readonly content: ContentService,
     private readonly snapshots: SnapshotsService,
+    private readonly agentRuns: AgentRunsService,
     private readonly rendering: RenderingService,
     private readonly workers: WorkerPool,
   ) {}
@@ -70,6 +72,9 @@ export class VersionsService {
   ): Promise<VersionPreview> {
     const item = await this.access.requireItemAccess(actor, itemId, 'read');
     const version = await this.readVersion(itemId, versionId);
+    if (isReviewableRun(version)) {
+      return this.agentRuns.previewRun(actor, item, version);
+    }
     const previousSummary = await findLatestVersion(
       this.database,
       itemId,

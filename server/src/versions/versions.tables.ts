@@ -37,6 +37,8 @@ export const versions = pgTable(
     agentUpdate: bytea(),
     /** For `before_agent_edit`: the id of the first version of this agent's consecutive edits. */
     runId: uuid(),
+    /** For the first version of a run: when a member undid the run. */
+    undoneAt: createTimestampColumn(),
     /** For `restore`: `createdAt` of the version that was restored. */
     restoredVersionCreatedAt: createTimestampColumn(),
     createdAt: createInsertTimeColumn(),

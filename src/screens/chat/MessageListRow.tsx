@@ -13,6 +13,7 @@ import { formatClockTime, formatDay } from '../../formatting/formatTime';
 import { gutters, radii } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
+import { TaskStatuses } from '../agents/TaskStatuses';
 import { MessageBody } from '../conversation/MessageBody';
 import { MessageLayout } from '../conversation/MessageLayout';
 import { ReactionBar } from '../conversation/ReactionBar';
@@ -66,6 +67,9 @@ export function MessageListRow({
         onToggle={onToggleReaction}
       />
       {outboxEntry && <OutboxStatus entry={outboxEntry} />}
+      {isOwn && !outboxEntry && (
+        <TaskStatuses targetId={message.id} body={message.body} />
+      )}
     </>
   );
   const layout = isOwn ? (

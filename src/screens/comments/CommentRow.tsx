@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { MenuPressable } from '../../components/MenuPressable';
 import { useCurrentUser } from '../../store/hooks';
 import { gutters } from '../../theme/layout';
+import { TaskStatuses } from '../agents/TaskStatuses';
 import { MessageActionsSheet } from '../conversation/MessageActionsSheet';
 import { MessageBody } from '../conversation/MessageBody';
 import { MessageLayout } from '../conversation/MessageLayout';
@@ -46,6 +47,7 @@ export function CommentRow({
             body={comment.body}
             isEdited={comment.editedAt !== null}
           />
+          {isOwn && <TaskStatuses targetId={comment.id} body={comment.body} />}
           <ReactionBar
             reactions={comment.reactions}
             onToggle={toggleReaction}

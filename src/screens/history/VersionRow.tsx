@@ -1,5 +1,5 @@
 import { useParticipants } from '../../api/participants';
-import type { Schemas } from '../../api/types';
+import type { HistoryEntry } from '../../api/versions';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +11,7 @@ export function VersionRow({
   version,
   onPress,
 }: {
-  version: Schemas['ListedVersion'];
+  version: HistoryEntry;
   onPress(): void;
 }) {
   const user = useCurrentUser();

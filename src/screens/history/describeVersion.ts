@@ -9,7 +9,12 @@ export function formatVersionTime(timestamp: string): string {
 
 /** Who made the version, and why it was saved. */
 export function describeVersion(
-  { kind, createdAt, restoredVersionCreatedAt }: Schemas['Version'],
+  {
+    kind,
+    createdAt,
+    restoredVersionCreatedAt,
+    editCount = 1,
+  }: Schemas['Version'] & { editCount?: number },
   author: Participant,
   currentUserId: string,
 ): string {
@@ -22,7 +27,7 @@ export function describeVersion(
     return `${isOwn ? 'You' : getShortName(author)} restored the ${label} version`;
   }
   if (kind === 'before_agent_edit') {
-    return `${author.displayName} · saved before its edit`;
+    return `${author.displayName} · saved before its ${editCount > 1 ? `${editCount} edits` : 'edit'}`;
   }
   return kind === 'recovery'
     ? `${author.displayName} · recovered offline edits`

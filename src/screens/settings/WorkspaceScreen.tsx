@@ -12,6 +12,7 @@ import { WorkspaceTile } from '../../components/Tile';
 import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
 import { workspaceSelected } from '../../store/preferencesSlice';
+import { AgentsRow } from '../agents/AgentsRow';
 import { PLAN_NAMES } from '../workspaces/planNames';
 import { useSignOutPrompt } from '../workspaces/useSignOutPrompt';
 import { AppearanceRow } from './AppearanceRow';
@@ -66,6 +67,7 @@ export function WorkspaceScreen() {
               onPress={() => navigation.navigate('PlanMembers')}
             />
           )}
+          {workspace && workspace.role !== 'member' && <AgentsRow />}
           <ListRow
             title="Trash"
             icon="trash-outline"

@@ -1,0 +1,190 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
+import type { AgentActor } from '../access/actor.ts';
+import { buildItemAccessCondition } from '../access/item-conditions.ts';
+import { messages } from '../chat/chat.tables.ts';
+import { MessagesService } from '../chat/messages.service.ts';
+import { CommentsService } from '../comments/comments.service.ts';
+import { comments } from '../comments/comments.tables.ts';
+import { Database } from '../database/database.ts';
+import { ApiError, requireFound } from '../http/api-error.ts';
+import {
+  buildTimeCursorCondition,
+  createPage,
+  formatTimeCursor,
+  type Page,
+  PAGE_SIZE,
+} from '../http/pagination.ts';
+import { items } from '../items/items.tables.ts';
+import { diffMentionsTask } from '../notifications/listeners/document-mentions.task.ts';
+import { ContentService } from '../sync/content.service.ts';
+import { users } from '../users/users.tables.ts';
+import { WorkerPool } from '../workers/worker-pool.ts';
+import type {
+  AgentTask,
+  ListTasksQuery,
+  UpdateTaskInput,
+} from './agents.schemas.ts';
+import { AgentsService } from './agents.service.ts';
+import { agentTasks } from './agents.tables.ts';
+import { MentionTasksService } from './mention-tasks.service.ts';
+import { TaskWaiters } from './task-waiters.ts';
+
+/** An agent's own feed. */
+@Injectable()
+export class TasksService {
+  constructor(
+    private readonly database: Database,
+    private readonly agents: AgentsService,
+    private readonly commentsService: CommentsService,
+    private readonly content: ContentService,
+    private readonly mentionTasks: MentionTasksService,
+    private readonly messagesService: MessagesService,
+    private readonly waiters: TaskWaiters,
+    private readonly workers: WorkerPool,
+  ) {}
+
+  /** Newest first. Waits up to `waitSeconds` while the list is empty. */
+  async listTasks(
+    agent: AgentActor,
+    query: ListTasksQuery,
+  ): Promise<Page<AgentTask>> {
+    // Start waiting before reading, so that no task falls between the two.
+    const { finished, stopWaiting } = this.waiters.startWaiting(
+      agent.id,
+      query.waitSeconds * 1000,
+    );
+    try {
+      const page = await this.readPage(agent, query);
+      if (page.data.length > 0 || query.waitSeconds === 0) {
+        return page;
+      }
+      await finished;
+    } finally {
+      stopWaiting();
+    }
+    if ((await this.agents.getAgent(agent.id)).revokedAt) {
+      throw new ApiError('unauthenticated', 'token is revoked');
+    }
+    return this.readPage(agent, query);
+  }
+
+  async closeTask(
+    agent: AgentActor,
+    taskId: string,
+    { status, reply }: UpdateTaskInput,
+  ): Promise<AgentTask> {
+    const tasks = await this.selectTasks(agent, eq(agentTasks.id, taskId));
+    const task = requireFound(tasks.at(0), 'task');
+    if (task.status !== 'open') {
+      throw new ApiError(
+        'conflict',
+        `task status is ${task.status}, expected open`,
+      );
+    }
+    if (reply) {
+      await this.postReply(agent, task, reply);
+    }
+    await this.database
+      .update(agentTasks)
+      .set({ status, closedAt: sql`now()` })
+      .where(eq(agentTasks.id, taskId));
+    this.mentionTasks.invalidateStatuses(task.authorId);
+    return { ...task, status };
+  }
+
+  /** The reply takes the id of the task, so that a retry posts nothing twice. */
+  private async postReply(
+    agent: AgentActor,
+    { id, roomId, threadId, itemId, blockId }: AgentTask,
+    body: string,
+  ): Promise<void> {
+    // A read-only agent may answer a mention too.
+    const author: AgentActor = { ...agent, access: 'write' };
+    if (roomId) {
+      await this.messagesService.postMessage(roomId, {
+        clientId: id,
+        authorId: agent.id,
+        body,
+      });
+    } else if (threadId) {
+      await this.commentsService.createReply(author, threadId, { id, body });
+    } else if (itemId) {
+      await this.commentsService.createThread(author, itemId, {
+        id,
+        body,
+        anchorBlockId: blockId,
+      });
+    }
+  }
+
+  private async readPage(
+    agent: AgentActor,
+    { status, cursor }: ListTasksQuery,
+  ): Promise<Page<AgentTask>> {
+    const tasks = await this.selectTasks(
+      agent,
+      and(
+        eq(agentTasks.status, status),
+        buildTimeCursorCondition(agentTasks.createdAt, agentTasks.id, cursor),
+      ),
+    );
+    const { data, nextCursor } = createPage(tasks, task =>
+      formatTimeCursor(task.createdAt, task.id),
+    );
+    // The author has withdrawn a task whose block is gone.
+    return { data: data.filter(task => task.text !== ''), nextCursor };
+  }
+
+  /** Leaves out the tasks of items that have left the agent's scope. */
+  private async selectTasks(
+    agent: AgentActor,
+    condition: SQL | undefined,
+  ): Promise<AgentTask[]> {
+    const rows = await this.database
+      .select({
+        task: agentTasks,
+        authorName: users.displayName,
+        threadId: comments.threadId,
+        roomId: messages.roomId,
+        text: sql<string>`coalesce(${comments.body}, ${messages.body}, '')`,
+      })
+      .from(agentTasks)
+      .leftJoin(users, eq(users.id, agentTasks.authorId))
+      .leftJoin(comments, eq(comments.id, agentTasks.commentId))
+      .leftJoin(messages, eq(messages.id, agentTasks.messageId))
+      .leftJoin(items, eq(items.id, agentTasks.itemId))
+      .where(
+        and(
+          eq(agentTasks.agentId, agent.id),
+          or(isNull(agentTasks.itemId), buildItemAccessCondition(agent)),
+          condition,
+        ),
+      )
+      .orderBy(desc(agentTasks.createdAt), desc(agentTasks.id))
+      .limit(PAGE_SIZE + 1);
+    const tasks = rows.flatMap(({ task: { status, ...task }, ...source }) =>
+      status === 'out_of_scope' ? [] : { ...task, ...source, status },
+    );
+    await this.fillBlockTexts(tasks);
+    return tasks;
+  }
+
+  /** Reads the text now, because the author was often still typing when the task was created. */
+  private async fillBlockTexts(tasks: AgentTask[]): Promise<void> {
+    const blockTasks = tasks.filter(task => task.blockId);
+    for (const itemId of new Set(
+      blockTasks.flatMap(task => task.itemId ?? []),
+    )) {
+      const itemTasks = blockTasks.filter(task => task.itemId === itemId);
+      const { blockTexts } = await this.workers.runTask(diffMentionsTask, {
+        previousState: await this.content.readState(itemId),
+        updates: [],
+        textBlockIds: itemTasks.flatMap(task => task.blockId ?? []),
+      });
+      for (const task of itemTasks) {
+        task.text = blockTexts.get(task.blockId ?? '') ?? '';
+      }
+    }
+  }
+}

@@ -1,0 +1,178 @@
+import { isDeepStrictEqual } from 'node:util';
+import * as Y from 'yjs';
+import {
+  getBlockId,
+  getBlockText,
+  readBlock,
+} from '../content/document/blocks.ts';
+import {
+  insertEmptyCopy,
+  listNodes,
+  restoreAttributes,
+  restoreNode,
+} from './restore-fragment.ts';
+
+const CONTAINER_TYPES = [
+  'bulletList',
+  'orderedList',
+  'taskList',
+  'listItem',
+  'taskItem',
+  'blockquote',
+  'table',
+  'tableRow',
+  'tableCell',
+  'tableHeader',
+];
+
+export interface RevertReport {
+  /** The count of blocks or cells that the edit changed. */
+  changeCount: number;
+  /** A label for each block or cell that was left as it is, by its id. */
+  conflicts: Map<string, string>;
+}
+
+interface Revisions<Value> {
+  before: Value;
+  after: Value;
+  current: Value;
+}
+
+/** Takes the changes from `before` to `after` back in `current`, except in blocks that differ from `after`. */
+export function revertBlocks(
+  { before, after, current }: Revisions<Y.XmlFragment>,
+  report: RevertReport,
+): void {
+  const beforeById = indexElements(before);
+  const afterById = indexElements(after);
+  const currentById = indexElements(current);
+  for (const [id, afterElement] of afterById) {
+    const beforeElement = beforeById.get(id);
+    const element = currentById.get(id);
+    if (areEqual(beforeElement, afterElement)) {
+      continue;
+    }
+    if (
+      element &&
+      beforeElement &&
+      areSameContainer([beforeElement, afterElement, element])
+    ) {
+      revertContainer(
+        { before: beforeElement, after: afterElement, current: element },
+        report,
+      );
+      continue;
+    }
+    report.changeCount++;
+    if (element && areEqual(element, afterElement)) {
+      replaceElement(current, element, beforeElement);
+    } else if (!areEqual(element, beforeElement)) {
+      report.conflicts.set(id, getElementText(element ?? afterElement));
+    }
+  }
+  reinsertElements(current, beforeById, afterById, report);
+}
+
+function revertContainer(
+  revisions: Revisions<Y.XmlElement>,
+  report: RevertReport,
+): void {
+  const { before, after, current } = revisions;
+  if (!isDeepStrictEqual(before.getAttributes(), after.getAttributes())) {
+    report.changeCount++;
+    if (isDeepStrictEqual(current.getAttributes(), after.getAttributes())) {
+      restoreAttributes(current, before);
+    }
+  }
+  revertBlocks(revisions, report);
+}
+
+/** Deletes `element` when `source` is undefined. */
+function replaceElement(
+  parent: Y.XmlFragment,
+  element: Y.XmlElement,
+  source: Y.XmlElement | undefined,
+): void {
+  if (source?.nodeName === element.nodeName) {
+    restoreNode(element, source);
+    return;
+  }
+  const index = parent.toArray().indexOf(element);
+  parent.delete(index);
+  if (source) {
+    restoreNode(insertEmptyCopy(parent, index, source), source);
+  }
+}
+
+/** Puts each deleted element back after the nearest of its earlier siblings that still exists. */
+function reinsertElements(
+  parent: Y.XmlFragment,
+  beforeById: Map<string, Y.XmlElement>,
+  afterById: Map<string, Y.XmlElement>,
+  report: RevertReport,
+): void {
+  const currentById = indexElements(parent);
+  const usedIds = new Set(listDescendantIds(parent));
+  let previousSibling: Y.XmlElement | Y.XmlText | undefined;
+  for (const [id, element] of beforeById) {
+    previousSibling = currentById.get(id) ?? previousSibling;
+    if (afterById.has(id) || currentById.has(id)) {
+      continue;
+    }
+    report.changeCount++;
+    // A second copy of a descendant that survives elsewhere would duplicate its id.
+    if (
+      listDescendantIds(element).some(descendantId => usedIds.has(descendantId))
+    ) {
+      report.conflicts.set(id, getElementText(element));
+      continue;
+    }
+    const index = previousSibling
+      ? parent.toArray().indexOf(previousSibling) + 1
+      : 0;
+    previousSibling = insertEmptyCopy(parent, index, element);
+    restoreNode(previousSibling, element);
+  }
+}
+
+function listElements(parent: Y.XmlFragment): Y.XmlElement[] {
+  return listNodes(parent).filter(node => node instanceof Y.XmlElement);
+}
+
+function indexElements(parent: Y.XmlFragment): Map<string, Y.XmlElement> {
+  return new Map(
+    listElements(parent).map(element => [getElementId(element), element]),
+  );
+}
+
+/** A table row or cell has no id, and takes that of its first paragraph. */
+function getElementId(element: Y.XmlElement): string {
+  return (
+    element.getAttribute('id') ??
+    listDescendantIds(element).at(0) ??
+    getBlockId(element)
+  );
+}
+
+function listDescendantIds(parent: Y.XmlFragment): string[] {
+  return listElements(parent).flatMap(element =>
+    [element.getAttribute('id') ?? [], listDescendantIds(element)].flat(),
+  );
+}
+
+function areEqual(left?: Y.XmlElement, right?: Y.XmlElement): boolean {
+  return left?.toJSON() === right?.toJSON();
+}
+
+function areSameContainer(elements: Y.XmlElement[]): boolean {
+  return CONTAINER_TYPES.some(type =>
+    elements.every(element => element.nodeName === type),
+  );
+}
+
+function getElementText(element: Y.XmlElement): string {
+  const block = readBlock(element);
+  return block
+    ? getBlockText(block)
+    : listElements(element).map(getElementText).join(' ');
+}

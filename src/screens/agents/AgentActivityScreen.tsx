@@ -1,0 +1,162 @@
+import {
+  CommonActions,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { type AgentActivity, useAgentActivity } from '../../api/agents';
+import { loadNextPage } from '../../api/loadNextPage';
+import { useParticipants } from '../../api/participants';
+import { Badge } from '../../components/Badge';
+import { CardSegment } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SkeletonList } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { IconTile } from '../../components/Tile';
+import { useBottomInset } from '../../components/useBottomInset';
+import { formatClockTime, formatDay } from '../../formatting/formatTime';
+import { useGoBack } from '../../hooks/useGoBack';
+import { gutters } from '../../theme/layout';
+import { QueryLoadError } from '../connection/QueryLoadError';
+import { describeAction, describeRefusal } from './agentLabels';
+
+type ActivityParams = { agentId: string; outcome?: 'refused' };
+
+export function AgentActivityScreen({
+  route,
+}: StaticScreenProps<ActivityParams>) {
+  const { agentId, outcome } = route.params;
+  const navigation = useNavigation();
+  const { displayName } = useParticipants().getParticipant(agentId);
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Activity"
+          subtitle={displayName}
+          onBack={useGoBack()}
+        />
+      }
+    >
+      <View style={styles.filter}>
+        <SegmentedControl
+          label="Show"
+          options={[
+            { value: 'all', label: 'Everything' },
+            { value: 'refused', label: 'Refused' },
+          ]}
+          value={outcome ?? 'all'}
+          onChange={value =>
+            navigation.dispatch(
+              CommonActions.setParams({
+                outcome: value === 'all' ? undefined : value,
+              }),
+            )
+          }
+        />
+      </View>
+      <ActivityList key={outcome} agentId={agentId} outcome={outcome} />
+    </Screen>
+  );
+}
+
+function ActivityList({ agentId, outcome }: ActivityParams) {
+  const paddingBottom = useBottomInset();
+  const query = useAgentActivity(agentId, outcome);
+  const entries = query.data;
+  if (!entries) {
+    return query.isError ? (
+      <QueryLoadError subject="the activity" onRetry={query.refetch} />
+    ) : (
+      <View style={styles.skeleton}>
+        <SkeletonList />
+      </View>
+    );
+  }
+  if (entries.length === 0) {
+    return outcome ? (
+      <EmptyState
+        icon="shield-checkmark"
+        tone="agent"
+        title="Nothing was refused"
+        message="Requests outside its access will show up here."
+      />
+    ) : (
+      <EmptyState
+        icon="pulse"
+        tone="agent"
+        title="No activity yet"
+        message="Once it connects, what it reads and changes shows up here for 90 days."
+      />
+    );
+  }
+  const days = entries.map(entry => formatDay(entry.createdAt));
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={entry => entry.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: gutters.list, paddingBottom }}
+      onEndReached={() => loadNextPage(query)}
+      renderItem={({ item: entry, index }) => {
+        const isFirstOfDay = days[index] !== days[index - 1];
+        return (
+          <>
+            {isFirstOfDay && <SectionHeader title={days[index]} />}
+            <CardSegment
+              isFirst={isFirstOfDay}
+              isLast={days[index] !== days[index + 1]}
+            >
+              <ActivityRow entry={entry} />
+            </CardSegment>
+          </>
+        );
+      }}
+    />
+  );
+}
+
+function ActivityRow({ entry }: { entry: AgentActivity }) {
+  const navigation = useNavigation();
+  const { title, icon } = describeAction(entry);
+  const { itemId, itemTitle } = entry;
+  const isRefused = entry.outcome === 'refused';
+  return (
+    <ListRow
+      title={title}
+      subtitle={[itemTitle, isRefused && describeRefusal(entry)]
+        .filter(Boolean)
+        .join('\n')}
+      leading={
+        <IconTile
+          icon={isRefused ? 'hand-left-outline' : icon}
+          tone={isRefused ? 'error' : entry.isWrite ? 'agent' : 'neutral'}
+        />
+      }
+      minHeight={64}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="caption" color="textMetadata">
+            {formatClockTime(entry.createdAt)}
+          </Text>
+          {isRefused && <Badge label="Refused" tone="error" />}
+        </View>
+      }
+      onPress={
+        itemId ? () => navigation.navigate('Item', { itemId }) : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: gutters.list, paddingTop: 4 },
+  skeleton: { padding: gutters.list },
+  trailing: { alignItems: 'flex-end', gap: 4 },
+});
