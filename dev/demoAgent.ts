@@ -2,9 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { hasErrorCode } from '../src/api/errors';
 import type { Schemas } from '../src/api/types';
 import { unwrapResponse } from '../src/api/unwrapResponse';
-import { type ApiSession, createApiClient } from './seed/apiSession';
-
-type Api = ApiSession['api'];
+import { type ApiClient, createApiClient } from './seed/apiClient';
 
 const POLL_WAIT_SECONDS = 25;
 const RETRY_DELAY_MS = 3000;
@@ -33,7 +31,10 @@ export async function runDemoAgent(
   }
 }
 
-export async function answerTasks(api: Api, waitSeconds = 0): Promise<void> {
+export async function answerTasks(
+  api: ApiClient,
+  waitSeconds = 0,
+): Promise<void> {
   const { data: tasks } = await unwrapResponse(
     api.GET('/agent-tasks', { params: { query: { waitSeconds } } }),
   );
@@ -56,7 +57,7 @@ export async function answerTasks(api: Api, waitSeconds = 0): Promise<void> {
 
 /** Returns the reply. */
 async function runTask(
-  api: Api,
+  api: ApiClient,
   { itemId, text }: Schemas['AgentTask'],
 ): Promise<string> {
   if (!itemId) {

@@ -85,7 +85,7 @@ const agentToken = await replaceAgentToken(
   DEMO_AGENT_NAME,
 );
 if (agentToken) {
-  void runDemoAgent(SERVER_URL, agentToken);
+  runDemoAgent(SERVER_URL, agentToken);
 }
 
 console.log(`

@@ -16,16 +16,6 @@ export interface ApiSession {
   user: User;
 }
 
-export function createApiClient(
-  serverUrl: string,
-  token: string,
-): Client<paths> {
-  return createClient<paths>({
-    baseUrl: serverUrl,
-    headers: { Authorization: `Bearer ${token}` },
-  });
-}
-
 /** Signs in through the public API, as the app does. */
 export async function signInWithCode(
   { serverUrl, codes, headers }: SignInTarget,
@@ -39,7 +29,10 @@ export async function signInWithCode(
       body: { email, code: codes.get(email) ?? '' },
     }),
   );
-  const api = createApiClient(serverUrl, token);
+  const api = createClient<paths>({
+    baseUrl: serverUrl,
+    headers: { Authorization: `Bearer ${token}` },
+  });
   const user = await unwrapResponse(
     api.PATCH('/users/me', { body: { displayName } }),
   );

@@ -2,7 +2,8 @@ import { formatMention } from '#content/mentions';
 import type { Schemas } from '../../src/api/types';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { answerTasks } from '../demoAgent';
-import { type ApiSession, createApiClient } from './apiSession';
+import { createApiClient } from './apiClient';
+import type { ApiSession } from './apiSession';
 import { postMessage } from './chatRequests';
 import type { DemoWorkspace } from './demoWorkspace';
 

@@ -1,4 +1,4 @@
-import { createApiClient } from '../../dev/seed/apiSession';
+import { createApiClient } from '../../dev/seed/apiClient';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { createDocument, readMarkdown } from '../support/documents';
 import { expect, test } from '../support/fixtures';
