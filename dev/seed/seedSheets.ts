@@ -1,8 +1,6 @@
-import { io } from 'socket.io-client';
-import { SCHEMA_VERSION } from '#content/protocol';
 import { type ImportedTab, importTabs } from '#content/sheet/import-tabs';
-import { captureUpdate, createDocFromState } from '#content/yjs-state';
 import type { DemoWorkspace } from './demoWorkspace';
+import { editContent } from './editContent';
 
 const BUDGET_ROWS = [
   ['Item', 'Cost', 'Units', 'Per unit'],
@@ -34,34 +32,12 @@ const BUDGET_TAB: ImportedTab = {
 };
 
 /** Writes over the socket, as the app does, since the cells route sets no formats or widths. */
-export async function seedSheets({
+export function seedSheets({
   serverUrl,
   jonas,
   items,
 }: DemoWorkspace): Promise<void> {
-  const itemId = items.budget.id;
-  const socket = io(serverUrl, {
-    transports: ['websocket'],
-    auth: { token: jonas.token, schemaVersion: SCHEMA_VERSION },
-    forceNew: true,
-    ackTimeout: 30_000,
-  });
-  async function sendEvent(event: string, payload: object) {
-    const result = await socket.emitWithAck(event, payload);
-    if (result.error) {
-      throw new Error(`${event} failed: ${result.error.message}`);
-    }
-    return result;
-  }
-  try {
-    const joined = await sendEvent('join', { itemId });
-    const doc = createDocFromState(Buffer.from(joined.update, 'base64'));
-    const update = captureUpdate(doc, () => importTabs(doc, [BUDGET_TAB]));
-    await sendEvent('crdt:update', {
-      itemId,
-      update: Buffer.from(update ?? []).toString('base64'),
-    });
-  } finally {
-    socket.disconnect();
-  }
+  return editContent(serverUrl, jonas, items.budget.id, doc =>
+    importTabs(doc, [BUDGET_TAB]),
+  );
 }

@@ -1,18 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { useThreads } from '../../api/comments';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { useResponsiveLayout } from '../../components/useResponsiveLayout';
-import { formatCount } from '../../formatting/formatCount';
-import { TAP_TARGET_SIZE } from '../../theme/layout';
 import type { CommentAnchor, ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
 import { useItemToolbarClearance } from '../item/ItemToolbar';
 import { useItemPanel } from '../item/useItemPanel';
 import { type LiveSlide, useDeck } from './live/useDeck';
 import { DeckSheets } from './sheets/DeckSheets';
+import { SlideListHeader } from './SlideListHeader';
 import { SlideRow } from './SlideRow';
 import { useSlideActions } from './useSlideActions';
 import { useSlideSelection } from './useSlideSelection';
@@ -25,8 +23,7 @@ function createCommentAnchor({ id, number }: LiveSlide): CommentAnchor {
 export function DeckEditor(props: ItemEditorProps) {
   const { item: deck, replica, params } = props;
   const panel = useItemPanel(params);
-  const { isWide } = useResponsiveLayout();
-  const paddingBottom = useItemToolbarClearance() + TAP_TARGET_SIZE;
+  const toolbarClearance = useItemToolbarClearance();
   const slides = useDeck(deck.id, replica.doc);
   const { data: threads = [] } = useThreads(deck.id);
   const { listProps, selectedSlide, revealSlide, toggleSlide } =
@@ -47,16 +44,7 @@ export function DeckEditor(props: ItemEditorProps) {
   });
   const hasSlides = slides.length > 0;
   const openPicker = () => actions.setSheet({ kind: 'picker' });
-  const presentButton = hasSlides && (
-    <Button
-      label="Present"
-      icon="play"
-      variant="outline"
-      isSmall
-      style={styles.present}
-      onPress={actions.startPresenting}
-    />
-  );
+  const present = () => actions.startPresenting();
 
   function renderSlide({ item: slide }: { item: LiveSlide }) {
     const openThreads = threads.filter(
@@ -83,21 +71,14 @@ export function DeckEditor(props: ItemEditorProps) {
       panel={panel}
       background="background"
       hasHeaderTitle
-      subtitle={
-        slides.length > 1
-          ? {
-              label: formatCount(slides.length, 'slide'),
-              onPress: () => actions.setSheet({ kind: 'reorder' }),
-            }
-          : undefined
-      }
       headerActions={
-        <>
-          {isWide && presentButton}
-          <IconButton icon="add" label="New slide" onPress={openPicker} />
-        </>
+        <IconButton icon="add" label="New slide" onPress={openPicker} />
       }
-      toolbarAccessory={!isWide && presentButton}
+      menuActions={
+        hasSlides
+          ? [{ label: 'Present', icon: 'play-outline', onPress: present }]
+          : []
+      }
       getCommentAnchor={() =>
         selectedSlide && createCommentAnchor(selectedSlide)
       }
@@ -108,7 +89,15 @@ export function DeckEditor(props: ItemEditorProps) {
           data={slides}
           keyExtractor={slide => slide.id}
           renderItem={renderSlide}
-          contentContainerStyle={{ paddingBottom }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <SlideListHeader
+              slideCount={slides.length}
+              onReorder={() => actions.setSheet({ kind: 'reorder' })}
+              onPresent={present}
+            />
+          }
+          ListFooterComponent={<View style={{ height: toolbarClearance }} />}
         />
       ) : (
         <EmptyState
@@ -131,7 +120,3 @@ export function DeckEditor(props: ItemEditorProps) {
     </ItemFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  present: { alignSelf: 'flex-end', minWidth: 108 },
-});
