@@ -2,7 +2,13 @@ import { existsSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import { runDemoAgent } from './demoAgent';
-import { METRO_PORT, SERVER_PORT, SMTP_PORT, WEB_PORT } from './ports';
+import {
+  METRO_PORT,
+  QUIP_PORT,
+  SERVER_PORT,
+  SMTP_PORT,
+  WEB_PORT,
+} from './ports';
 import { DEMO_DOMAIN } from './seed/demoWorkspace';
 import { DEMO_AGENT_NAME } from './seed/seedAgents';
 import { seedDemo } from './seed/seedDemo';
@@ -26,6 +32,9 @@ const { createDatabaseIfMissing, DEVELOPMENT_DATABASE_URL, hasUser } =
   await import('../server/dev/databases.ts');
 const { replaceAgentToken } = await import('../server/dev/agent-tokens.ts');
 const { startMailServer } = await import('../server/dev/mail-server.ts');
+const { FAKE_QUIP_TOKEN } = await import('../server/dev/quip/fake-account.ts');
+const { startFakeQuipServer } =
+  await import('../server/dev/quip/fake-quip-server.ts');
 const { isServerHealthy } = await import('../server/dev/server-process.ts');
 
 await createDatabaseIfMissing(DEVELOPMENT_DATABASE_URL).catch(
@@ -41,6 +50,7 @@ const mail = await startMailServer(SMTP_PORT, (email, code) => {
     console.log(`[mail] Sign-in code for ${email}: ${code}`);
   }
 });
+const quip = await startFakeQuipServer({ port: QUIP_PORT });
 
 const { result, commands } = concurrently(
   [
@@ -94,6 +104,7 @@ Sheaf is running.
   Server   ${SERVER_URL}
   Metro    http://localhost:${METRO_PORT}  (then "npm run ios" or "npm run android")
   Mail     ${mail.url}  (sign-in codes are printed here)
+  Quip     ${quip.url}  (a fake; token ${FAKE_QUIP_TOKEN})
   Logins   maya@${DEMO_DOMAIN}, sam@${DEMO_DOMAIN}
   Agent    ${agentToken ? `mention @${DEMO_AGENT_NAME} in a comment or a message` : 'revoked'}
 `);

@@ -1,19 +1,12 @@
 import {
   CommonActions,
-  StackActions,
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { describeError, NetworkError } from '../../api/errors';
 import { useItem } from '../../api/items';
 import { useParticipants } from '../../api/participants';
-import {
-  useRestoreVersion,
-  useVersionPreview,
-  useVersions,
-} from '../../api/versions';
-import { Button } from '../../components/Button';
+import { useVersionPreview, useVersions } from '../../api/versions';
 import { ButtonGroup } from '../../components/ButtonGroup';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -21,14 +14,15 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonPage } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useCurrentUser } from '../../store/hooks';
 import { RenderedContentView } from '../blocks/RenderedContentView';
 import { QueryLoadError } from '../connection/QueryLoadError';
+import { AgentRunActions } from './AgentRunActions';
 import { ChangeSummary } from './ChangeSummary';
 import { describeVersion, formatVersionTime } from './describeVersion';
 import { ItemImage } from '../blocks/ItemImage';
+import { RestoreButton } from './RestoreButton';
 
 export function VersionPreviewScreen({
   route,
@@ -64,7 +58,9 @@ export function VersionPreviewScreen({
       title={version && formatVersionTime(version.createdAt)}
       subtitle={
         version &&
-        describeVersion(version, getParticipant(version.authorId), user.id)
+        (preview?.agentRun
+          ? `Edited by ${getParticipant(version.authorId).displayName}`
+          : describeVersion(version, getParticipant(version.authorId), user.id))
       }
       onBack={goBack}
       actions={
@@ -97,11 +93,31 @@ export function VersionPreviewScreen({
         summary={<ChangeSummary preview={preview} />}
         renderImage={image => <ItemImage itemId={itemId} image={image} />}
       />
-      <RestoreFooter
-        itemId={itemId}
-        versionId={versionId}
-        isCurrent={listedVersion?.isCurrent ?? false}
-      />
+      <ScreenFooter>
+        {preview.agentRun ? (
+          <AgentRunActions
+            key={versionId}
+            itemId={itemId}
+            runId={versionId}
+            isUndone={preview.agentRun.undoneAt !== null}
+          />
+        ) : (
+          <>
+            <Text variant="secondary" color="textMetadata" isCentered>
+              {listedVersion?.isCurrent
+                ? 'This is the current version.'
+                : 'Your current version stays in the history.'}
+            </Text>
+            <RestoreButton
+              itemId={itemId}
+              versionId={versionId}
+              label="Restore this version"
+              icon="arrow-undo-outline"
+              isDisabled={listedVersion?.isCurrent}
+            />
+          </>
+        )}
+      </ScreenFooter>
     </Screen>
   );
 }
@@ -133,50 +149,5 @@ function VersionStepper({
         onPress={() => showVersion(olderId)}
       />
     </ButtonGroup>
-  );
-}
-
-function RestoreFooter({
-  itemId,
-  versionId,
-  isCurrent,
-}: {
-  itemId: string;
-  versionId: string;
-  isCurrent: boolean;
-}) {
-  const navigation = useNavigation();
-  const { mutate, isPending } = useRestoreVersion(itemId);
-
-  function restoreVersion() {
-    mutate(versionId, {
-      onSuccess() {
-        showToast('Version restored');
-        navigation.dispatch(StackActions.popTo('Item', { itemId }));
-      },
-      onError: error =>
-        showToast(
-          error instanceof NetworkError
-            ? describeError(error)
-            : 'Couldn’t restore. Nothing was changed.',
-        ),
-    });
-  }
-
-  return (
-    <ScreenFooter>
-      <Text variant="secondary" color="textMetadata" isCentered>
-        {isCurrent
-          ? 'This is the current version.'
-          : 'Your current version stays in the history.'}
-      </Text>
-      <Button
-        label="Restore this version"
-        icon="arrow-undo-outline"
-        isDisabled={isCurrent}
-        isPending={isPending}
-        onPress={restoreVersion}
-      />
-    </ScreenFooter>
   );
 }
