@@ -5,12 +5,6 @@ const executablePath =
   process.env.CHROMIUM_PATH ??
   execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
-const SCREENSHOT_VIEWPORTS = [
-  { width: 360, height: 740 },
-  { width: 390, height: 844 },
-  { width: 1280, height: 800 },
-];
-
 export default defineConfig({
   testDir: 'e2e',
   timeout: 120_000,
@@ -28,10 +22,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '**/*.spec.ts' },
-    ...SCREENSHOT_VIEWPORTS.map(viewport => ({
-      name: `screenshots-${viewport.width}`,
-      testMatch: '**/*.screens.ts',
-      use: { viewport },
-    })),
+    { name: 'screenshots', testMatch: '**/*.screens.ts', timeout: 600_000 },
   ],
 });

@@ -1,6 +1,12 @@
-import { type Page, test } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { auditScreen } from './accessibility';
 
+const VIEWPORTS = [
+  { width: 360, height: 740 },
+  { width: 1280, height: 800 },
+  { width: 390, height: 844 },
+];
+const WIDTH_FILTER = process.env.SCREENSHOT_WIDTH;
 const STABLE_FRAME_ATTEMPT_COUNT = 6;
 
 /** Repeats until two pictures are equal, so that a sheet or a menu has finished moving. */
@@ -15,16 +21,27 @@ async function takeStableScreenshot(page: Page, path: string) {
   }
 }
 
-/** Writes screenshots/<width>/<name>.light.png and .dark.png, and audits the screen. */
+/** Writes screenshots/<width>/<name>.light.png and .dark.png, and audits the screen, at each width. */
 export async function captureScreen(page: Page, name: string) {
-  const outputDirectory = `screenshots/${test.info().project.use.viewport.width}`;
+  const initialViewport = page.viewportSize();
+  // An open menu is positioned for the window in which it opened.
+  const hasOpenMenu = await page.getByRole('menu').isVisible();
+  const viewports = hasOpenMenu
+    ? [initialViewport]
+    : VIEWPORTS.filter(
+        ({ width }) => !WIDTH_FILTER || width === Number(WIDTH_FILTER),
+      );
   await page.mouse.move(0, 0);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await takeStableScreenshot(
-      page,
-      `${outputDirectory}/${name}.${colorScheme}.png`,
-    );
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await takeStableScreenshot(
+        page,
+        `screenshots/${viewport.width}/${name}.${colorScheme}.png`,
+      );
+    }
+    await auditScreen(page, `${name} at ${viewport.width}`);
   }
-  await auditScreen(page, name);
+  await page.setViewportSize(initialViewport);
 }

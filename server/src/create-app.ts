@@ -13,6 +13,7 @@ import {
   createRequestLogger,
 } from './logging/request-logger.ts';
 import { PostgresIoAdapter } from './realtime/postgres-io.adapter.ts';
+import type { NextFunction, Request, Response } from 'express';
 
 /** Migrates the database and returns the application, not yet listening. */
 export async function createApp(
@@ -38,5 +39,10 @@ export async function createApp(
     jsonDocumentUrl: 'openapi.json',
   });
   serveWebApp(app, settings.WEB_BUILD_DIRECTORY);
+  // After the web version's files, which set their own. A phone would keep responses on disk after sign-out.
+  app.use((_request: Request, response: Response, next: NextFunction) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
   return app;
 }

@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, gutters, MAX_FORM_WIDTH, radii } from '../theme/layout';
 import type { Theme } from '../theme/theme';
@@ -45,7 +45,8 @@ export function BottomSheet({
   useDismissHandler(headerProps.onClose);
   useEffect(() => {
     isMountedRef.current = true;
-    // A toast would cover the sheet's buttons.
+    // A toast or the keyboard would cover the sheet's buttons.
+    Keyboard.dismiss();
     hideToast();
     modalRef.current?.present();
     return () => {
@@ -56,6 +57,8 @@ export function BottomSheet({
   const dialogProps = {
     role: 'dialog',
     'aria-modal': true,
+    accessibilityViewIsModal: true,
+    onAccessibilityEscape: headerProps.onClose,
     'aria-label': headerProps.title,
   } as const;
   return (

@@ -58,6 +58,7 @@ export function ContextMenu({
     <Portal hostName={MENU_PORTAL_HOST}>
       <Animated.View
         aria-modal
+        accessibilityViewIsModal
         role="dialog"
         aria-label="Menu"
         onAccessibilityEscape={onClose}

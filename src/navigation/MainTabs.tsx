@@ -12,10 +12,13 @@ import { WorkspaceScreen } from '../screens/settings/WorkspaceScreen';
 import { useServices } from '../services/ServicesContext';
 import { ScreenLayout } from './ScreenLayout';
 import { useTabs } from './tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
+  screenLayout: ({ children }) => <TabScreenLayout>{children}</TabScreenLayout>,
   tabBar: props => <MainTabBar {...props} />,
   screens: {
     Home: { screen: HomeScreen, linking: '' },
@@ -34,4 +37,14 @@ function MainTabBar({ state, navigation }: BottomTabBarProps) {
     navigation.navigate(name);
   });
   return hasSidebar ? null : <TabBar tabs={tabs} />;
+}
+
+/** On the web a hidden tab stays in the page, where `inert` keeps the Tab key out of it. */
+function TabScreenLayout({ children }: { children: ReactNode }) {
+  const webProps = { inert: !useIsFocused() };
+  return (
+    <View style={StyleSheet.absoluteFill} {...webProps}>
+      <ScreenLayout>{children}</ScreenLayout>
+    </View>
+  );
 }

@@ -1,5 +1,9 @@
-import { createContext, type ReactNode, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, type ReactNode, useContext, useEffect } from 'react';
+import {
+  Appearance as SystemAppearance,
+  Platform,
+  useColorScheme,
+} from 'react-native';
 import { darkTheme, lightTheme, type Theme } from './theme';
 
 export type Appearance = 'system' | 'light' | 'dark';
@@ -14,6 +18,14 @@ export function ThemeProvider({
   children: ReactNode;
 }) {
   const systemScheme = useColorScheme();
+  useEffect(() => {
+    // The keyboard, share sheet and pickers follow the system's scheme.
+    if (Platform.OS !== 'web') {
+      SystemAppearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      );
+    }
+  }, [appearance]);
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return (
     <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>
