@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { MAX_IMAGE_BYTES } from '#content/limits';
 import { useServices } from '../services/ServicesContext';
-import { useApi } from './client';
-import { ApiError, describeError, NetworkError } from './errors';
+import { type ApiClient, useApi } from './client';
+import { ApiError, describeError, hasErrorCode, NetworkError } from './errors';
 import {
   requireSuccess,
   throwNetworkError,
@@ -14,12 +14,25 @@ import { unwrapResponse } from './unwrapResponse';
 const MAX_IMAGE_DIMENSION = 2048;
 const UNSUPPORTED_MESSAGE = 'Choose a PNG, JPEG, GIF or WebP image.';
 
+function getImageCacheKey(itemId: string, fileId: string): string {
+  return `${itemId}_${fileId}`;
+}
+
+/** Rejects with `not_found` unless the user may open an item that holds the image. */
+function attachImage(api: ApiClient, itemId: string, fileId: string) {
+  return unwrapResponse(
+    api.PUT('/items/{id}/images/{fileId}', {
+      params: { path: { id: itemId, fileId } },
+    }),
+  );
+}
+
 /** The local address of an image of the item, which is downloaded once. */
 export function useItemImage(itemId: string, fileId: string) {
   const api = useApi();
   const { fileCache } = useServices();
   const { url, headers } = useFileEndpoint(`/items/${itemId}/images`);
-  const key = `${itemId}_${fileId}`;
+  const key = getImageCacheKey(itemId, fileId);
   const downloadImage = () =>
     fileCache
       .downloadFile(key, { url: `${url}/${fileId}`, headers })
@@ -29,11 +42,7 @@ export function useItemImage(itemId: string, fileId: string) {
     let response = await downloadImage();
     // An image that was pasted from another item is added to this one when it is first shown.
     if (response.status === 404) {
-      await unwrapResponse(
-        api.PUT('/items/{id}/images/{fileId}', {
-          params: { path: { id: itemId, fileId } },
-        }),
-      );
+      await attachImage(api, itemId, fileId);
       response = await downloadImage();
     }
     requireSuccess(response);
@@ -47,37 +56,61 @@ export function useItemImage(itemId: string, fileId: string) {
   });
 }
 
-/** Returns a function that posts a local file to `path` and resolves with the response's JSON. */
-export function useUploadFile<Result>(
+/** Returns a function that posts the local file at `uri` to the API's `path` and resolves with the response's JSON. */
+export function useUploadFile<Result>(): (
   path: string,
-): (uri: string) => Promise<Result> {
+  uri: string,
+) => Promise<Result> {
   const { fileCache } = useServices();
-  const { url, headers } = useFileEndpoint(path);
-  const request = {
-    url,
-    headers: { ...headers, 'Content-Type': 'application/octet-stream' },
-  };
-  return async uri =>
+  const { url: serverUrl, headers } = useFileEndpoint('');
+  return async (path, uri) =>
     JSON.parse(
       requireSuccess(
-        await fileCache.uploadFile(uri, request).catch(throwNetworkError),
+        await fileCache
+          .uploadFile(uri, {
+            url: `${serverUrl}${path}`,
+            headers: { ...headers, 'Content-Type': 'application/octet-stream' },
+          })
+          .catch(throwNetworkError),
       ),
     );
+}
+
+/**
+ * Returns a function that adds an image of `sourceItemId` to another item and resolves with its file id
+ * there. When the user can no longer open the source, the device's copy is uploaded as a new file.
+ */
+export function useCopyImage(sourceItemId: string) {
+  const api = useApi();
+  const { fileCache } = useServices();
+  const uploadFile = useUploadFile<Schemas['ImageFile']>();
+  return async (fileId: string, targetItemId: string): Promise<string> => {
+    try {
+      await attachImage(api, targetItemId, fileId);
+      return fileId;
+    } catch (error) {
+      const uri = await fileCache.findFile(
+        getImageCacheKey(sourceItemId, fileId),
+      );
+      if (!uri || !hasErrorCode(error, 'not_found')) {
+        throw error;
+      }
+      return (await uploadFile(`/items/${targetItemId}/images`, uri)).id;
+    }
+  };
 }
 
 /** Lets the user choose an image and uploads it. The result is null when they cancel. */
 export function useAddImage(itemId: string) {
   const { imagePicker } = useServices();
-  const uploadFile = useUploadFile<Schemas['ImageFile']>(
-    `/items/${itemId}/images`,
-  );
+  const uploadFile = useUploadFile<Schemas['ImageFile']>();
   return useMutation({
     meta: { handlesErrors: true },
     mutationFn: async () => {
       const image = await imagePicker.pickImage(MAX_IMAGE_DIMENSION);
       return (
         image && {
-          fileId: (await uploadFile(image.uri)).id,
+          fileId: (await uploadFile(`/items/${itemId}/images`, image.uri)).id,
           width: image.width,
           height: image.height,
         }

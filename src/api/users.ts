@@ -27,12 +27,12 @@ export function useUpdateDisplayName() {
 
 export function useChooseAvatar() {
   const { imagePicker } = useServices();
-  const uploadFile = useUploadFile<User>('/users/me/avatar');
+  const uploadFile = useUploadFile<User>();
   return useMutation({
     meta: { handlesErrors: true },
     mutationFn: async () => {
       const image = await imagePicker.pickImage(MAX_AVATAR_DIMENSION);
-      return image ? uploadFile(image.uri) : undefined;
+      return image ? uploadFile('/users/me/avatar', image.uri) : undefined;
     },
     onSuccess: useStoreUser(),
   });

@@ -17,6 +17,7 @@ import { useObservableValue } from '../../sync/ObservableValue';
 import type { Refusal, Replica } from '../../sync/Replica';
 import { useSyncClient } from '../../sync/SyncClient';
 import { UNTITLED } from '../item/itemTitle';
+import { useCopyDocumentImages } from './useCopyDocumentImages';
 
 const COPY_SUFFIX = ' (my changes)';
 const REASONS: Record<Refusal, string> = {
@@ -30,6 +31,8 @@ export function RefusedChangesSheet({ replica }: { replica: Replica }) {
   const navigation = useNavigation();
   const syncClient = useSyncClient();
   const createItem = useCreateItem();
+  const copyImages = useCopyDocumentImages(replica.itemId);
+  const isSaving = createItem.isPending || copyImages.isPending;
   const { data: workspaces } = useWorkspaces();
   const { data: item, error } = useItem(replica.itemId);
   const refusal = useObservableValue(replica.refusal);
@@ -57,7 +60,8 @@ export function RefusedChangesSheet({ replica }: { replica: Replica }) {
         visibility: refusal === 'unavailable' ? 'restricted' : item?.visibility,
       },
       {
-        onSuccess: ({ id }) => {
+        onSuccess: async ({ id }) => {
+          await copyImages.mutateAsync(id);
           syncClient.resetReplica(replica);
           navigation.navigate('Item', { itemId: id });
         },
@@ -91,13 +95,13 @@ export function RefusedChangesSheet({ replica }: { replica: Replica }) {
       )}
       <Button
         label="Save as a new item"
-        isPending={createItem.isPending}
+        isPending={isSaving}
         onPress={saveAsNewItem}
       />
       <Button
         label="Discard"
         variant="outline"
-        isDisabled={createItem.isPending}
+        isDisabled={isSaving}
         onPress={() => syncClient.resetReplica(replica)}
       />
     </BottomSheet>
