@@ -33,12 +33,10 @@ export function getNotificationsQuery(api: ApiClient, workspaceId: string) {
   });
 }
 
-/** While `isSubscribed` is false, an invalidation causes no request. */
-export function useNotifications(isSubscribed: boolean) {
+export function useNotifications() {
   return useInfiniteQuery({
     ...getNotificationsQuery(useApi(), useWorkspaceId()),
     select: ({ pages }) => pages.flatMap(page => page.data),
-    subscribed: isSubscribed,
   });
 }
 

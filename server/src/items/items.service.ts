@@ -16,6 +16,7 @@ import {
 } from '../http/pagination.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { SubscriptionsService } from '../realtime/subscriptions.service.ts';
+import { invalidateAccessDependentQueries } from './access-invalidation.ts';
 import { enforceItemLimit } from './item-limit.ts';
 import type {
   CreateItemInput,
@@ -154,8 +155,10 @@ export class ItemsService {
     });
     if (isVisibilityChanged) {
       await this.subscriptions.revalidateWorkspace(workspaceId);
+      invalidateAccessDependentQueries(this.realtime, workspaceId);
+    } else {
+      this.realtime.invalidateForWorkspace(workspaceId, ['items']);
     }
-    this.realtime.invalidateForWorkspace(workspaceId, ['items']);
     return item;
   }
 

@@ -14,6 +14,7 @@ import {
 } from '../http/pagination.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { SubscriptionsService } from '../realtime/subscriptions.service.ts';
+import { invalidateAccessDependentQueries } from './access-invalidation.ts';
 import { enforceItemLimit } from './item-limit.ts';
 import type { ListTrashQuery } from './items.schemas.ts';
 import { type Item, items } from './items.tables.ts';
@@ -67,7 +68,7 @@ export class TrashService {
       }
     });
     await this.subscriptions.revalidateWorkspace(workspaceId);
-    this.realtime.invalidateForWorkspace(workspaceId, ['items']);
+    invalidateAccessDependentQueries(this.realtime, workspaceId);
     return this.getItem(actor, itemId);
   }
 
@@ -90,7 +91,7 @@ export class TrashService {
         await this.itemRestored.emit(item, transaction);
       }
     });
-    this.realtime.invalidateForWorkspace(workspaceId, ['items']);
+    invalidateAccessDependentQueries(this.realtime, workspaceId);
     return this.getItem(actor, itemId);
   }
 

@@ -335,6 +335,27 @@ describe('access', () => {
     },
   );
 
+  it.each([
+    [
+      'restricted',
+      (owner, item) =>
+        owner.patch(`/items/${item.id}`, { visibility: 'restricted' }),
+    ],
+    ['trashed', (owner, item) => owner.delete(`/items/${item.id}`)],
+  ])(
+    'makes the app refetch the inbox when an item is %s',
+    async (_name, removeAccess) => {
+      const { owner, member, item } = await createTestDocument(server);
+      const events = collectEvents(await member.connectSocket(), 'invalidate');
+
+      await removeAccess(owner, item);
+
+      await expect
+        .poll(() => events, { timeout: 10_000 })
+        .toContainEqual({ queryKey: ['inbox'] });
+    },
+  );
+
   it('emits nothing for a transaction that rolls back', async () => {
     const { owner, member, workspace, item } = await createTestDocument(server);
     const events = collectEvents(await member.connectSocket(), 'notify');
@@ -346,14 +367,12 @@ describe('access', () => {
     };
 
     const transaction = server.database.transaction(async executor => {
-      await server.app
-        .get(NotificationsService)
-        .createNotifications(executor, {
-          kind: 'share',
-          target,
-          actorId: owner.id,
-          recipientIds: [member.id],
-        });
+      await server.app.get(NotificationsService).createNotifications(executor, {
+        kind: 'share',
+        target,
+        actorId: owner.id,
+        recipientIds: [member.id],
+      });
       executor.rollback();
     });
 

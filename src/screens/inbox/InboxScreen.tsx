@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -31,7 +30,7 @@ export function InboxScreen() {
     isError,
     refetch,
     fetchNextPage,
-  } = useNotifications(useIsFocused());
+  } = useNotifications();
   const { mutate: markRead } = useMarkNotificationsRead();
   const { requestPermission } = usePushRegistration();
 
