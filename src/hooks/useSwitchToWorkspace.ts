@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useWorkspaces } from '../api/workspaces';
 import { useAppDispatch, useWorkspaceId } from '../store/hooks';
 import { workspaceSelected } from '../store/preferencesSlice';
 
@@ -8,9 +9,16 @@ export function useSwitchToWorkspace(workspaceId: string | undefined): void {
   const dispatch = useAppDispatch();
   const currentWorkspaceId = useWorkspaceId();
   const isFocused = useIsFocused();
+  // Cached content can outlive the membership.
+  const isMember = useWorkspaces().data?.some(({ id }) => id === workspaceId);
   useEffect(() => {
-    if (isFocused && workspaceId && workspaceId !== currentWorkspaceId) {
+    if (
+      isFocused &&
+      isMember &&
+      workspaceId &&
+      workspaceId !== currentWorkspaceId
+    ) {
       dispatch(workspaceSelected(workspaceId));
     }
-  }, [dispatch, isFocused, workspaceId, currentWorkspaceId]);
+  }, [dispatch, isFocused, isMember, workspaceId, currentWorkspaceId]);
 }
