@@ -28,6 +28,19 @@ describe('copy and paste', () => {
     expect(testSheet.getCell('D4').raw).toBe('=B3+$A3+B$1+$A$1');
   });
 
+  it('moves only a cut formula’s references to the cut cells', () => {
+    const { sheet, model, getCell } = createTestSheet({
+      B1: '5',
+      B2: '=A1*$B$1',
+    });
+    const cutRange = getRange('B1:B2');
+    const cut = { ...copyRange(sheet, TAB_ID, cutRange), cutRange };
+
+    pasteText(model, TAB_ID, getRange('D3'), cut.text, cut);
+
+    expect(getCell('D4').raw).toBe('=A1*$D$3');
+  });
+
   it('gives #REF for a reference that is shifted off the grid', () => {
     const testSheet = createTestSheet({ B2: '=A1' });
 

@@ -9,7 +9,11 @@ import {
   listRangeRows,
 } from '../formula/address.ts';
 import { completeDate, isFormula } from '../formula/input.ts';
-import { formatReference, shiftReference } from '../formula/references.ts';
+import {
+  formatReference,
+  moveReference,
+  shiftReference,
+} from '../formula/references.ts';
 import { replaceReferences } from '../formula/tokenizer.ts';
 import { MAX_FILLED_CELL_COUNT } from '../limits.ts';
 import type { CalculatedSheet } from './calculated-sheet.ts';
@@ -30,6 +34,8 @@ export interface CopiedRange {
   /** The displayed values as tab-separated text, for the system clipboard. */
   text: string;
   rows: SourceCell[][];
+  /** Set by a cut, whose formulas keep their references to cells outside this range. */
+  cutRange?: CellRange;
 }
 
 /** Whole rows or columns are copied only as far as the tab is filled. */
@@ -63,7 +69,13 @@ export function pasteText(
   lastCopied?: CopiedRange | null,
 ): CellRange {
   if (lastCopied?.text === text.replaceAll('\r\n', '\n')) {
-    return pasteRows(model, tabId, target, lastCopied.rows, copyCellTo);
+    return pasteRows(
+      model,
+      tabId,
+      target,
+      lastCopied.rows,
+      (source, position) => copyCellTo(source, position, lastCopied.cutRange),
+    );
   }
   return pasteRows(
     model,
@@ -142,13 +154,21 @@ function readSourceCells(
   );
 }
 
-function copyCellTo(source: SourceCell, position: CellPosition): CellWrite {
+function copyCellTo(
+  source: SourceCell,
+  position: CellPosition,
+  cutRange?: CellRange,
+): CellWrite {
   const rowOffset = position.rowIndex - source.rowIndex;
   const columnOffset = position.columnIndex - source.columnIndex;
   const raw =
     isFormula(source.raw) && source.importedValue === undefined
       ? replaceReferences(source.raw, reference =>
-          formatReference(shiftReference(reference, rowOffset, columnOffset)),
+          formatReference(
+            cutRange
+              ? moveReference(reference, cutRange, rowOffset, columnOffset)
+              : shiftReference(reference, rowOffset, columnOffset),
+          ),
         )
       : source.raw;
   return { ...source, ...position, raw };
