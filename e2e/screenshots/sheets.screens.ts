@@ -49,11 +49,11 @@ test('the sheet editor', async ({ team, openApp }) => {
   await captureScreen(page, 'sheet-function-suggestions');
   await page.keyboard.press('Escape');
 
-  await page.getByRole('button', { name: /^Sheet 1/ }).click();
+  await page.getByRole('button', { name: /, Sheet 1$/ }).click();
   await pressButton(page, 'Add tab');
   await expect(getCell(page, 'A1')).toHaveText('');
   await captureScreen(page, 'sheet-empty');
-  await page.getByRole('button', { name: /^Sheet 2/ }).click();
+  await page.getByRole('button', { name: /, Sheet 2$/ }).click();
   await captureScreen(page, 'sheet-tabs');
 });
 

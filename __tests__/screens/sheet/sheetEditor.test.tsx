@@ -7,6 +7,7 @@ import { getCalculatedSheet } from '#content/sheet/calculated-sheet';
 import { setCells } from '#content/sheet/cell-edits';
 import { deleteLines, insertLines } from '#content/sheet/line-edits';
 import { FIRST_TAB_ID } from '#content/sheet/sheet-model';
+import { LARGE_SHEET_CELL_COUNT } from '../../../src/screens/sheet/longCalculations';
 import { pressButton, renderOpenItem, typeInto } from '../../support/renderApp';
 import { createTestItem } from '../../support/testData';
 
@@ -55,6 +56,38 @@ function listCells() {
 }
 
 describe('the sheet editor', () => {
+  it('shows a message before it inserts a row into a large sheet', async () => {
+    await openSheet(
+      Object.fromEntries(
+        Array.from({ length: LARGE_SHEET_CELL_COUNT }, (_value, index) => [
+          `A${index + 1}`,
+          String(index + 1),
+        ]),
+      ),
+    );
+    pressCell('A1');
+    await pressButton('Cell actions');
+
+    fireEvent.press(
+      await screen.findByRole('button', { name: 'Add row above' }),
+    );
+
+    expect(screen.getByText('Updating the sheet…')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('A2, 1')).toBeOnTheScreen();
+  });
+
+  it('gives each reference in the formula bar its own colour', async () => {
+    await openSheet({ A1: '=B6/C6' });
+
+    pressCell('A1');
+
+    const getReference = text =>
+      screen.getByText(text, { includeHiddenElements: true });
+    expect(getReference('B6').props.style.color).not.toBe(
+      getReference('C6').props.style.color,
+    );
+  });
+
   it('renders again only the cells that an edit changes', async () => {
     await openSheet({ A1: '4', A2: '1', A3: '=A1/A2', B1: '=A1*2' });
     // React gives a host element a new props object whenever its component renders.

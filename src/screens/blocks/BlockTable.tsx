@@ -20,6 +20,8 @@ export function BlockTable({ rows, sheetTitle }: BlockTableProps) {
   const width =
     MIN_COLUMN_WIDTH *
     rows.reduce((count, row) => Math.max(count, row.length), 0);
+  const isNumberColumn = (columnIndex: number) =>
+    sheetTitle !== undefined && rows[1]?.[columnIndex]?.align === 'right';
   return (
     <View style={styles.frame}>
       {sheetTitle !== undefined && (
@@ -40,6 +42,7 @@ export function BlockTable({ rows, sheetTitle }: BlockTableProps) {
       )}
       <ScrollView
         horizontal
+        tabIndex={0}
         contentContainerStyle={[styles.scrollContent, { width }]}
       >
         <View role="table" style={styles.table}>
@@ -58,7 +61,12 @@ export function BlockTable({ rows, sheetTitle }: BlockTableProps) {
                   <Text
                     selectable
                     style={[
-                      { textAlign: align },
+                      {
+                        textAlign:
+                          rowIndex === 0 && isNumberColumn(columnIndex)
+                            ? 'right'
+                            : align,
+                      },
                       isHeader && styles.headerText,
                     ]}
                   >

@@ -75,7 +75,7 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
     [rows],
   );
   return (
-    <ScrollView horizontal style={styles.grid}>
+    <ScrollView horizontal tabIndex={0} style={styles.grid}>
       <View
         role="table"
         style={{
@@ -98,6 +98,7 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
         </View>
         <RecyclingList
           data={rows}
+          tabIndex={0}
           initialScrollIndex={Math.max(
             0,
             rows.findIndex(hasChanges) - CONTEXT_ROW_COUNT,

@@ -25,27 +25,19 @@ export function ItemHeaderTitle({
   onRename,
 }: ItemHeaderTitleProps) {
   return (
-    <View style={styles.container}>
-      <Pressable
-        role="button"
-        aria-label={`Rename ${item.title}`}
-        hitSlop={subtitle && TITLE_HIT_SLOP}
-        onPress={() => onRename()}
-        style={({ pressed }) => pressed && styles.pressed}
-      >
-        <Text variant="heading" numberOfLines={1}>
-          {item.title}
-        </Text>
-        {!subtitle && <SaveStatusLabel replica={replica} />}
-      </Pressable>
-      {subtitle && (
-        <Pressable
-          role="button"
-          aria-label={subtitle.label}
-          hitSlop={SUBTITLE_HIT_SLOP}
-          onPress={() => subtitle.onPress()}
-          style={({ pressed }) => [styles.subtitle, pressed && styles.pressed]}
-        >
+    <Pressable
+      role="button"
+      aria-label={
+        subtitle ? `${item.title}, ${subtitle.label}` : `Rename ${item.title}`
+      }
+      onPress={() => (subtitle ? subtitle.onPress() : onRename())}
+      style={({ pressed }) => [styles.container, pressed && styles.pressed]}
+    >
+      <Text variant="heading" numberOfLines={1}>
+        {item.title}
+      </Text>
+      {subtitle ? (
+        <View style={styles.subtitle}>
           <Text
             variant="caption"
             color="textMetadata"
@@ -55,20 +47,17 @@ export function ItemHeaderTitle({
             {subtitle.label}
           </Text>
           <Icon name="chevron-down" size={14} color="textMetadata" />
-        </Pressable>
+        </View>
+      ) : (
+        <SaveStatusLabel replica={replica} />
       )}
-    </View>
+    </Pressable>
   );
 }
-
-// The two lines share the header's height, so each target extends away from the other.
-const TITLE_HIT_SLOP = { top: 24 };
-const SUBTITLE_HIT_SLOP = { bottom: 24 };
 
 const styles = StyleSheet.create({
   container: { minHeight: TAP_TARGET_SIZE, justifyContent: 'center' },
   subtitle: {
-    minHeight: 24,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -6,9 +6,14 @@ import {
   createRange,
 } from '#content/formula/address';
 import type { AxisName } from '#content/sheet/axis';
-import { getCalculatedSheet } from '#content/sheet/calculated-sheet';
+import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
 import type { MenuAction } from '../../components/ContextMenu';
 import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonPage } from '../../components/Skeleton';
+import { useGoBack } from '../../hooks/useGoBack';
+import { radii } from '../../theme/layout';
 import type { ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
 import { useItemToolbarClearance } from '../item/ItemToolbar';
@@ -16,6 +21,7 @@ import { CellActionsSheet } from './actions/CellActionsSheet';
 import { FormulaBar } from './formula/FormulaBar';
 import { useCellEditor } from './formula/useCellEditor';
 import { SpreadsheetGrid } from './grid/SpreadsheetGrid';
+import { useCalculatedSheet } from './longCalculations';
 import {
   EmptyTabHint,
   SELECTION_BAR_HEIGHT,
@@ -29,8 +35,25 @@ import { useSheetKeyboard } from './useSheetKeyboard';
 import { useSheetSelection } from './useSheetSelection';
 
 export function SheetEditor(props: ItemEditorProps) {
+  const sheet = useCalculatedSheet(props.replica.doc);
+  const goBack = useGoBack();
+  return sheet ? (
+    <CalculatedSheetEditor sheet={sheet} {...props} />
+  ) : (
+    <Screen
+      background="surfaceEditor"
+      header={<ScreenHeader onBack={goBack} />}
+    >
+      <SkeletonPage />
+    </Screen>
+  );
+}
+
+function CalculatedSheetEditor({
+  sheet,
+  ...props
+}: ItemEditorProps & { sheet: CalculatedSheet }) {
   const { replica } = props;
-  const sheet = getCalculatedSheet(replica.doc);
   const { model } = sheet;
   const undoManager = getUndoManager(model);
   const controls = useSheetSelection(sheet);
@@ -50,6 +73,10 @@ export function SheetEditor(props: ItemEditorProps) {
   });
   const [openSheet, setOpenSheet] = useState<'actions' | 'tabs'>();
   const toolbarClearance = useItemToolbarClearance();
+  // The panel's rounded corners overlap the grid.
+  const overlayHeight = panel.content
+    ? radii.sheet
+    : toolbarClearance + SELECTION_BAR_HEIGHT;
   const scopeId = useId();
   useSharedSelection(replica, model, selection);
   useSheetKeyboard({ ...controls, scopeId, sheet, editor, commands });
@@ -165,11 +192,7 @@ export function SheetEditor(props: ItemEditorProps) {
           revealedCell={selection?.focus}
           hasHandles={!isEditing && !selection?.axisName}
           marks={marks}
-          bottomInset={
-            isEditing || panel.content
-              ? 0
-              : toolbarClearance + SELECTION_BAR_HEIGHT
-          }
+          bottomInset={isEditing ? 0 : overlayHeight}
           onCellPress={position =>
             editor.referToRange(createRange(position)) || editCell(position)
           }

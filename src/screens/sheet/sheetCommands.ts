@@ -24,6 +24,7 @@ import type { SheetModel } from '#content/sheet/sheet-model';
 import { findSortRange, sortRange } from '#content/sheet/sorting';
 import { showToast } from '../../components/Toast';
 import { formatCount } from '../../formatting/formatCount';
+import { runStructuralEdit } from './longCalculations';
 import { runSheetEdit } from './runSheetEdit';
 import type { SelectionControls, SheetSelection } from './useSheetSelection';
 
@@ -67,7 +68,10 @@ export function createSheetCommands(
     /** Returns the text for the system clipboard, or undefined when the range is too large. */
     copyCells({ isCut }: { isCut: boolean }): string | undefined {
       const isCopied = runSheetEdit(() => {
-        lastCopiedRange = copyRange(sheet, tabId, range);
+        lastCopiedRange = {
+          ...copyRange(sheet, tabId, range),
+          cutRange: isCut ? range : undefined,
+        };
       });
       if (isCopied && isCut) {
         clearCells();
@@ -90,27 +94,31 @@ export function createSheetCommands(
 
     insertLines(axisName: AxisName, side: 'before' | 'after') {
       const { index, count } = getLineSpan(range, axisName);
-      runSheetEdit(() =>
-        insertLines(
-          model,
-          tabId,
-          axisName,
-          side === 'before' ? index : index + count,
-          count,
+      runStructuralEdit(model, () =>
+        runSheetEdit(() =>
+          insertLines(
+            model,
+            tabId,
+            axisName,
+            side === 'before' ? index : index + count,
+            count,
+          ),
         ),
       );
     },
 
     deleteLines(axisName: AxisName) {
       const { index, count } = getLineSpan(range, axisName);
-      if (
-        runSheetEdit(() => deleteLines(model, tabId, axisName, index, count))
-      ) {
-        showToast(`Deleted ${formatCount(count, axisName)}`, {
-          label: 'Undo',
-          onPress: () => getUndoManager(model).undo(),
-        });
-      }
+      runStructuralEdit(model, () => {
+        if (
+          runSheetEdit(() => deleteLines(model, tabId, axisName, index, count))
+        ) {
+          showToast(`Deleted ${formatCount(count, axisName)}`, {
+            label: 'Undo',
+            onPress: () => getUndoManager(model).undo(),
+          });
+        }
+      });
     },
 
     resizeColumns(width: number) {
@@ -139,8 +147,10 @@ export function createSheetCommands(
         };
       }
       if (sortedRange && countRangeCells(sortedRange) > 1) {
-        runSheetEdit(() =>
-          sortRange(sheet, tabId, sortedRange, anchor.columnIndex, direction),
+        runStructuralEdit(model, () =>
+          runSheetEdit(() =>
+            sortRange(sheet, tabId, sortedRange, anchor.columnIndex, direction),
+          ),
         );
       } else {
         showToast('Select a cell in the column to sort by.');

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { createRange } from '#content/formula/address';
-import { listFormulaReferences } from '#content/formula/typing';
 import {
   createRangeCursor,
   findCursorRange,
@@ -11,6 +10,7 @@ import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 import { getPresenceColor } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
+import { listColoredReferences } from './formula/referenceColors';
 import type { CellEditor } from './formula/useCellEditor';
 import type { GridMark } from './grid/GridOverlays';
 import type { SheetSelection } from './useSheetSelection';
@@ -82,21 +82,16 @@ export function useGridMarks({
         : [];
     },
   );
-  const referenceColors = [
-    colors.document,
-    colors.deck,
-    ...theme.presenceColors,
-  ];
-  const referenceMarks = listFormulaReferences(draftText)
+  const referenceMarks = listColoredReferences(theme, draftText)
     .filter(
       ({ tabName }) =>
         tabName === null || model.findTabByName(tabName)?.id === tab.id,
     )
-    .map(({ range }, index): GridMark => ({
+    .map(({ range, color }, index): GridMark => ({
       key: `reference-${index}`,
       kind: 'dashedOutline',
       range,
-      color: referenceColors[index % referenceColors.length],
+      color,
     }));
   const draftMarks: GridMark[] =
     address && isModified

@@ -1,23 +1,19 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { formatCellName } from '#content/formula/address';
 import type { CellAddress } from '#content/sheet/sheet-model';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
 import { useBottomInset } from '../../../components/useBottomInset';
-import {
-  MAX_CONTENT_WIDTH,
-  radii,
-  TAP_TARGET_SIZE,
-} from '../../../theme/layout';
+import { MAX_CONTENT_WIDTH, radii } from '../../../theme/layout';
 import type { Theme } from '../../../theme/theme';
-import { useStyles, useTheme } from '../../../theme/ThemeProvider';
-import { typography } from '../../../theme/typography';
+import { useStyles } from '../../../theme/ThemeProvider';
 import { describeCellProblem } from '../displayCell';
 import { offsetAddress } from '../useSheetSelection';
 import { completeFunction, insertOperator } from './formulaDraft';
 import { FormulaHint } from './FormulaHint';
+import { FormulaInput } from './FormulaInput';
 import { OperatorKeys } from './OperatorKeys';
 import type { CellEditor } from './useCellEditor';
 
@@ -47,7 +43,6 @@ function describeEditProblem({
 /** Shown while `editor` has an edit. */
 export function FormulaBar({ editor, onNext, accessory }: FormulaBarProps) {
   const styles = useStyles(createStyles);
-  const { colors, isDark } = useTheme();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const inputRef = useRef<TextInput>(null);
@@ -83,7 +78,7 @@ export function FormulaBar({ editor, onNext, accessory }: FormulaBarProps) {
             {address && (
               <Badge label={formatCellName(address)} tone="spreadsheet" />
             )}
-            <TextInput
+            <FormulaInput
               ref={inputRef}
               aria-label="Value or formula"
               placeholder="Value or =formula"
@@ -100,11 +95,6 @@ export function FormulaBar({ editor, onNext, accessory }: FormulaBarProps) {
               submitBehavior="submit"
               // react-native-web does not read submitBehavior.
               blurOnSubmit={false}
-              keyboardAppearance={isDark ? 'dark' : 'light'}
-              placeholderTextColor={colors.textMetadata}
-              selectionColor={colors.document}
-              maxFontSizeMultiplier={2}
-              style={styles.input}
               onChangeText={editor.typeText}
               onSelectionChange={({ nativeEvent }) =>
                 editor.moveCaret(nativeEvent.selection)
@@ -135,7 +125,6 @@ export function FormulaBar({ editor, onNext, accessory }: FormulaBarProps) {
 }
 
 function createStyles({ colors }: Theme) {
-  const { lineHeight: _lineHeight, ...inputTypography } = typography.body;
   return StyleSheet.create({
     bar: {
       paddingTop: GAP,
@@ -159,14 +148,6 @@ function createStyles({ colors }: Theme) {
       borderWidth: 2,
       borderColor: colors.actionBackground,
       borderRadius: radii.capsule,
-    },
-    input: {
-      ...inputTypography,
-      flex: 1,
-      minWidth: 0,
-      minHeight: TAP_TARGET_SIZE,
-      paddingHorizontal: GAP,
-      color: colors.text,
     },
   });
 }

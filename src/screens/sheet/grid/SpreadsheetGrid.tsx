@@ -139,6 +139,7 @@ export function SpreadsheetGrid({
       <ScrollView
         ref={scroll.verticalRef}
         testID="grid-rows"
+        tabIndex={0}
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={1}
         onScroll={scroll.onVerticalScroll}
@@ -165,6 +166,7 @@ export function SpreadsheetGrid({
           </View>
           <Animated.ScrollView
             ref={scroll.horizontalRef}
+            tabIndex={0}
             horizontal
             bounces={false}
             overScrollMode="never"

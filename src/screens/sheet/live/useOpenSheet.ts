@@ -1,11 +1,9 @@
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
-import {
-  type CalculatedSheet,
-  getCalculatedSheet,
-} from '#content/sheet/calculated-sheet';
+import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
 import { hasErrorCode, hasErrorReason } from '../../../api/errors';
 import { useItem } from '../../../api/items';
 import { useReplica } from '../../../sync/useReplica';
+import { useCalculatedSheet } from '../longCalculations';
 
 export type UnavailableStatus =
   'noAccess' | 'trashed' | 'notCached' | 'removed';
@@ -46,6 +44,9 @@ export function useOpenSheet(itemId: string): OpenSheet {
   const loadStatus = useSyncExternalStore(subscribe, () =>
     replica?.loadStatus.getValue(),
   );
+  const sheet = useCalculatedSheet(
+    loadStatus === 'ready' ? replica?.doc : undefined,
+  );
 
   // Only the item's request tells a trashed sheet from one that the user may not open.
   useEffect(() => {
@@ -59,11 +60,11 @@ export function useOpenSheet(itemId: string): OpenSheet {
       status: hasErrorReason(error, 'item_trashed') ? 'trashed' : 'noAccess',
     };
   }
-  if (replica && loadStatus === 'ready') {
+  if (sheet) {
     return {
       status: 'ready',
       title: item?.title ?? 'Sheet',
-      sheet: getCalculatedSheet(replica.doc),
+      sheet,
     };
   }
   return { status: loadStatus === 'failed' ? 'notCached' : 'loading' };
