@@ -62,18 +62,16 @@ function sendError(
   status: number,
   description: string,
 ): void {
-  response
-    .status(status)
-    .json({
-      error: description,
-      error_code: status,
-      error_description: description,
-    });
+  response.status(status).json({
+    error: description,
+    error_code: status,
+    error_description: description,
+  });
 }
 
 /** Authenticates, throttles and injects failures. */
 function createGuard(state: State): RequestHandler {
-  let [resetSeconds, usedCount] = [0, 0];
+  let [resetSeconds, usedCount, windowLimit] = [0, 0, state.rateLimit];
   return (request, response, next) => {
     response.on('finish', () =>
       state.requests.push({
@@ -82,7 +80,8 @@ function createGuard(state: State): RequestHandler {
       }),
     );
     const { requestCount, windowSeconds } = state.rateLimit;
-    if (Date.now() >= resetSeconds * 1000) {
+    if (Date.now() >= resetSeconds * 1000 || windowLimit !== state.rateLimit) {
+      windowLimit = state.rateLimit;
       [resetSeconds, usedCount] = [
         Math.floor(Date.now() / 1000) + windowSeconds,
         0,

@@ -51,6 +51,7 @@ describe('a zip of ordinary files', () => {
 
     const job = await importZip({
       'Bad.xlsx': 'not a workbook',
+      'Empty.csv': '',
       'Good.md': 'Text',
       'Scan.pdf': '%PDF',
       'photo.png': PNG_BYTES,
@@ -58,6 +59,7 @@ describe('a zip of ordinary files', () => {
 
     expect(job.report).toMatchObject([
       { path: 'Bad.xlsx', status: 'failed', reason: 'The file is damaged.' },
+      { path: 'Empty.csv', status: 'failed', reason: 'The file is empty.' },
       { path: 'Good.md', status: 'imported' },
       { path: 'Scan.pdf', status: 'skipped', reasonCode: 'unsupported' },
       {

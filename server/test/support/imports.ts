@@ -107,7 +107,7 @@ export async function createImportWorkspace(
     readMarkdown: async (itemId: string) =>
       serializeMarkdown(await readItemBlocks(itemId)),
     /** Each item as `Folder/Subfolder/Title`, sorted. */
-    async listItemPaths(user = owner) {
+    listItemPaths: async (user = owner) => {
       const folders = await list('/folders');
       const getPath = folderId => {
         const folder = folders.find(({ id }) => id === folderId);

@@ -71,6 +71,9 @@ export async function readArchiveFile(
   if (!file) {
     throw new ImportError('The file isn’t in the upload.');
   }
+  if (file.byteCount === 0) {
+    throw new ImportError('The file is empty.');
+  }
   if (file.byteCount > MAX_FILE_MEGABYTES * 1024 ** 2) {
     throw new ImportError(`The file is larger than ${MAX_FILE_MEGABYTES} MB.`);
   }

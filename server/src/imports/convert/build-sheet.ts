@@ -15,10 +15,15 @@ import {
   importTabs,
 } from '../../content/sheet/import-tabs.ts';
 import { insertLines } from '../../content/sheet/line-edits.ts';
+import { getCalculatedSheet } from '../../content/sheet/calculated-sheet.ts';
+import { formatCellName } from '../../content/formula/address.ts';
 import { getSheetModel } from '../../content/sheet/sheet-model.ts';
 import { truncateText } from '../../content/text.ts';
 import type { Anchor, ParsedTab } from './parsed-content.ts';
 import { adaptTitle, createUniqueName, formatCount } from './text.ts';
+
+const RELATIVE_TOLERANCE = 1e-9;
+const NAMED_CELL_COUNT = 5;
 
 export interface BuiltSheet {
   state: Uint8Array;
@@ -57,6 +62,8 @@ export function buildSheet(
       `Sheaf can’t calculate ${formatCount(unsupportedFormulaCount, 'formula')}; each is marked and shows its last value.`,
     );
   }
+
+  noteChangedResults(doc, tabs, notes);
 
   const model = getSheetModel(doc);
   const anchors: BuiltSheet['anchors'] = new Map();
@@ -131,4 +138,42 @@ function adaptCell(cell: ImportedCell, notes: Set<string>): ImportedCell {
     );
   }
   return { ...cell, raw };
+}
+
+/** A result changes when the stored one was out of date, or depends on the day. */
+function noteChangedResults(
+  doc: Y.Doc,
+  tabs: ParsedTab[],
+  notes: Set<string>,
+): void {
+  const cellNames = getSheetModel(doc)
+    .listTabs()
+    .flatMap(({ id: tabId, name }, index) =>
+      (tabs[index].hasExactResults ? tabs[index].cells : []).flatMap(cell => {
+        if (cell.cachedValue === undefined) {
+          return [];
+        }
+        const { value, error } = getCalculatedSheet(doc).getCell({
+          ...cell,
+          tabId,
+        });
+        const { cachedValue } = cell;
+        const isEqual =
+          typeof value === 'number' && typeof cachedValue === 'number'
+            ? Math.abs(value - cachedValue) <=
+              RELATIVE_TOLERANCE * Math.max(1, Math.abs(value))
+            : error
+              ? String(cachedValue).startsWith(error.label)
+              : (value ?? '') === cachedValue;
+        return isEqual ? [] : `${name}!${formatCellName(cell)}`;
+      }),
+    );
+  if (cellNames.length > 0) {
+    const list =
+      cellNames.slice(0, NAMED_CELL_COUNT).join(', ') +
+      (cellNames.length > NAMED_CELL_COUNT ? ' and more' : '');
+    notes.add(
+      `Calculated again, ${formatCount(cellNames.length, 'formula')} gave another result than the file had stored: ${list}.`,
+    );
+  }
 }

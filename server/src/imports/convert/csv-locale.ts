@@ -5,6 +5,8 @@ import { convertTextToRaw } from './cell-text.ts';
 
 const AMOUNT_PARTS =
   /^([-−+(]?[$€£¥]?\s?[-−]?)(\d[\d.,'’\s]{0,30}?)(\s?[%$€£¥]?\)?)$/;
+/** As accounting systems write a negative amount. */
+const TRAILING_MINUS = /^([\d.,]{1,30}[.,]\d+)-$/;
 const COMMA_DECIMAL = /^(?:0|[1-9]\d*|[1-9]\d{0,2}(?:[.\s]\d{3})+)(?:,\d+)?$/;
 const POINT_DECIMAL =
   /^(?:0|[1-9]\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.\d+)?$/;
@@ -53,7 +55,8 @@ export class CsvLocale {
   }
 
   private readAmount(cell: ImportedCell): string | undefined {
-    const [, prefix, digits, suffix] = AMOUNT_PARTS.exec(cell.raw.trim()) ?? [];
+    const [, prefix, digits, suffix] =
+      AMOUNT_PARTS.exec(cell.raw.trim().replace(TRAILING_MINUS, '-$1')) ?? [];
     if (digits === undefined || /^\d+$/.test(digits)) {
       return undefined;
     }

@@ -19,7 +19,10 @@ const QUOTED_TEXT_FORMULA = /^="([^"]*)"$/;
 export function parseCsv(source: string): ParsedContent {
   const text = source.replace(/\r\n?/g, '\n');
   const delimiter = DELIMITER_HINT.exec(text)?.[1] ?? detectDelimiter(text);
-  const rows = readRows(text.replace(DELIMITER_HINT, ''), delimiter);
+  const rows = readRows(
+    text.replace(DELIMITER_HINT, ''),
+    isAlwaysSpaced(text, delimiter) ? `${delimiter} ` : delimiter,
+  );
   const locale = new CsvLocale(rows, delimiter);
   const cells = rows.flatMap((row, rowIndex) =>
     row.flatMap((raw, columnIndex) =>
@@ -54,15 +57,10 @@ function readCell(cell: ImportedCell, locale: CsvLocale): ImportedCell {
 function readRows(text: string, delimiter: string): string[][] {
   const rows: string[][] = [];
   let filledCount = 0;
-  // Most programs write tab-separated text without quoting.
-  const isQuoted =
-    delimiter !== '\t' ||
-    Papa.parse(text, { delimiter, preview: SAMPLE_ROW_COUNT }).errors.length ===
-      0;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    fastMode: !isQuoted,
+    fastMode: isUnquoted(text, delimiter),
     step: ({ data: row, errors }) => {
       if (errors.length > 0) {
         throw new ImportError(
@@ -88,6 +86,7 @@ function readRows(text: string, delimiter: string): string[][] {
 function detectDelimiter(text: string): string {
   const scores = DELIMITERS.map(delimiter => {
     const { data, errors } = Papa.parse<string[]>(text, {
+      fastMode: isUnquoted(text, delimiter),
       delimiter,
       preview: SAMPLE_ROW_COUNT,
       skipEmptyLines: 'greedy',
@@ -104,4 +103,18 @@ function detectDelimiter(text: string): string {
   });
   const bestScore = Math.max(...scores);
   return bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : ',';
+}
+
+/** Many programs write tab-separated text without quoting, so that a quotation mark is data. */
+function isUnquoted(text: string, delimiter: string): boolean {
+  return (
+    delimiter === '\t' &&
+    Papa.parse(text, { delimiter, preview: SAMPLE_ROW_COUNT }).errors.length > 0
+  );
+}
+
+/** As in a file typed by hand, where the space would hide a field's opening quotation mark. */
+function isAlwaysSpaced(text: string, delimiter: string): boolean {
+  const unquotedText = text.replace(/"[^"]*"/g, 'x');
+  return !unquotedText.replaceAll(`${delimiter} `, '').includes(delimiter);
 }

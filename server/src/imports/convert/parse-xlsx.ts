@@ -16,7 +16,7 @@ const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
 const POINTS_PER_CHARACTER = 7;
 const CELL_PADDING_POINTS = 5;
-/** Shown for a formula that Sheaf cannot evaluate when the file has no value for it. */
+/** Shown for a formula that Sheaf cannot evaluate when the file stores no results, as Quip's export. */
 const MISSING_VALUE = '#N/A';
 /** Strings, which stay, or the prefix that Excel gives its newer functions. */
 const FUNCTION_PREFIX = /("[^"]*")|_xl(?:fn|ws)\./g;
@@ -51,6 +51,17 @@ export async function parseXlsx(bytes: Buffer): Promise<ParsedContent> {
   content.tabs = workbook.worksheets.map(worksheet =>
     readWorksheet(worksheet, content),
   );
+  // The library reads an empty result and a missing one alike.
+  const formulaCells = content.tabs
+    .flatMap(tab => tab.cells)
+    .filter(cell => cell.cachedValue !== undefined);
+  if (formulaCells.every(cell => cell.cachedValue === '')) {
+    for (const cell of formulaCells) {
+      cell.cachedValue = MISSING_VALUE;
+    }
+  } else {
+    content.tabs = content.tabs.map(tab => ({ ...tab, hasExactResults: true }));
+  }
   return content;
 }
 
@@ -116,7 +127,7 @@ function readCell(
     return {
       ...format,
       raw: `=${cell.formula.replace(FUNCTION_PREFIX, '$1')}`,
-      cachedValue: readValue(cell.result) ?? MISSING_VALUE,
+      cachedValue: readValue(cell.result) ?? '',
     };
   }
   const value = readValue(cell.value) ?? null;

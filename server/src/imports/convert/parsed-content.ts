@@ -25,6 +25,8 @@ export interface ParsedTab extends ImportedTab {
   headerTexts?: string[];
   /** By source id. */
   anchorPositions?: Map<string, CellPosition>;
+  /** Each `cachedValue` is the source's unrounded result. */
+  hasExactResults?: boolean;
   /** The table block that a live table of this tab replaces. */
   tableBlockId?: string;
 }
