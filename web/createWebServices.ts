@@ -7,6 +7,8 @@ import { browserKeyboard } from './browserKeyboard';
 import { unavailableBilling } from '../src/services/Billing';
 import { webPasskeys } from './webPasskeys';
 import { webFileCache } from './webFileCache';
+import { webFilePicker } from './webFilePicker';
+import { webFileTransfer } from './webFileTransfer';
 import { webImagePicker } from './webImagePicker';
 
 const TOKEN_KEY = 'sheaf.token';
@@ -34,6 +36,8 @@ export function createWebServices(serverUrl: string): Services {
     billing: unavailableBilling,
     passkeys: webPasskeys,
     imagePicker: webImagePicker,
+    filePicker: webFilePicker,
+    fileTransfer: webFileTransfer,
     fileCache: webFileCache,
     hideLaunchScreen: async () => undefined,
   };

@@ -51,6 +51,11 @@ export function createTestServices(overrides = {}) {
       getAssertion: jest.fn(),
     },
     imagePicker: { pickImage: jest.fn(async () => null) },
+    filePicker: { pickFile: jest.fn(async () => null) },
+    fileTransfer: {
+      uploadForm: jest.fn(),
+      saveDownload: jest.fn(async () => ({ status: 200, body: '' })),
+    },
     fileCache: {
       findFile: async () => undefined,
       downloadFile: jest.fn(async () => ({ status: 200, body: '' })),

@@ -5,6 +5,8 @@ import type { Push } from './Push';
 import type { Billing } from './Billing';
 import type { Passkeys } from './Passkeys';
 import type { FileCache } from './FileCache';
+import type { FilePicker } from './FilePicker';
+import type { FileTransfer } from './FileTransfer';
 import type { ImagePicker } from './ImagePicker';
 
 export interface TokenStore {
@@ -35,6 +37,8 @@ export interface Services {
   billing: Billing;
   passkeys: Passkeys;
   imagePicker: ImagePicker;
+  filePicker: FilePicker;
+  fileTransfer: FileTransfer;
   fileCache: FileCache;
   hideLaunchScreen(): Promise<void>;
 }

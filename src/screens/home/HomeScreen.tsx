@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CreateButton } from '../../components/CreateButton';
@@ -8,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { useTabBarClearance } from '../../components/useBottomInset';
+import { useIsAdmin } from '../../hooks/useIsAdmin';
 import { gutters } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { ContentList } from './ContentList';
@@ -46,6 +48,8 @@ interface HomeContentProps {
 }
 
 function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const { content, isEmpty, isError, refetch, fetchNextPage } =
     useFolderContent(null);
   const sections = (
@@ -81,6 +85,14 @@ function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
             onPress={onCreateDocument}
             style={styles.action}
           />
+          {isAdmin && (
+            <Button
+              label="Import"
+              icon="download-outline"
+              variant="outline"
+              onPress={() => navigation.navigate('Import')}
+            />
+          )}
         </EmptyState>
       </ScrollView>
     );

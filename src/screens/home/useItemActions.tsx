@@ -12,6 +12,7 @@ import type { MenuAction } from '../../components/ContextMenu';
 import { TextPromptSheet } from '../../components/TextPromptSheet';
 import { showToast } from '../../components/Toast';
 import { useCreateDeckAction } from '../deck/useCreateDeckAction';
+import { ExportItemSheet } from '../exports/ExportItemSheet';
 import { ShareSheet } from '../share/ShareSheet';
 import { useFavoriteAction } from './FavoriteButton';
 import { MoveSheet } from './MoveSheet';
@@ -35,7 +36,7 @@ export function useItemActions(
 ) {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<
-    'rename' | 'move' | 'share' | 'discard'
+    'rename' | 'move' | 'share' | 'export' | 'discard'
   >();
   const updateItem = useUpdateItem();
   const duplicateItem = useDuplicateItem();
@@ -87,6 +88,11 @@ export function useItemActions(
     { label: 'Duplicate', icon: 'copy-outline', onPress: createCopy },
     { label: 'Share', icon: 'share-outline', onPress: openShare },
     ...(item.type === 'doc' ? [createDeckAction] : []),
+    {
+      label: 'Export',
+      icon: 'download-outline',
+      onPress: () => setOpenSheet('export'),
+    },
     ...extraActions,
     {
       label: 'Delete',
@@ -120,6 +126,9 @@ export function useItemActions(
         />
       )}
       {openSheet === 'share' && <ShareSheet item={item} onClose={closeSheet} />}
+      {openSheet === 'export' && (
+        <ExportItemSheet item={item} onClose={closeSheet} />
+      )}
       {openSheet === 'discard' && discardPendingItem && (
         <ConfirmSheet
           title={`Delete ${quoteTitle(item.title)}?`}

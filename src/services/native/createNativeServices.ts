@@ -11,6 +11,8 @@ import { unavailablePush } from '../Push';
 import { unavailableBilling } from '../Billing';
 import { nativePasskeys } from './nativePasskeys';
 import { nativeFileCache } from './nativeFileCache';
+import { nativeFilePicker } from './nativeFilePicker';
+import { nativeFileTransfer } from './nativeFileTransfer';
 import { nativeImagePicker } from './nativeImagePicker';
 
 export function createNativeServices(serverUrl: string): Services {
@@ -40,6 +42,8 @@ export function createNativeServices(serverUrl: string): Services {
     billing: unavailableBilling,
     passkeys: nativePasskeys,
     imagePicker: nativeImagePicker,
+    filePicker: nativeFilePicker,
+    fileTransfer: nativeFileTransfer,
     fileCache: nativeFileCache,
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
   };

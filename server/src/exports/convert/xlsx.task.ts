@@ -1,0 +1,114 @@
+import ExcelJS, { type CellValue, type Worksheet } from '@protobi/exceljs';
+import { WHOLE_GRID } from '../../content/formula/address.ts';
+import { isFormula } from '../../content/formula/input.ts';
+import {
+  type CalculatedSheet,
+  getCalculatedSheet,
+} from '../../content/sheet/calculated-sheet.ts';
+import { getColumnWidth } from '../../content/sheet/line-edits.ts';
+import {
+  getDisplayFormat,
+  type SheetCell,
+} from '../../content/sheet/sheet-cell.ts';
+import { sanitizeText } from '../../content/text.ts';
+import { createDocFromState } from '../../content/yjs-state.ts';
+import { defineWorkerTask } from '../../workers/worker-task.ts';
+import { UniqueNames } from '../unique-names.ts';
+import { convertToExcelFormula, EXCEL_ERRORS } from './excel-formulas.ts';
+
+const MAX_WORKSHEET_NAME_LENGTH = 31;
+const RESERVED_WORKSHEET_NAME = 'History';
+/** Excel measures a column in characters of its default font. */
+const CHARACTER_WIDTH = 7;
+const COLUMN_PADDING = 5;
+
+export async function writeXlsx({
+  title,
+  state,
+}: {
+  title: string;
+  state: Uint8Array;
+}): Promise<Uint8Array> {
+  const sheet = getCalculatedSheet(createDocFromState(state));
+  const workbook = new ExcelJS.Workbook();
+  workbook.title = title;
+  workbook.creator = 'Sheaf';
+  const uniqueNames = new UniqueNames(createWorksheetName);
+  uniqueNames.claimName(RESERVED_WORKSHEET_NAME);
+  const tabs = sheet.model
+    .listTabs()
+    .map(tab => ({
+      ...tab,
+      worksheet: workbook.addWorksheet(uniqueNames.claimName(tab.name)),
+    }));
+  const tabNames = new Map(
+    tabs.map(({ name, worksheet }) => [name.toLowerCase(), worksheet.name]),
+  );
+  for (const { id, worksheet } of tabs) {
+    fillWorksheet(worksheet, sheet, id, tabNames);
+  }
+  return new Uint8Array(await workbook.xlsx.writeBuffer());
+}
+
+export const writeXlsxTask = defineWorkerTask(import.meta.url, writeXlsx);
+
+function createWorksheetName(tabName: string, suffix: string): string {
+  const name = tabName
+    .replace(/[*?:\\/[\]\p{Cc}]/gu, ' ')
+    .slice(0, MAX_WORKSHEET_NAME_LENGTH - suffix.length);
+  return (sanitizeText(name).replace(/^[' ]+|[' ]+$/g, '') || 'Sheet') + suffix;
+}
+
+function fillWorksheet(
+  worksheet: Worksheet,
+  sheet: CalculatedSheet,
+  tabId: string,
+  tabNames: Map<string, string>,
+): void {
+  const { model } = sheet;
+  for (
+    let columnIndex = 0;
+    columnIndex < sheet.getUsedSize(tabId).columnCount;
+    columnIndex++
+  ) {
+    worksheet.getColumn(columnIndex + 1).width =
+      (getColumnWidth(model, tabId, columnIndex) - COLUMN_PADDING) /
+      CHARACTER_WIDTH;
+  }
+  const keys = new Set(
+    model.cellMaps.flatMap(map => model.listKeys(map, tabId, WHOLE_GRID)),
+  );
+  for (const address of [...keys].flatMap(key => model.findCell(key) ?? [])) {
+    const cell = sheet.getCell(address);
+    const target = worksheet.getCell(
+      address.rowIndex + 1,
+      address.columnIndex + 1,
+    );
+    const numberFormat = getDisplayFormat(cell);
+    target.value = convertToCellValue(cell, tabNames);
+    if (numberFormat) {
+      target.numFmt = numberFormat;
+    }
+    if (cell.isBold) {
+      target.font = { name: 'Calibri', size: 11, bold: true };
+    }
+  }
+}
+
+/** A string is stored with the type of text, so no spreadsheet program evaluates it. */
+function convertToCellValue(
+  cell: SheetCell,
+  tabNames: Map<string, string>,
+): CellValue {
+  const result = cell.error
+    ? { error: EXCEL_ERRORS[cell.error.code] }
+    : cell.value;
+  const formula = convertToExcelFormula(cell, tabNames);
+  if (formula !== null) {
+    return { formula, result: result ?? undefined };
+  }
+  if (isFormula(cell.raw)) {
+    return cell.hasImportedValue ? result : cell.raw;
+  }
+  return result;
+}

@@ -1,0 +1,324 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { insertSlides } from '../../src/content/deck/slide-edits.ts';
+import { importTabs } from '../../src/content/sheet/import-tabs.ts';
+import {
+  appendImage,
+  createDocument,
+  createSheet,
+  editItemDoc,
+  exportItem,
+  formatLiveTable,
+  appendMarkdown,
+  readSheet,
+  readWorkbook,
+} from '../support/exports.ts';
+import { createTestItem, createTestWorkspace } from '../support/factories.ts';
+import { PNG_BYTES } from '../support/imports.ts';
+import { useTestServer } from '../support/test-server.ts';
+
+const server = useTestServer();
+const RESTRICTED = { visibility: 'restricted' };
+const FORMULA_LIKE_TEXTS = [
+  '=1+1',
+  '+49 30 1234 x5',
+  '-sum',
+  '@home',
+  ' =1+1',
+  '=A1\nsecond line',
+];
+
+let owner, member, workspace;
+beforeAll(async () => {
+  ({ owner, member, workspace } = await createTestWorkspace(server, {
+    plan: 'team',
+  }));
+});
+
+async function exportText(client, item, format = 'md') {
+  return (await exportItem(client, item, format)).toString();
+}
+
+function createTextColumn(texts: string[]) {
+  return createSheet(
+    owner,
+    workspace,
+    Object.fromEntries(
+      texts.map((text, index) => [`A${index + 1}`, `'${text}`]),
+    ),
+  );
+}
+
+async function createSheetWithTabs(tabs: Record<string, string>) {
+  const sheet = await createTestItem(owner, workspace, { type: 'sheet' });
+  await editItemDoc(server, owner, sheet, doc =>
+    importTabs(
+      doc,
+      Object.entries(tabs).map(([name, raw]) => ({
+        name,
+        cells: [{ rowIndex: 0, columnIndex: 0, raw }],
+      })),
+    ),
+  );
+  return sheet;
+}
+
+describe('exporting an item', () => {
+  it('hides an item that the caller may not read', async () => {
+    const item = await createTestItem(owner, workspace, RESTRICTED);
+
+    expect(
+      (await member.get(`/items/${item.id}/export?format=md`)).status,
+    ).toBe(404);
+  });
+
+  it.each([
+    ['doc', 'csv'],
+    ['sheet', 'md'],
+    ['doc', 'pdf'],
+  ])('refuses a %s as %s', async (type, format) => {
+    const item = await createTestItem(owner, workspace, { type });
+
+    expect(
+      (await owner.get(`/items/${item.id}/export?format=${format}`)).status,
+    ).toBe(400);
+  });
+
+  it.each([
+    ['../a"; filename="b.exe', 'attachment; filename="a ; filename= b.exe.md"'],
+    [
+      '計画',
+      `attachment; filename="??.md"; filename*=UTF-8''%E8%A8%88%E7%94%BB.md`,
+    ],
+  ])(
+    'keeps the title %j inside the file name',
+    async (title, expectedHeader) => {
+      const item = await createTestItem(owner, workspace, { title });
+
+      const response = await owner.get(`/items/${item.id}/export?format=md`);
+
+      expect(response.headers['content-disposition']).toBe(expectedHeader);
+    },
+  );
+});
+
+describe('Markdown', () => {
+  it('begins with the title and omits blank paragraphs', async () => {
+    const item = await createDocument(
+      owner,
+      workspace,
+      '## Steps\n\n<p></p>\n\n- [x] **Pack**&#32;',
+    );
+
+    expect(await exportText(member, item)).toBe(
+      '# Plan\n\n## Steps\n\n- [x] **Pack**\n',
+    );
+  });
+
+  it('names mentioned people and links only the items that the caller may read', async () => {
+    const visible = await createTestItem(owner, workspace, { title: 'Rota' });
+    const hidden = await createTestItem(owner, workspace, {
+      title: 'Salaries',
+      ...RESTRICTED,
+    });
+    const item = await createDocument(
+      owner,
+      workspace,
+      `<@${member.id}>: <#${visible.id}>, <#${hidden.id}>`,
+    );
+
+    expect(await exportText(member, item)).toBe(
+      `# Plan\n\n@Sam Okafor: [Rota](http://localhost/app/items/${visible.id}), No access\n`,
+    );
+  });
+
+  it('writes the values of a live table', async () => {
+    const sheet = await createSheet(owner, workspace, {
+      A1: 'Item',
+      B1: 'Cost',
+      A2: 'Vans',
+      B2: '=6*7',
+    });
+    const item = await createDocument(
+      owner,
+      workspace,
+      formatLiveTable(sheet, 'A1:B2'),
+    );
+
+    expect(await exportText(member, item)).toContain(
+      '| Item | Cost |\n| --- | --- |\n| Vans | 42 |\n\nCells A1:B2 of [Budget]',
+    );
+  });
+
+  it('omits a live table whose sheet the caller may not read', async () => {
+    const sheet = await createSheet(
+      owner,
+      workspace,
+      { A1: 'Secret' },
+      RESTRICTED,
+    );
+    const item = await createDocument(
+      owner,
+      workspace,
+      formatLiveTable(sheet, 'A1:B2'),
+    );
+
+    expect(await exportText(member, item)).toBe(
+      '# Plan\n\n*Live table: no access*\n',
+    );
+  });
+
+  it('embeds images after the text', async () => {
+    const item = await createTestItem(owner, workspace);
+    await appendImage(owner, item);
+
+    expect(await exportText(member, item)).toBe(
+      `# Plan\n\n![Floor plan][image1]\n\n[image1]: data:image/png;base64,${PNG_BYTES.toString('base64')}\n`,
+    );
+  });
+
+  it('omits an image that only a hidden item holds', async () => {
+    const image = await appendImage(
+      owner,
+      await createTestItem(owner, workspace, RESTRICTED),
+    );
+    const item = await createDocument(
+      member,
+      workspace,
+      `![](sheaf:image/${image.id})`,
+    );
+
+    expect(await exportText(member, item)).toBe(
+      '# Plan\n\n*Image not available*\n',
+    );
+  });
+
+  it('separates the slides of a deck and omits hidden sources', async () => {
+    const deck = await createTestItem(owner, workspace, {
+      type: 'deck',
+      title: 'Review',
+    });
+    for (const [markdown, fields] of [
+      ['## Goals', {}],
+      ['Secret', RESTRICTED],
+    ] as const) {
+      const source = await createTestItem(owner, workspace, fields);
+      const { body } = await appendMarkdown(owner, source, markdown);
+      await editItemDoc(server, owner, deck, doc =>
+        insertSlides(doc, [
+          [{ itemId: source.id, blockId: body.blocks[0].id }],
+        ]),
+      );
+    }
+
+    expect(await exportText(member, deck)).toBe(
+      '# Review\n\n---\n\n## Goals\n\n---\n\n*No access*\n',
+    );
+  });
+});
+
+describe('CSV', () => {
+  it('holds unrounded values, ISO dates and quoted text', async () => {
+    const sheet = await createSheet(owner, workspace, {
+      A1: 'Café, "Nord"',
+      C1: '-12.345%',
+      A2: '3/14/2027',
+      B2: '=0.1+0.2',
+      C2: '9:30',
+    });
+
+    expect(await exportText(member, sheet, 'csv')).toBe(
+      '\uFEFF"Café, ""Nord""",,-0.12345\r\n2027-03-14,0.3,09:30:00',
+    );
+  });
+
+  it('marks text that a spreadsheet program would evaluate', async () => {
+    const sheet = await createTextColumn(FORMULA_LIKE_TEXTS);
+
+    expect(await exportText(member, sheet, 'csv')).toBe(
+      `\uFEFF${FORMULA_LIKE_TEXTS.map(text => `"'${text}"`).join('\r\n')}`,
+    );
+  });
+
+  it('holds the requested tab', async () => {
+    const sheet = await createSheetWithTabs({ First: 'one', Second: 'two' });
+    const [, tab] = (await readSheet(server, sheet.id)).model.listTabs();
+
+    expect(await exportText(member, sheet, `csv&tabId=${tab.id}`)).toBe(
+      '\uFEFFtwo',
+    );
+  });
+
+  it('refuses a used range of billions of blank fields', async () => {
+    const sheet = await createSheet(owner, workspace, { XFD1000000: 'far' });
+
+    const response = await owner.get(`/items/${sheet.id}/export?format=csv`);
+
+    expect(response.body.reason).toBe('csv_too_large');
+  });
+});
+
+describe('xlsx', () => {
+  async function exportWorksheets(sheet) {
+    return (await readWorkbook(await exportItem(member, sheet, 'xlsx')))
+      .worksheets;
+  }
+
+  it.each([
+    ['=SUM(A1:A2)', 'SUM(A1:A2)', 5],
+    ['=A1 × A2', 'A1 * A2', 6],
+    ['=IF(A1>1;“yes”;“no”', 'IF(A1>1,"yes","no")', 'yes'],
+    ['=concat(A1,"x")', '_xlfn.CONCAT(A1,"x")', '2x'],
+    ['=SUM({1,2;3,4})', 'SUM({1,2;3,4})', 10],
+    ['=A1/0', 'A1/0', { error: '#DIV/0!' }],
+  ])(
+    'writes %s in Excel’s syntax with its result',
+    async (raw, formula, result) => {
+      const [worksheet] = await exportWorksheets(
+        await createSheet(owner, workspace, { A1: '2', A2: '3', B1: raw }),
+      );
+
+      expect(worksheet.getCell('B1').value).toEqual({ formula, result });
+    },
+  );
+
+  it('stores text that looks like a formula as text', async () => {
+    const [worksheet] = await exportWorksheets(
+      await createTextColumn(FORMULA_LIKE_TEXTS),
+    );
+
+    expect(worksheet.getColumn('A').values.slice(1)).toEqual(
+      FORMULA_LIKE_TEXTS,
+    );
+  });
+
+  it.each(['=note|draft', '=IFERROR(UNKNOWN(1),2)'])(
+    'stores %s, which Sheaf does not understand, as text',
+    async raw => {
+      const [worksheet] = await exportWorksheets(
+        await createSheet(owner, workspace, { A1: raw }),
+      );
+
+      expect(worksheet.getCell('A1').value).toBe(raw);
+    },
+  );
+
+  it('renames the tabs that Excel refuses, in formulas too', async () => {
+    const longName = 'Deliveries to the northern depot';
+    const sheet = await createSheetWithTabs({
+      'Q1/Q2': '1',
+      History: "='Q1/Q2'!A1",
+      [`${longName} A`]: '3',
+      [`${longName} B`]: '4',
+    });
+
+    const worksheets = await exportWorksheets(sheet);
+
+    expect(worksheets.map(({ name }) => name)).toEqual([
+      'Q1 Q2',
+      'History (2)',
+      'Deliveries to the northern depo',
+      'Deliveries to the northern (2)',
+    ]);
+    expect(worksheets[1].getCell('A1').formula).toBe("'Q1 Q2'!A1");
+  });
+});

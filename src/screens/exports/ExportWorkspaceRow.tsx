@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { createWorkspaceExport, useSaveExport } from '../../api/exports';
+import type { Workspace } from '../../api/types';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useHasUnsyncedWork } from '../../session/unsyncedHooks';
+import { type ExportOption, ExportOptions } from './ExportOptions';
+
+export function ExportWorkspaceRow({ workspace }: { workspace: Workspace }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title="Export"
+        icon="archive-outline"
+        hasChevron
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ExportWorkspaceSheet
+          workspace={workspace}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ExportWorkspaceSheet({
+  workspace,
+  onClose,
+}: {
+  workspace: Workspace;
+  onClose(): void;
+}) {
+  const saveExport = useSaveExport();
+  const hasUnsyncedChanges = useHasUnsyncedWork();
+  const option: ExportOption = {
+    icon: 'archive-outline',
+    title: 'Save as a .zip file',
+    subtitle: 'Markdown, Excel and image files',
+    request: createWorkspaceExport(workspace),
+  };
+  return (
+    <BottomSheet title="Export" subtitle={workspace.name} onClose={onClose}>
+      <Text color="textMetadata" style={styles.description}>
+        Take a copy of every doc, sheet and deck you can open, with comments and
+        chat history. It includes your own direct messages and private items, so
+        share it with care.
+      </Text>
+      <ExportOptions
+        options={[option]}
+        saveExport={saveExport}
+        hasUnsyncedChanges={hasUnsyncedChanges}
+        onSaved={onClose}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { paddingHorizontal: 4, paddingBottom: 4 },
+});

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { type ImportJob, useCancelImport } from '../../api/imports';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ListRow } from '../../components/ListRow';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { Text } from '../../components/Text';
+import { countHandledEntries, formatJobProgress } from './describeImport';
+import { EntryTile } from './EntryTile';
+import { importStyles } from './importStyles';
+import { JobCounts } from './JobCounts';
+import { ProgressRing } from './ProgressRing';
+import { RateLimitNotice } from './RateLimitNotice';
+
+export function ImportProgress({
+  job,
+  onOpenHome,
+}: {
+  job: ImportJob;
+  onOpenHome(): void;
+}) {
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  return (
+    <>
+      <ScrollView contentContainerStyle={importStyles.content}>
+        <ProgressRing
+          fraction={job.total ? countHandledEntries(job) / job.total : 0}
+          caption={formatJobProgress(job) ?? 'Getting ready'}
+          title="Importing your work"
+          sourceName={job.sourceName}
+        />
+        <View style={importStyles.stack}>
+          <JobCounts job={job} />
+          {job.waitingUntil && (
+            <RateLimitNotice
+              key={job.waitingUntil}
+              waitingUntil={job.waitingUntil}
+            />
+          )}
+          {!job.waitingUntil && job.current && (
+            <Card>
+              <ListRow
+                title={job.current.title}
+                subtitle="Importing now"
+                leading={<EntryTile type={job.current.type} />}
+              />
+            </Card>
+          )}
+        </View>
+      </ScrollView>
+      <ScreenFooter>
+        <Text variant="secondary" color="textMetadata" isCentered>
+          The import keeps going if you leave.
+        </Text>
+        <Button label="Back to Home" variant="outline" onPress={onOpenHome} />
+        <Button
+          label="Cancel import"
+          variant="plain"
+          isSmall
+          onPress={() => setIsConfirmingCancel(true)}
+        />
+      </ScreenFooter>
+      {isConfirmingCancel && (
+        <CancelSheet
+          jobId={job.id}
+          onClose={() => setIsConfirmingCancel(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** ConfirmSheet's own Cancel button would be ambiguous here. */
+function CancelSheet({ jobId, onClose }: { jobId: string; onClose(): void }) {
+  const cancelImport = useCancelImport(jobId);
+  return (
+    <BottomSheet title="Cancel this import?" onClose={onClose}>
+      <Text color="textMetadata" style={importStyles.sheetMessage}>
+        What’s already imported stays. Import again later to bring the rest,
+        without duplicates.
+      </Text>
+      <Button
+        label="Stop importing"
+        variant="destructive"
+        isPending={cancelImport.isPending}
+        onPress={() => cancelImport.mutate(undefined, { onSettled: onClose })}
+      />
+      <Button label="Keep going" variant="outline" onPress={onClose} />
+    </BottomSheet>
+  );
+}

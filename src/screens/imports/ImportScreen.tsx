@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Illustration } from '../../components/Illustration';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { IconTile } from '../../components/Tile';
+import { showToast } from '../../components/Toast';
+import { useBottomInset } from '../../components/useBottomInset';
+import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
+import { useGoBack } from '../../hooks/useGoBack';
+import type { PickedFile } from '../../services/FilePicker';
+import { useServices } from '../../services/ServicesContext';
+import { importStyles } from './importStyles';
+import { JobSections } from './JobSections';
+import { UploadStep } from './UploadStep';
+
+export function ImportScreen() {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const workspace = useCurrentWorkspace();
+  const { filePicker } = useServices();
+  const [file, setFile] = useState<PickedFile>();
+
+  function chooseFile() {
+    filePicker.pickFile().then(
+      pickedFile => pickedFile && setFile(pickedFile),
+      () => showToast('Couldn’t open that file. Try another one.'),
+    );
+  }
+
+  if (file) {
+    return (
+      <UploadStep
+        key={file.uri}
+        file={file}
+        onChooseFile={chooseFile}
+        onBack={() => setFile(undefined)}
+        onStarted={jobId => {
+          navigation.navigate('ImportJob', { jobId });
+          setFile(undefined);
+        }}
+      />
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title="Import" onBack={goBack} />}>
+      {workspace?.role === 'member' ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Only admins can import"
+          message={`Ask the owner of ${workspace.name} to bring your work over.`}
+        />
+      ) : (
+        <Sources onChooseFile={chooseFile} />
+      )}
+    </Screen>
+  );
+}
+
+function Sources({ onChooseFile }: { onChooseFile(): void }) {
+  const navigation = useNavigation();
+  const paddingBottom = useBottomInset();
+  return (
+    <ScrollView
+      contentContainerStyle={[importStyles.content, { paddingBottom }]}
+    >
+      <View style={importStyles.introduction}>
+        <Illustration icon="download-outline" tone="document" />
+        <Text variant="title" role="heading" isCentered>
+          Bring your work with you
+        </Text>
+        <Text color="textMetadata" isCentered>
+          Move docs, sheets and folders over from Quip or your files, on any
+          plan.
+        </Text>
+      </View>
+      <Card>
+        <ListRow
+          title="Upload an export"
+          subtitle="A .zip, or one doc or sheet"
+          leading={<IconTile icon="archive-outline" />}
+          minHeight={76}
+          hasChevron
+          onPress={onChooseFile}
+        />
+        <ListRow
+          title="Connect your account"
+          subtitle="We fetch everything from Quip"
+          leading={<IconTile icon="link" />}
+          minHeight={76}
+          hasChevron
+          onPress={() => navigation.navigate('ConnectAccount')}
+        />
+      </Card>
+      <JobSections />
+    </ScrollView>
+  );
+}
