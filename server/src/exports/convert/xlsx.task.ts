@@ -35,12 +35,10 @@ export async function writeXlsx({
   workbook.creator = 'Sheaf';
   const uniqueNames = new UniqueNames(createWorksheetName);
   uniqueNames.claimName(RESERVED_WORKSHEET_NAME);
-  const tabs = sheet.model
-    .listTabs()
-    .map(tab => ({
-      ...tab,
-      worksheet: workbook.addWorksheet(uniqueNames.claimName(tab.name)),
-    }));
+  const tabs = sheet.model.listTabs().map(tab => ({
+    ...tab,
+    worksheet: workbook.addWorksheet(uniqueNames.claimName(tab.name)),
+  }));
   const tabNames = new Map(
     tabs.map(({ name, worksheet }) => [name.toLowerCase(), worksheet.name]),
   );
