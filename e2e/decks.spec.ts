@@ -1,5 +1,5 @@
 import { unwrapResponse } from '../src/api/unwrapResponse';
-import { editBlocks } from './support/comments';
+import { editBlocks, sendComment } from './support/comments';
 import {
   createDeck,
   getSlide,
@@ -119,4 +119,45 @@ test('a trashed source shows its last copy, also offline, until it is restored',
   await unwrapResponse(team.maya.api.POST('/items/{id}/restore', { params }));
   await expect(page.getByText('Source removed')).toHaveCount(0);
   await expect(getSlide(page, 2)).toContainText('The ramp is late.');
+});
+
+test('a search result opens at its slide, which takes a comment', async ({
+  backend,
+  team,
+  openApp,
+}) => {
+  const markdown = Array.from({ length: 12 }, (_, index) =>
+    index === 9 ? 'Forklifts' : `Aisle ${index}`,
+  ).join('\n\n');
+  const sources = listBlockSources(
+    await createDocument(team.maya, team.workspaceId, markdown),
+  );
+  const deck = await createDeck(
+    backend,
+    team,
+    sources.map(source => [source]),
+  );
+  const page = await openApp(team.sam);
+  const query = { workspaceId: team.workspaceId, q: 'forklifts' };
+  await expect
+    .poll(
+      async () =>
+        (
+          await unwrapResponse(
+            team.sam.api.GET('/search', { params: { query } }),
+          )
+        ).docs,
+    )
+    .toHaveLength(2);
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('forklifts');
+  await page.getByRole('button', { name: deck.title }).click();
+  await expect(getSlide(page, 10)).toBeInViewport({ ratio: 0.9 });
+
+  await pressButton(page, 'Comments');
+  await sendComment(page, 'Add a comment', 'How many?');
+  await expect(
+    page.getByRole('button', { name: 'Comments on slide 10' }),
+  ).toBeVisible();
 });

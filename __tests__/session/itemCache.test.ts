@@ -6,6 +6,8 @@ import { listStoredItems } from '../../src/sync/itemRecords';
 import { SyncNetwork } from '../support/syncNetwork';
 import { createTestItem } from '../support/testData';
 
+const SLIDES = [{ id: 'slide', links: [] }];
+
 let network;
 let device;
 let queryClient;
@@ -18,8 +20,17 @@ beforeEach(() => {
     defaultOptions: { queries: { gcTime: Infinity } },
   });
   const api = {
-    GET: async (_path, { params }) => ({
-      data: createTestItem({ id: params.path.id }),
+    GET: async (
+      path,
+      {
+        params: {
+          path: { id },
+        },
+      },
+    ) => ({
+      data: path.endsWith('/slides')
+        ? { data: SLIDES }
+        : createTestItem({ id, type: id === 'deck' ? 'deck' : 'doc' }),
     }),
   };
   const { storage, syncClient } = device;
@@ -119,4 +130,13 @@ it('downloads a favorite that was never opened', async () => {
   expect((await device.openItem('favorite')).doc.getText('text').toJSON()).toBe(
     'Pier 9',
   );
+});
+
+it('downloads the slide snapshots of a favorite deck', async () => {
+  await network.connectDevice(device);
+  addFavorite('deck');
+
+  await Promise.all([itemCache.fillCache(), network.deliverAllRequests()]);
+
+  expect(queryClient.getQueryData(['items', 'slides', 'deck'])).toEqual(SLIDES);
 });

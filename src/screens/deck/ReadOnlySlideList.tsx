@@ -26,6 +26,8 @@ export function ReadOnlySlideList({
   return (
     <FlashList
       data={slides}
+      // Nothing in the list takes the focus, so the keyboard needs the list itself to scroll it.
+      tabIndex={0}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Text color="textMetadata">This deck has no slides.</Text>

@@ -15,6 +15,7 @@ export function useSlideSelection(
   const [isScrollPending, setIsScrollPending] = useState(false);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const selectedIndex = slides.findIndex(slide => slide.id === selectedSlideId);
+  const isLastSelected = selectedIndex === slides.length - 1;
 
   const revealSlide = useCallback((slideId: string) => {
     setSelectedSlideId(slideId);
@@ -37,10 +38,18 @@ export function useSlideSelection(
 
   useEffect(() => {
     if (isScrollPending && isListLoaded && selectedIndex >= 0) {
-      listRef.current?.scrollToIndex({ index: selectedIndex, animated: true });
+      // `scrollToIndex` stops before the footer, which would leave the last slide's buttons under the toolbar.
+      if (isLastSelected) {
+        listRef.current?.scrollToEnd({ animated: true });
+      } else {
+        listRef.current?.scrollToIndex({
+          index: selectedIndex,
+          animated: true,
+        });
+      }
       setIsScrollPending(false);
     }
-  }, [isScrollPending, isListLoaded, selectedIndex]);
+  }, [isScrollPending, isListLoaded, isLastSelected, selectedIndex]);
 
   return {
     listProps: { ref: listRef, onLoad: () => setIsListLoaded(true) },
