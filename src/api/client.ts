@@ -1,7 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 import { createRequiredContext } from '../context/createRequiredContext';
 import type { AuthFailure } from '../store/connectionSlice';
-import { NetworkError } from './errors';
+import { ApiError, NetworkError } from './errors';
 import { fetchWithTimeout } from './fetchWithTimeout';
 import type { paths } from './schema';
 import type { ErrorBody } from './types';
@@ -71,10 +71,14 @@ export function createApiClient({
       }
     },
     async onResponse({ request, response, schemaPath }) {
+      const errorBody = response.ok
+        ? undefined
+        : await readErrorBody(response, connection);
       if (response.status < 500) {
         connection.reportResponse();
       }
-      const failure = await findAuthFailure(request, response, schemaPath);
+      const failure =
+        errorBody && findAuthFailure(request, errorBody, schemaPath);
       // A late response to a previous session says nothing about the current one.
       if (
         failure &&
@@ -89,19 +93,38 @@ export function createApiClient({
   return client;
 }
 
-async function findAuthFailure(
-  request: Request,
+/** Throws for the error page of a reverse proxy, which must count as neither a success nor a refusal. */
+async function readErrorBody(
   response: Response,
+  connection: ConnectionListener,
+): Promise<ErrorBody> {
+  const body = await response
+    .clone()
+    .json()
+    .catch(() => undefined);
+  if (typeof body?.code === 'string') {
+    return body;
+  }
+  const message = `a proxy answered with status ${response.status}`;
+  if (response.status === 413) {
+    throw new ApiError({ code: 'payload_too_large', message });
+  }
+  connection.reportNetworkError();
+  throw new NetworkError(message);
+}
+
+function findAuthFailure(
+  request: Request,
+  { code, reason }: ErrorBody,
   schemaPath: string,
-): Promise<AuthFailure | undefined> {
+): AuthFailure | undefined {
   if (!request.headers.has('Authorization')) {
-    return response.status === 403 && schemaPath.startsWith('/auth/')
+    return code === 'forbidden' && schemaPath.startsWith('/auth/')
       ? 'accountRefused'
       : undefined;
   }
-  if (response.status === 403) {
-    const body: ErrorBody = await response.clone().json();
-    return body.reason === 'account_refused' ? 'accountRefused' : undefined;
+  if (reason === 'account_refused') {
+    return 'accountRefused';
   }
-  return response.status === 401 ? 'sessionExpired' : undefined;
+  return code === 'unauthenticated' ? 'sessionExpired' : undefined;
 }

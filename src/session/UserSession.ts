@@ -17,6 +17,7 @@ import {
   storageStatusChanged,
   updateRequired,
 } from '../store/connectionSlice';
+import { selectIsAwaitingCreation } from '../store/pendingItemsSlice';
 import { type AppStore, subscribeToValue } from '../store/store';
 import { createSerialTask } from '../sync/createSerialTask';
 import { NewerSchemaError } from '../sync/ItemLog';
@@ -106,7 +107,7 @@ export class UserSession implements SessionContext {
       storage: this.storage,
       isSocketDown: () => store.getState().connection.isSocketDown,
       isAwaitingCreation: itemId =>
-        store.getState().pendingItems[itemId]?.operation === 'create',
+        selectIsAwaitingCreation(store.getState(), itemId),
       uploadRecoveryState: async (itemId, recovery) => {
         const version = await uploadRecoveryState(api, itemId, recovery);
         this.recoveryVersions.setValue([
@@ -199,7 +200,7 @@ export class UserSession implements SessionContext {
         itemCache.refreshCache();
       }
     });
-    const resynchronize = () => {
+    const resynchronizeSession = () => {
       if (socket.connected) {
         syncClient.synchronizeAll();
         this.refreshServerData();
@@ -207,8 +208,8 @@ export class UserSession implements SessionContext {
     };
     this.stopFunctions.push(
       maintainSocket(socket, store, this.monitor),
-      addForegroundListener(resynchronize),
-      repeatInForeground(resynchronize, RESYNC_INTERVAL_MS),
+      addForegroundListener(resynchronizeSession),
+      repeatInForeground(resynchronizeSession, RESYNC_INTERVAL_MS),
       repeatInForeground(itemCache.refreshCache, CACHE_REFRESH_INTERVAL_MS),
       subscribeToValue(
         store,

@@ -6,6 +6,7 @@ import {
   type PendingItem,
   pendingItemRemoved,
   pendingItemSaved,
+  selectIsAwaitingCreation,
 } from '../store/pendingItemsSlice';
 import type { SessionContext } from './SessionContext';
 import { showUpgradeSheet } from '../billing/showUpgradeSheet';
@@ -59,7 +60,7 @@ async function sendPendingItem(
   }
   if (
     pending.operation === 'create' &&
-    store.getState().pendingItems[itemId]?.operation !== 'create'
+    !selectIsAwaitingCreation(store.getState(), itemId)
   ) {
     syncClient.synchronizeItem(itemId);
   }

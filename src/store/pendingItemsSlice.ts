@@ -28,3 +28,10 @@ export const pendingItemsSlice = createSlice({
 
 export const { pendingItemSaved, pendingItemRemoved } =
   pendingItemsSlice.actions;
+
+export function selectIsAwaitingCreation(
+  state: { pendingItems: PendingItems },
+  itemId: string,
+): boolean {
+  return state.pendingItems[itemId]?.operation === 'create';
+}

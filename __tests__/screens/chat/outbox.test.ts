@@ -7,14 +7,17 @@ import {
   messageQueued,
   selectOutboxEntries,
 } from '../../../src/store/outboxSlice';
+import {
+  pendingItemRemoved,
+  pendingItemSaved,
+} from '../../../src/store/pendingItemsSlice';
 import { createStore } from '../../../src/store/store';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** `errorsByBody` lists the errors of each body's first attempts. */
-async function sendMessages(bodies, errorsByBody) {
-  const store = createStore();
+async function sendMessages(bodies, errorsByBody, store = createStore()) {
   const attempts = [];
   const sender = new OutboxSender(store, async ({ body }) => {
     attempts.push(body);
@@ -54,6 +57,28 @@ describe('the outbox', () => {
     const { entries } = await sendMessages(['one'], {
       one: [new ApiError({ code: 'rate_limited', message: 'rate limited' })],
     });
+
+    expect(entries).toEqual([]);
+  });
+
+  it('sends to the room of an item that was created offline once the server has the item', async () => {
+    const store = createStore();
+    const notFoundErrors = [
+      new ApiError({ code: 'not_found', message: 'room not found' }),
+    ];
+    store.dispatch(
+      pendingItemSaved({ operation: 'create', item: { id: 'room' } }),
+    );
+    setTimeout(() => {
+      notFoundErrors.pop();
+      store.dispatch(pendingItemRemoved('room'));
+    }, 500);
+
+    const { entries } = await sendMessages(
+      ['one'],
+      { one: notFoundErrors },
+      store,
+    );
 
     expect(entries).toEqual([]);
   });

@@ -8,17 +8,10 @@ import { files } from '../../src/files/files.tables.ts';
 import { ImagesService } from '../../src/files/images.service.ts';
 import { items } from '../../src/items/items.tables.ts';
 import { createTestItem, createTestWorkspace } from '../support/factories.ts';
+import { createPng, uploadImage } from '../support/images.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
-
-const createPng = (byteCount = 100) =>
-  Buffer.concat([
-    Buffer.from('89504e470d0a1a0a', 'hex'),
-    randomBytes(byteCount),
-  ]);
-const uploadImage = (user, item, bytes) =>
-  user.post(`/items/${item.id}/images`).type('image/png').send(bytes);
 
 async function createItemWithImage(fields = {}, bytes = createPng()) {
   const team = await createTestWorkspace(server);
@@ -47,7 +40,7 @@ describe('images', () => {
     ],
     [
       'an image over the size limit',
-      createPng(MAX_IMAGE_BYTES),
+      createPng(MAX_IMAGE_BYTES + 1),
       'image_too_large',
     ],
   ])('refuses %s', async (_name, bytes, expectedReason) => {
@@ -116,17 +109,15 @@ describe('images', () => {
 
 describe('FileStore', () => {
   async function writeUpload(workspace, source) {
-    return server.app
-      .get(FileStore)
-      .writeFile(
-        server.database,
-        {
-          workspaceId: workspace.id,
-          purpose: 'import',
-          contentType: 'application/zip',
-        },
-        source,
-      );
+    return server.app.get(FileStore).writeFile(
+      server.database,
+      {
+        workspaceId: workspace.id,
+        purpose: 'import',
+        contentType: 'application/zip',
+      },
+      source,
+    );
   }
 
   it('stores a stream of parts that do not align with its chunks', async () => {

@@ -28,6 +28,14 @@ function removeMember({ owner, member, workspace }) {
     .expect(204);
 }
 
+function guessInviteCodes(user, attemptCount) {
+  return Promise.all(
+    Array.from({ length: attemptCount }, () =>
+      user.post('/workspaces/join', { code: '00000000' }).expect(404),
+    ),
+  );
+}
+
 describe('workspaces', () => {
   it('creates one workspace for a repeated id', async () => {
     const user = await createTestUser(server);
@@ -97,14 +105,18 @@ describe('invite codes', () => {
     await user.post('/workspaces/join', { code }).expect(404);
   });
 
+  it('accepts a right code after nine wrong ones', async () => {
+    const { code } = await createInvite(await createTestWorkspace(server));
+    const user = await createTestUser(server);
+    await guessInviteCodes(user, 9);
+
+    await user.post('/workspaces/join', { code }).expect(200);
+  });
+
   it('refuses a right code after ten wrong ones', async () => {
     const { code } = await createInvite(await createTestWorkspace(server));
     const user = await createTestUser(server);
-    await Promise.all(
-      Array.from({ length: 10 }, () =>
-        user.post('/workspaces/join', { code: '00000000' }).expect(404),
-      ),
-    );
+    await guessInviteCodes(user, 10);
 
     await user.post('/workspaces/join', { code }).expect(429);
   });

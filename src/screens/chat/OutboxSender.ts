@@ -6,6 +6,7 @@ import {
   type OutboxEntry,
   selectOutboxEntries,
 } from '../../store/outboxSlice';
+import { selectIsAwaitingCreation } from '../../store/pendingItemsSlice';
 import type { AppStore } from '../../store/store';
 
 export const OUTBOX_RETRY_DELAY_MS = 3000;
@@ -39,7 +40,12 @@ export class OutboxSender {
     );
     clearTimeout(this.retryTimer);
     this.retryTimer = undefined;
-    if (!entry || this.isSending || this.isStopped) {
+    if (
+      !entry ||
+      this.isSending ||
+      this.isStopped ||
+      this.isWaitingForItem(entry)
+    ) {
       return;
     }
     this.isSending = true;
@@ -61,6 +67,17 @@ export class OutboxSender {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
     this.unsubscribe();
+  }
+
+  /** The server refuses a message about an item that it lacks. An item over the plan's limit may never arrive. */
+  private isWaitingForItem({ roomId, itemRef }: OutboxEntry): boolean {
+    const state = this.store.getState();
+    return [roomId, itemRef].some(
+      itemId =>
+        itemId &&
+        selectIsAwaitingCreation(state, itemId) &&
+        !state.pendingItems[itemId]?.isOverLimit,
+    );
   }
 }
 
