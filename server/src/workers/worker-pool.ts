@@ -4,6 +4,7 @@ import { Piscina } from 'piscina';
 import type { WorkerTask } from './worker-task.ts';
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;
+const BULK_THREAD_COUNT = 2;
 
 /** Keeps CPU-heavy work off the event loop that serves sockets. */
 @Injectable()
@@ -13,18 +14,36 @@ export class WorkerPool implements OnApplicationShutdown {
     maxThreads: Math.min(4, Math.max(2, availableParallelism() - 1)),
     idleTimeout: IDLE_TIMEOUT_MS,
   });
+  private readonly bulkThreads = new Piscina({
+    minThreads: 0,
+    maxThreads: BULK_THREAD_COUNT,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
 
   runTask<Input, Output>(
     task: WorkerTask<Input, Output>,
     input: Input,
   ): Promise<Awaited<Output>> {
-    return this.threads.run(input, {
-      filename: task.moduleUrl,
-      name: task.handler.name,
-    });
+    return runOnThreads(this.threads, task, input);
+  }
+
+  /** For a file conversion, which can take a minute. It has its own threads, so that opening an item never waits for it. */
+  runBulkTask<Input, Output>(
+    task: WorkerTask<Input, Output>,
+    input: Input,
+  ): Promise<Awaited<Output>> {
+    return runOnThreads(this.bulkThreads, task, input);
   }
 
   async onApplicationShutdown(): Promise<void> {
-    await this.threads.destroy();
+    await Promise.all([this.threads.destroy(), this.bulkThreads.destroy()]);
   }
+}
+
+function runOnThreads<Input, Output>(
+  threads: Piscina,
+  { moduleUrl, handler }: WorkerTask<Input, Output>,
+  input: Input,
+): Promise<Awaited<Output>> {
+  return threads.run(input, { filename: moduleUrl, name: handler.name });
 }
