@@ -13,6 +13,8 @@ import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
 import { workspaceSelected } from '../../store/preferencesSlice';
 import { AgentsRow } from '../agents/AgentsRow';
+import { ExportWorkspaceRow } from '../exports/ExportWorkspaceRow';
+import { ImportRow } from '../imports/ImportRow';
 import { PLAN_NAMES } from '../workspaces/planNames';
 import { useSignOutPrompt } from '../workspaces/useSignOutPrompt';
 import { AppearanceRow } from './AppearanceRow';
@@ -59,15 +61,19 @@ export function WorkspaceScreen() {
         )}
         <Card style={settingsStyles.nextCard}>
           {workspace && workspace.role !== 'member' && (
-            <ListRow
-              title="Plan & members"
-              icon="people-outline"
-              value={String(workspace.memberCount)}
-              hasChevron
-              onPress={() => navigation.navigate('PlanMembers')}
-            />
+            <>
+              <ListRow
+                title="Plan & members"
+                icon="people-outline"
+                value={String(workspace.memberCount)}
+                hasChevron
+                onPress={() => navigation.navigate('PlanMembers')}
+              />
+              <AgentsRow />
+              <ImportRow />
+              <ExportWorkspaceRow workspace={workspace} />
+            </>
           )}
-          {workspace && workspace.role !== 'member' && <AgentsRow />}
           <ListRow
             title="Trash"
             icon="trash-outline"
