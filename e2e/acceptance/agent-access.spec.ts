@@ -39,7 +39,7 @@ test('an agent that may read one folder cannot edit a doc in another', async ({
   await page.getByRole('button', { name: /1 request refused/ }).click();
   await expect(
     page.getByRole('button', {
-      name: /Edit a doc.*Move plan.*Outside its access.*Refused/,
+      name: /Edit a doc.*Outside its access.*Move plan.*Refused/,
     }),
   ).toBeVisible();
 });

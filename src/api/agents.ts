@@ -57,7 +57,11 @@ export function useAgentActivity(
   });
 }
 
-export function useCreateAgent() {
+/** `onCreated` runs even after the caller unmounts, because its result holds the only copy of the token. */
+export function useCreateAgent(
+  onCreated: (result: Schemas['CreatedAgent']) => void,
+) {
+  const invalidateAgents = useInvalidateQueries(AGENTS_KEY);
   const api = useApi();
   const workspaceId = useWorkspaceId();
   return useMutation({
@@ -68,7 +72,10 @@ export function useCreateAgent() {
       unwrapResponse(
         api.POST('/agents', { body: { workspaceId, ...settings } }),
       ),
-    onSuccess: useInvalidateQueries(AGENTS_KEY),
+    onSuccess(result) {
+      onCreated(result);
+      invalidateAgents();
+    },
   });
 }
 

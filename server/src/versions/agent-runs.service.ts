@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import * as Y from 'yjs';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
@@ -11,7 +11,11 @@ import { RenderingService } from '../rendering/rendering.service.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { mergeContentTask } from '../sync/merge-content.task.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
-import { revertEditTask, type RevertResult } from './revert-edit.task.ts';
+import {
+  isUninterruptedTask,
+  revertEditTask,
+  type RevertResult,
+} from './revert-edit.task.ts';
 import {
   AGENT_RUN_RETENTION_DAYS,
   SnapshotsService,
@@ -39,7 +43,7 @@ export function isReviewableRun({
   );
 }
 
-/** Shows and undoes a run of agent edits. Members can type between its edits, so each is reverted on its own. */
+/** Shows and undoes a run of agent edits. */
 @Injectable()
 export class AgentRunsService {
   constructor(
@@ -144,36 +148,52 @@ export class AgentRunsService {
     return state;
   }
 
-  /** Holds one snapshot in memory at a time. */
+  /** Reverts `edits`, which are newest first, in one step, or in halves when someone else edited between them. */
   private async revertEdits(
     executor: Executor,
     item: Item,
     state: Uint8Array,
     edits: VersionSummary[],
   ): Promise<RevertResult> {
-    let total: RevertResult = {
-      state,
-      update: null,
-      changeCount: 0,
-      conflicts: new Map(),
-    };
-    for (const { id } of edits) {
-      const result = await this.workers.runTask(revertEditTask, {
-        ...(await readEdit(executor, id)),
+    const { snapshot } = await readEdit(executor, edits[edits.length - 1].id);
+    const agentUpdates = await readAgentUpdates(executor, edits);
+    const isOneStep =
+      edits.length === 1 ||
+      (await this.workers.runTask(isUninterruptedTask, {
+        snapshot,
+        agentUpdates,
+        lastSnapshot: (await readEdit(executor, edits[0].id)).snapshot,
+      }));
+    if (isOneStep) {
+      return this.workers.runTask(revertEditTask, {
         itemType: item.type,
-        state: total.state,
+        state,
+        snapshot,
+        agentUpdates,
       });
-      const updates = [total.update, result.update].filter(
-        update => update !== null,
-      );
-      total = {
-        state: result.state,
-        update: updates.length > 0 ? Y.mergeUpdates(updates) : null,
-        changeCount: total.changeCount + result.changeCount,
-        conflicts: new Map([...total.conflicts, ...result.conflicts]),
-      };
     }
-    return total;
+    const middleIndex = Math.floor(edits.length / 2);
+    const newer = await this.revertEdits(
+      executor,
+      item,
+      state,
+      edits.slice(0, middleIndex),
+    );
+    const older = await this.revertEdits(
+      executor,
+      item,
+      newer.state,
+      edits.slice(middleIndex),
+    );
+    const updates = [newer.update, older.update].filter(
+      update => update !== null,
+    );
+    return {
+      state: older.state,
+      update: updates.length > 0 ? Y.mergeUpdates(updates) : null,
+      changeCount: newer.changeCount + older.changeCount,
+      conflicts: new Map([...newer.conflicts, ...older.conflicts]),
+    };
   }
 }
 
@@ -186,6 +206,24 @@ async function readEdit(executor: Executor, versionId: string) {
     snapshot,
     agentUpdate: requireFound(agentUpdate ?? undefined, 'agent edit'),
   };
+}
+
+/** Oldest first. */
+async function readAgentUpdates(
+  executor: Executor,
+  edits: VersionSummary[],
+): Promise<Uint8Array[]> {
+  const rows = await executor
+    .select({ agentUpdate: versions.agentUpdate })
+    .from(versions)
+    .where(
+      inArray(
+        versions.id,
+        edits.map(edit => edit.id),
+      ),
+    )
+    .orderBy(versions.sequenceNumber);
+  return rows.map(row => row.agentUpdate).filter(update => update !== null);
 }
 
 function requireUndoable(firstVersion: VersionSummary): void {

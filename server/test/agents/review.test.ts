@@ -76,6 +76,19 @@ describe('undoing a run in a document', () => {
     ]);
   });
 
+  it('keeps a deletion that a person made during the run', async () => {
+    const { owner, agent, item } = await createAgentWorkspace(server, {
+      markdown: 'Intro\n\nDraft',
+    });
+    await appendMarkdown(agent, item, 'First');
+    await replaceText(owner, item, 'Draft', '');
+    await appendMarkdown(agent, item, 'Second');
+
+    await undoRun(owner, item);
+
+    expect(await readMarkdown(owner, item)).toEqual(['Intro']);
+  });
+
   it('leaves and names a block that a person has changed since', async () => {
     const { owner, agent, item } = await createAgentWorkspace(server);
     await replaceText(agent, item, 'trucks', 'vans');

@@ -36,7 +36,10 @@ export function AddAgentSheet({
   onCreated(result: Schemas['CreatedAgent']): void;
   onClose(): void;
 }) {
-  const createAgent = useCreateAgent();
+  const createAgent = useCreateAgent(result => {
+    onCreated(result);
+    onClose();
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -53,25 +56,13 @@ export function AddAgentSheet({
     fieldState: { error: folderError },
   } = useController({ control, name: 'folderIds' });
   const submitForm = handleSubmit(values =>
-    createAgent.mutate(
-      {
-        ...values,
-        folderIds: values.scope === 'folders' ? values.folderIds : [],
-      },
-      {
-        onSuccess(result) {
-          onCreated(result);
-          onClose();
-        },
-      },
-    ),
+    createAgent.mutate({
+      ...values,
+      folderIds: values.scope === 'folders' ? values.folderIds : [],
+    }),
   );
   return (
-    // Closing during the request would lose the only copy of the token.
-    <BottomSheet
-      title="Add agent"
-      onClose={() => createAgent.isPending || onClose()}
-    >
+    <BottomSheet title="Add agent" onClose={onClose}>
       <FormTextField
         control={control}
         name="name"

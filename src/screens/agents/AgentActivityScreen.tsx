@@ -3,7 +3,6 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { type AgentActivity, useAgentActivity } from '../../api/agents';
 import { loadNextPage } from '../../api/loadNextPage';
@@ -22,6 +21,7 @@ import { IconTile } from '../../components/Tile';
 import { useBottomInset } from '../../components/useBottomInset';
 import { formatClockTime, formatDay } from '../../formatting/formatTime';
 import { useGoBack } from '../../hooks/useGoBack';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { describeAction, describeRefusal } from './agentLabels';
@@ -98,7 +98,7 @@ function ActivityList({ agentId, outcome }: ActivityParams) {
   }
   const days = entries.map(entry => formatDay(entry.createdAt));
   return (
-    <FlashList
+    <RecyclingList
       data={entries}
       keyExtractor={entry => entry.id}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -130,7 +130,7 @@ function ActivityRow({ entry }: { entry: AgentActivity }) {
   return (
     <ListRow
       title={title}
-      subtitle={[itemTitle, isRefused && describeRefusal(entry)]
+      subtitle={[isRefused && describeRefusal(entry), itemTitle]
         .filter(Boolean)
         .join('\n')}
       leading={

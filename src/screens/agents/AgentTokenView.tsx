@@ -140,16 +140,15 @@ function Snippet({
           onPress={() => onCopy(code)}
         />
       </View>
-      <ScrollView horizontal contentContainerStyle={styles.snippetBody}>
-        <Text
-          variant="caption"
-          color="textOnOwnMessage"
-          selectable
-          style={styles.code}
-        >
-          {code}
-        </Text>
-      </ScrollView>
+
+      <Text
+        variant="caption"
+        color="textOnOwnMessage"
+        selectable
+        style={[styles.code, styles.snippetBody]}
+      >
+        {code}
+      </Text>
     </View>
   );
 }
