@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useParticipants } from '../../api/participants';
 import { hasReacted, type ReactionGroup } from '../../api/reactions';
 import { Avatar, type AvatarSubject } from '../../components/Avatar';
@@ -52,7 +52,6 @@ export function MessageActionsSheet({
   const [view, setView] = useState<
     'actions' | 'emojis' | 'reactors' | 'delete'
   >('actions');
-  useEffect(() => Keyboard.dismiss(), []);
   const reactorCount = new Set(reactions.flatMap(group => group.userIds)).size;
 
   function closeAndRun(action: () => void) {
