@@ -16,7 +16,9 @@ test('chat with content', async ({ demo, openApp }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await roomRow.click();
-  await expect(page.getByText('Move budget 2027')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Move budget 2027 Sheet' }),
+  ).toBeVisible();
   await captureScreen(page, 'chat-room');
 
   await page

@@ -21,16 +21,21 @@ async function takeStableScreenshot(page: Page, path: string) {
   }
 }
 
+/** A menu is positioned for the window in which it opened, and a sheet belongs to one layout. */
+async function listViewports(page: Page) {
+  if (await page.getByRole('menu').isVisible()) {
+    return [page.viewportSize()];
+  }
+  const hasOpenSheet = (await page.getByRole('dialog').count()) > 0;
+  return VIEWPORTS.filter(({ width }) => !hasOpenSheet || width < 700).filter(
+    ({ width }) => !WIDTH_FILTER || width === Number(WIDTH_FILTER),
+  );
+}
+
 /** Writes screenshots/<width>/<name>.light.png and .dark.png, and audits the screen, at each width. */
 export async function captureScreen(page: Page, name: string) {
   const initialViewport = page.viewportSize();
-  // An open menu is positioned for the window in which it opened.
-  const hasOpenMenu = await page.getByRole('menu').isVisible();
-  const viewports = hasOpenMenu
-    ? [initialViewport]
-    : VIEWPORTS.filter(
-        ({ width }) => !WIDTH_FILTER || width === Number(WIDTH_FILTER),
-      );
+  const viewports = await listViewports(page);
   await page.mouse.move(0, 0);
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);

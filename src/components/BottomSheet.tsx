@@ -37,6 +37,8 @@ export function BottomSheet({
   const styles = useStyles(createStyles);
   const { width } = useWindowDimensions();
   const { isWide } = useResponsiveLayout();
+  // The library does not follow a change of `bottomInset` while the sheet is open.
+  const [isDialog] = useState(isWide);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -75,8 +77,8 @@ export function BottomSheet({
       enableDynamicSizing={!height}
       snapPoints={height ? [height] : undefined}
       topInset={insets.top + 8}
-      detached={isWide}
-      bottomInset={isWide ? DIALOG_BOTTOM_INSET : 0}
+      detached={isDialog}
+      bottomInset={isDialog ? DIALOG_BOTTOM_INSET : 0}
       style={isWide && { marginHorizontal: (width - MAX_FORM_WIDTH) / 2 }}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
