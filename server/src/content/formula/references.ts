@@ -41,8 +41,22 @@ export function formatReference({ tabName, corners }: Reference): string {
   if (!corners.every(isInsideGrid)) {
     return BROKEN_REFERENCE;
   }
-  const address = corners.map(formatCorner).join(':');
+  return qualifyAddress(tabName, corners.map(formatCorner).join(':'));
+}
+
+export function qualifyAddress(
+  tabName: string | null,
+  address: string,
+): string {
   return tabName === null ? address : `${quoteTabName(tabName)}!${address}`;
+}
+
+export function formatRowLabel({ index, isAnchored }: Coordinate): string {
+  return `${isAnchored ? '$' : ''}${index + 1}`;
+}
+
+export function formatColumnLabel({ index, isAnchored }: Coordinate): string {
+  return (isAnchored ? '$' : '') + formatColumnName(index);
 }
 
 export function shiftReference(
@@ -122,11 +136,9 @@ function parseCorner(text: string): Corner {
 }
 
 function formatCorner({ row, column }: Corner): string {
-  const columnText = column
-    ? (column.isAnchored ? '$' : '') + formatColumnName(column.index)
-    : '';
-  const rowText = row ? `${row.isAnchored ? '$' : ''}${row.index + 1}` : '';
-  return columnText + rowText;
+  return (
+    (column ? formatColumnLabel(column) : '') + (row ? formatRowLabel(row) : '')
+  );
 }
 
 function isInsideGrid({ row, column }: Corner): boolean {

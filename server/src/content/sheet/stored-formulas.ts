@@ -2,8 +2,9 @@ import { isFormula } from '../formula/input.ts';
 import {
   BROKEN_REFERENCE,
   type Coordinate,
-  formatReference,
-  type Reference,
+  formatColumnLabel,
+  formatRowLabel,
+  qualifyAddress,
 } from '../formula/references.ts';
 import { replaceReferences } from '../formula/tokenizer.ts';
 import type { Axis } from './axis.ts';
@@ -15,6 +16,9 @@ import type { SheetModel } from './sheet-model.ts';
  * joined by `:`, and an anchored id starts with `$`. `$A$1:B9` is stored as `|$0:8|$0:1`.
  */
 const DELIMITER = '\u0001';
+
+/** A sheet names the same few lines in many formulas. A structural change replaces the axes. */
+const labelCaches = new WeakMap<Axis, Map<string, string[] | null>>();
 
 /** Converts the A1 references of a formula in `tabId` to ids. Other text is returned unchanged. */
 export function encodeRaw(
@@ -57,8 +61,8 @@ export function decodeRaw(
   }
   const parts = stored.split(DELIMITER);
   for (let index = 1; index < parts.length; index += 2) {
-    const reference = decodeReference(model, tabId, parts[index]);
-    parts[index] = reference ? formatReference(reference) : BROKEN_REFERENCE;
+    parts[index] =
+      decodeReference(model, tabId, parts[index]) ?? BROKEN_REFERENCE;
   }
   return parts.join('');
 }
@@ -80,25 +84,50 @@ function decodeReference(
   model: SheetModel,
   ownTabId: string,
   encoded: string,
-): Reference | null {
+): string | null {
   const fields = encoded.split('|');
   const tabName = fields[0] === '' ? null : model.findTab(fields[0])?.name;
   if (fields.length !== 3 || tabName === undefined) {
     return null;
   }
   const tabId = fields[0] || ownTabId;
-  const rows = decodeCoordinates(model.getAxis(tabId, 'row'), fields[1]);
-  const columns = decodeCoordinates(model.getAxis(tabId, 'column'), fields[2]);
+  const rows = decodeLabels(
+    model.getAxis(tabId, 'row'),
+    fields[1],
+    formatRowLabel,
+  );
+  const columns = decodeLabels(
+    model.getAxis(tabId, 'column'),
+    fields[2],
+    formatColumnLabel,
+  );
   if (!rows || !columns || rows.length + columns.length === 0) {
     return null;
   }
-  const corners = (rows.length > 0 ? rows : columns).map(
-    (_coordinate, index) => ({
-      row: rows[index] ?? null,
-      column: columns[index] ?? null,
-    }),
+  const firstCorner = (columns[0] ?? '') + (rows[0] ?? '');
+  const secondCorner = (columns[1] ?? '') + (rows[1] ?? '');
+  return qualifyAddress(
+    tabName,
+    secondCorner ? `${firstCorner}:${secondCorner}` : firstCorner,
   );
-  return { tabName, corners };
+}
+
+function decodeLabels(
+  axis: Axis,
+  encoded: string,
+  formatLabel: (coordinate: Coordinate) => string,
+): string[] | null {
+  let cache = labelCaches.get(axis);
+  if (!cache) {
+    cache = new Map();
+    labelCaches.set(axis, cache);
+  }
+  let labels = cache.get(encoded);
+  if (labels === undefined) {
+    labels = decodeCoordinates(axis, encoded)?.map(formatLabel) ?? null;
+    cache.set(encoded, labels);
+  }
+  return labels;
 }
 
 /** Null when the lines were deleted. */
