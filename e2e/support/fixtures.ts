@@ -21,6 +21,7 @@ import {
 } from '../../server/dev/server-process.ts';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { getWorkspaceRow, signInThroughScreens } from './signIn';
+import { waitForSavedWorkspace } from './storage';
 import { startFakeQuipServer } from '../../server/dev/quip/fake-quip-server.ts';
 
 export interface Backend {
@@ -124,6 +125,7 @@ export const test = base.extend<
       await signInThroughScreens(page, backend, user.email);
       await getWorkspaceRow(page).click();
       await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+      await waitForSavedWorkspace(page);
       if (appPath) {
         await page.goto(appPath);
       }
