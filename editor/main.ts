@@ -1,6 +1,7 @@
 import { Editor } from '@tiptap/core';
 import { Collaboration } from '@tiptap/extension-collaboration';
 import { Placeholder } from '@tiptap/extensions';
+import { Selection } from '@tiptap/pm/state';
 import { fromByteArray, toByteArray } from 'base64-js';
 import * as Y from 'yjs';
 import { getDocumentBody } from '#content/document/body';
@@ -57,12 +58,21 @@ function createEditor(): Editor {
       transformPastedHTML: cleanPastedHtml,
     },
   });
+  moveCaretToFirstText(instance);
   forwardChanges(instance);
   installCommands(instance);
   installPointerHandlers(instance);
   installScrolling(instance);
   installSelectionReports(instance);
   return instance;
+}
+
+/** The Yjs binding leaves the caret at position 1, which is outside text when the first block is a list or a table. */
+function moveCaretToFirstText({ state, view }: Editor): void {
+  const selection = Selection.findFrom(state.doc.resolve(0), 1, true);
+  if (selection) {
+    view.dispatch(state.tr.setSelection(selection));
+  }
 }
 
 /** Sends one message for each task, because the selection maps to Yjs positions only after its transaction. */

@@ -1,5 +1,6 @@
+import { createDocument } from '../support/documents';
 import { getEditorFrame } from '../support/editor';
-import { createItem, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import {
   createSheet,
@@ -61,7 +62,11 @@ test('a live table', async ({ team, openApp }) => {
   const sheet = await createSheet(team.maya, team.workspaceId, BUDGET_ROWS, {
     visibility: 'restricted',
   });
-  const document = await createItem(team.maya, team.workspaceId);
+  const { item: document } = await createDocument(
+    team.maya,
+    team.workspaceId,
+    '## Costs',
+  );
   const page = await openApp(team.maya, `items/${document.id}`);
   await openRangePicker(page, sheet.title);
   await captureScreen(page, 'live-table-range-picker');

@@ -98,6 +98,7 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
         </View>
         <RecyclingList
           data={rows}
+          role="rowgroup"
           tabIndex={0}
           initialScrollIndex={Math.max(
             0,

@@ -118,8 +118,8 @@ function NotificationList({
 
 /** Sorts again, because a row that was just marked read is still at its position among the unread. */
 function listSectionRows(notifications: Notification[]) {
-  const sorted = [...notifications].sort((left, right) =>
-    right.createdAt.localeCompare(left.createdAt),
+  const sorted = [...notifications].sort(
+    (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
   );
   return [
     sorted.filter(row => !row.readAt),

@@ -75,7 +75,8 @@ function createStyles({ colors }: Theme) {
       paddingHorizontal: HORIZONTAL_PADDING,
     },
     transparentText: {
-      color: 'transparent',
+      // Android reads 'transparent' as no colour, and draws its default one.
+      color: 'rgba(255, 255, 255, 0)',
       // A browser draws the caret in the text's colour.
       ...Platform.select({ web: { caretColor: colors.document } }),
     },
