@@ -5,7 +5,7 @@ import { chooseRowAction, clickButton } from './support/home';
 import { chooseImportFile, startImportForEveryone } from './support/imports';
 import { createSheet } from './support/sheet';
 
-test('an uploaded file becomes a document that opens from the report', async ({
+test('an uploaded file becomes a document that opens from Home', async ({
   team,
   openApp,
 }) => {
@@ -21,6 +21,8 @@ test('an uploaded file becomes a document that opens from the report', async ({
   await expect(page.getByRole('group', { name: '1 imported' })).toBeVisible({
     timeout: 30_000,
   });
+  await clickButton(page, 'See imported items');
+  await expect(page.getByText('All items')).toBeVisible();
   await clickButton(page, /Café rota/);
 
   await expect(getDocumentText(page)).toContainText('Sam opens at nine.');

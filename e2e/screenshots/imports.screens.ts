@@ -63,7 +63,8 @@ test('import progress', async ({ team, openApp }) => {
 
   job = {
     ...job,
-    sourceName: 'Quip account',
+    source: 'quip',
+    sourceName: 'Maya Chen',
     waitingUntil: new Date(Date.now() + 240_000).toISOString(),
   };
   await expect(page.getByText(/Carrying on/)).toBeVisible();

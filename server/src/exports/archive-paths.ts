@@ -5,19 +5,11 @@ import { UniqueNames } from './unique-names.ts';
 
 /** Gives every entry of an archive a safe path of its own. The root directory is the empty string. */
 export class ArchivePaths {
-  private readonly names = new UniqueNames((entryPath, suffix) => {
-    const extension = path.extname(entryPath);
-    return (
-      entryPath.slice(0, entryPath.length - extension.length) +
-      suffix +
-      extension
-    );
-  });
+  private readonly names = new UniqueNames();
 
   claimPath(directory: string, title: string, extension = ''): string {
-    return this.names.claimName(
-      path.join(directory, createSafeBaseName(title) + extension),
-    );
+    const basePath = path.join(directory, createSafeBaseName(title));
+    return this.names.claimName(suffix => basePath + suffix + extension);
   }
 
   /** Returns each folder's directory by its id. */

@@ -55,7 +55,7 @@ export class ItemExportService {
 
   /** The caller checks access. */
   async writeXlsx({ id, title }: Item): Promise<Uint8Array> {
-    return this.workers.runTask(writeXlsxTask, {
+    return this.workers.runBulkTask(writeXlsxTask, {
       title,
       state: await this.content.readState(id),
     });
@@ -91,7 +91,7 @@ export class ItemExportService {
     item: Item,
     tabId: string | undefined,
   ): Promise<string> {
-    const result = await this.workers.runTask(writeCsvTask, {
+    const result = await this.workers.runBulkTask(writeCsvTask, {
       state: await this.content.readState(item.id),
       tabId,
     });

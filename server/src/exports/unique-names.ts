@@ -1,22 +1,18 @@
 /** Hands out names that differ even when case is ignored, by numbering repeats: "Plan", "Plan (2)". */
 export class UniqueNames {
   private readonly claimedNames = new Set<string>();
-  /** Keeps many equal names linear. */
+  /** Keeps the search linear when many names are equal. */
   private readonly lastNumbers = new Map<string, number>();
-  private readonly formatName: (text: string, suffix: string) => string;
 
-  constructor(formatName: (text: string, suffix: string) => string) {
-    this.formatName = formatName;
-  }
-
-  claimName(text: string): string {
-    let number = this.lastNumbers.get(text) ?? 0;
-    let name: string;
-    do {
-      number++;
-      name = this.formatName(text, number > 1 ? ` (${number})` : '');
-    } while (this.claimedNames.has(name.toLowerCase()));
-    this.lastNumbers.set(text, number);
+  /** `formatName` receives the empty string, then " (2)", " (3)" and so on. */
+  claimName(formatName: (suffix: string) => string): string {
+    const plainName = formatName('');
+    let number = this.lastNumbers.get(plainName) ?? 1;
+    let name = plainName;
+    while (this.claimedNames.has(name.toLowerCase())) {
+      name = formatName(` (${++number})`);
+    }
+    this.lastNumbers.set(plainName, number);
     this.claimedNames.add(name.toLowerCase());
     return name;
   }

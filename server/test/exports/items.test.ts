@@ -9,6 +9,7 @@ import {
   exportItem,
   formatLiveTable,
   appendMarkdown,
+  readArchive,
   readSheet,
   readWorkbook,
 } from '../support/exports.ts';
@@ -280,6 +281,19 @@ describe('xlsx', () => {
       expect(worksheet.getCell('B1').value).toEqual({ formula, result });
     },
   );
+
+  it('keeps the results 0 and FALSE, for viewers that do not calculate', async () => {
+    const sheet = await createSheet(owner, workspace, {
+      A1: '=1-1',
+      A2: '=ISTEXT(1)',
+    });
+
+    const entries = await readArchive(await exportItem(member, sheet, 'xlsx'));
+
+    expect(entries['xl/worksheets/sheet1.xml'].toString()).toMatch(
+      /<f>1-1<\/f><v>0<\/v>.*<f>ISTEXT\(1\)<\/f><v>0<\/v>/,
+    );
+  });
 
   it('stores text that looks like a formula as text', async () => {
     const [worksheet] = await exportWorksheets(

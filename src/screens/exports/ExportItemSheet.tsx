@@ -35,7 +35,7 @@ function SpreadsheetFormats({ item, onClose }: ExportItemSheetProps) {
     {
       ...ITEM_TYPE_APPEARANCES.sheet,
       title: 'Excel workbook',
-      subtitle: 'All tabs, with formulas and formats',
+      subtitle: 'All tabs, with formulas',
       request: createItemExport(item, 'xlsx'),
     },
     ...(tabs.length > 1 ? tabs : [undefined]).map((tab): ExportOption => ({

@@ -46,9 +46,8 @@ function ExportWorkspaceSheet({
   return (
     <BottomSheet title="Export" subtitle={workspace.name} onClose={onClose}>
       <Text color="textMetadata" style={styles.description}>
-        Take a copy of every doc, sheet and deck you can open, with comments and
-        chat history. It includes your own direct messages and private items, so
-        share it with care.
+        A copy of everything you can open, with comments and chats. Your private
+        items and direct messages are in it too.
       </Text>
       <ExportOptions
         options={[option]}

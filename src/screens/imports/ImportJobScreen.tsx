@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { useGoBack } from '../../hooks/useGoBack';
 import { QueryLoadError } from '../connection/QueryLoadError';
+import { formatSourceName } from './describeImport';
 import { ImportProgress } from './ImportProgress';
 import { ImportReport } from './ImportReport';
 import { importStyles } from './importStyles';
@@ -27,7 +28,7 @@ export function ImportJobScreen({
         header={
           <ScreenHeader
             title="Import report"
-            subtitle={job.sourceName}
+            subtitle={formatSourceName(job)}
             onBack={goBack}
           />
         }

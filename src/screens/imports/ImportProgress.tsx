@@ -7,7 +7,11 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { Text } from '../../components/Text';
-import { countHandledEntries, formatJobProgress } from './describeImport';
+import {
+  countHandledEntries,
+  formatJobProgress,
+  formatSourceName,
+} from './describeImport';
 import { EntryTile } from './EntryTile';
 import { importStyles } from './importStyles';
 import { JobCounts } from './JobCounts';
@@ -29,7 +33,7 @@ export function ImportProgress({
           fraction={job.total ? countHandledEntries(job) / job.total : 0}
           caption={formatJobProgress(job) ?? 'Getting ready'}
           title="Importing your work"
-          sourceName={job.sourceName}
+          sourceName={formatSourceName(job)}
         />
         <View style={importStyles.stack}>
           <JobCounts job={job} />

@@ -12,7 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { IconTile } from '../../components/Tile';
 import { formatDay } from '../../formatting/formatTime';
 import type { Tone } from '../../theme/colors';
-import { formatJobProgress } from './describeImport';
+import { formatJobProgress, formatSourceName } from './describeImport';
 
 const STATUS_TILES: Record<
   ImportJobSummary['status'],
@@ -64,7 +64,7 @@ function JobSection({
           {jobs.map(job => (
             <ListRow
               key={job.id}
-              title={job.sourceName}
+              title={formatSourceName(job)}
               subtitle={describeJob(job)}
               leading={<IconTile {...STATUS_TILES[job.status]} />}
               hasChevron

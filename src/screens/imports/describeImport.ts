@@ -96,3 +96,10 @@ export function formatJobProgress(job: ImportJobSummary): string | undefined {
     ? `${countHandledEntries(job).toLocaleString('en-US')} of ${job.total.toLocaleString('en-US')}`
     : undefined;
 }
+
+export function formatSourceName({
+  source,
+  sourceName,
+}: ImportJobSummary): string {
+  return source === 'quip' ? `${sourceName}’s Quip account` : sourceName;
+}

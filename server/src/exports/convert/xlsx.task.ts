@@ -33,11 +33,13 @@ export async function writeXlsx({
   const workbook = new ExcelJS.Workbook();
   workbook.title = title;
   workbook.creator = 'Sheaf';
-  const uniqueNames = new UniqueNames(createWorksheetName);
-  uniqueNames.claimName(RESERVED_WORKSHEET_NAME);
+  const uniqueNames = new UniqueNames();
+  uniqueNames.claimName(() => RESERVED_WORKSHEET_NAME);
   const tabs = sheet.model.listTabs().map(tab => ({
     ...tab,
-    worksheet: workbook.addWorksheet(uniqueNames.claimName(tab.name)),
+    worksheet: workbook.addWorksheet(
+      uniqueNames.claimName(suffix => createWorksheetName(tab.name, suffix)),
+    ),
   }));
   const tabNames = new Map(
     tabs.map(({ name, worksheet }) => [name.toLowerCase(), worksheet.name]),
