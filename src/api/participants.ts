@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { FORMER_MEMBER_NAME } from '#content/participant-names';
 import { useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
 import { unwrapResponse } from './unwrapResponse';
@@ -26,7 +27,7 @@ export function useParticipants() {
     (id: string): Participant =>
       data?.find(participant => participant.id === id) ?? {
         id,
-        displayName: data ? 'Former member' : 'Teammate',
+        displayName: data ? FORMER_MEMBER_NAME : 'Teammate',
         avatarUrl: null,
         isAgent: false,
         isActive: false,

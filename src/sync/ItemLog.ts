@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { v4 as generateUuid } from 'uuid';
-import { mergeUpdates } from '#content/merge-updates';
+import { mergeUpdates, takeBatch } from '#content/merge-updates';
 import { SCHEMA_VERSION } from '#content/protocol';
 import {
   createKeyGenerator,
@@ -110,14 +110,10 @@ export class ItemLog {
   /** Merges the oldest queued updates into one entry and returns it. */
   mergeNextBatch(): QueuedUpdate {
     this.unmergedCount = 0;
-    let totalBytes = 0;
-    const overflowIndex = this.queue.findIndex(({ update }) => {
-      totalBytes += update.byteLength;
-      return totalBytes > MAX_BATCH_BYTES;
-    });
-    const entries = this.queue.splice(
-      0,
-      overflowIndex === -1 ? Infinity : Math.max(1, overflowIndex),
+    const entries = takeBatch(
+      this.queue,
+      MAX_BATCH_BYTES,
+      entry => entry.update,
     );
     const batch = {
       keys: entries.flatMap(entry => entry.keys),

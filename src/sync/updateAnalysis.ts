@@ -2,9 +2,7 @@ import * as Y from 'yjs';
 import type { QueuedUpdate } from './ItemLog';
 
 /** The lowest queued clock of each Yjs client. All of that client's later content is queued too. */
-export function getFirstQueuedClocks(
-  queue: QueuedUpdate[],
-): Map<number, number> {
+function getFirstQueuedClocks(queue: QueuedUpdate[]): Map<number, number> {
   const clocks = new Map<number, number>();
   for (const { update } of queue) {
     Y.parseUpdateMeta(update).from.forEach((clock, client) =>

@@ -129,17 +129,10 @@ export class AccessService {
       .from(items)
       .where(and(eq(items.id, itemId), buildItemVisibilityCondition(actor)));
     if (!item) {
-      throw actor.kind === 'agent'
-        ? new ApiError(
-            'forbidden',
-            'item does not exist or is outside the scope of this agent',
-          )
-        : new ApiError('not_found', 'item not found');
+      throw createAccessError(actor, 'item');
     }
     if (item.deletedAt && !includeTrashed) {
-      throw new ApiError('not_found', 'item is in the trash', {
-        reason: 'item_trashed',
-      });
+      throw createItemTrashedError();
     }
     requireAccessLevel(actor, level);
     if (type && item.type !== type) {
@@ -180,6 +173,25 @@ export class AccessService {
       );
     return rows.map(row => row.userId);
   }
+}
+
+/** The same error whether the resource is missing or hidden. */
+export function createAccessError(
+  actor: Actor,
+  resourceName: string,
+): ApiError {
+  return actor.kind === 'agent'
+    ? new ApiError(
+        'forbidden',
+        `${resourceName} does not exist or is outside the scope of this agent`,
+      )
+    : new ApiError('not_found', `${resourceName} not found`);
+}
+
+export function createItemTrashedError(): ApiError {
+  return new ApiError('not_found', 'item is in the trash', {
+    reason: 'item_trashed',
+  });
 }
 
 export function requireAccessLevel(actor: Actor, level: AccessLevel): void {

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ReactionsModule } from '../reactions/reactions.module.ts';
 import { WorkspacesModule } from '../workspaces/workspaces.module.ts';
 import { ChatGateway } from './chat.gateway.ts';
+import { MessagePagesService } from './message-pages.service.ts';
 import { MessagesController } from './messages.controller.ts';
 import { MessagesService } from './messages.service.ts';
 import { RoomAccessService } from './room-access.service.ts';
@@ -11,7 +12,13 @@ import { RoomsService } from './rooms.service.ts';
 @Module({
   imports: [ReactionsModule, WorkspacesModule],
   controllers: [RoomsController, MessagesController],
-  providers: [ChatGateway, MessagesService, RoomAccessService, RoomsService],
+  providers: [
+    ChatGateway,
+    MessagePagesService,
+    MessagesService,
+    RoomAccessService,
+    RoomsService,
+  ],
   exports: [MessagesService, RoomAccessService, RoomsService],
 })
 export class ChatModule {}

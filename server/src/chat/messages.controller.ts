@@ -20,11 +20,15 @@ import {
   type SendMessageInput,
   sendMessageSchema,
 } from './chat.schemas.ts';
+import { MessagePagesService } from './message-pages.service.ts';
 import { MessagesService } from './messages.service.ts';
 
 @Controller()
 export class MessagesController {
-  constructor(private readonly messages: MessagesService) {}
+  constructor(
+    private readonly messages: MessagesService,
+    private readonly pages: MessagePagesService,
+  ) {}
 
   @Get('rooms/:id/messages')
   @AllowAgents()
@@ -34,7 +38,7 @@ export class MessagesController {
     @IdParam() roomId: string,
     @Query({ schema: listMessagesSchema }) query: ListMessagesQuery,
   ) {
-    return this.messages.listMessages(actor, roomId, query);
+    return this.pages.listMessages(actor, roomId, query);
   }
 
   @Post('rooms/:id/messages')

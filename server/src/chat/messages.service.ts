@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, between, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
@@ -10,9 +10,7 @@ import { ReactionsService } from '../reactions/reactions.service.ts';
 import { getChannelName } from '../realtime/channels.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import {
-  type ListMessagesQuery,
   type Message,
-  type MessagePage,
   messageSchema,
   type SendMessageInput,
 } from './chat.schemas.ts';
@@ -24,8 +22,6 @@ import {
 } from './chat.tables.ts';
 import { RoomAccessService } from './room-access.service.ts';
 import { addRoomMembers } from './room-members.ts';
-
-const MESSAGE_PAGE_SIZE = 100;
 
 export interface MessageEvent {
   room: RoomRow;
@@ -73,39 +69,6 @@ export class MessagesService {
         },
       };
     });
-  }
-
-  /** Newest first. Sequence numbers have no gaps, so a page is a range of them. */
-  async listMessages(
-    actor: Actor,
-    roomId: string,
-    query: ListMessagesQuery,
-  ): Promise<MessagePage> {
-    const room = await this.roomAccess.requireRoomAccess(actor, roomId, 'read');
-    const endSequence = Math.min(
-      room.lastSequence,
-      await this.findPageEnd(room, query),
-    );
-    const startSequence =
-      Math.min(
-        query.afterSequence ?? Math.max(0, endSequence - MESSAGE_PAGE_SIZE),
-        room.lastSequence,
-      ) + 1;
-    const rows = await this.database
-      .select()
-      .from(messages)
-      .where(
-        and(
-          eq(messages.roomId, roomId),
-          between(messages.sequence, startSequence, endSequence),
-        ),
-      )
-      .orderBy(desc(messages.sequence));
-    return {
-      data: await this.reactions.attachReactions('message', rows),
-      nextCursor: startSequence > 1 ? String(startSequence) : null,
-      lastSequence: room.lastSequence,
-    };
   }
 
   /** Repeating a `clientId` returns the first message. Posting in a team room joins it. */
@@ -217,25 +180,6 @@ export class MessagesService {
       await this.messageDeleted.emit({ room, message }, transaction);
     });
     await this.announceChange(messageId);
-  }
-
-  private async findPageEnd(
-    room: RoomRow,
-    { cursor, afterSequence, aroundMessageId }: ListMessagesQuery,
-  ): Promise<number> {
-    if (afterSequence !== undefined) {
-      return afterSequence + MESSAGE_PAGE_SIZE;
-    }
-    if (aroundMessageId) {
-      const [message] = await this.database
-        .select()
-        .from(messages)
-        .where(
-          and(eq(messages.id, aroundMessageId), eq(messages.roomId, room.id)),
-        );
-      return requireFound(message, 'message').sequence + MESSAGE_PAGE_SIZE / 2;
-    }
-    return cursor === undefined ? room.lastSequence : cursor - 1;
   }
 
   private async findMessageByClientId(

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
-import { requireAccessLevel } from '../access/access.service.ts';
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import {
+  createAccessError,
+  requireAccessLevel,
+} from '../access/access.service.ts';
 import type { AccessLevel, Actor } from '../access/actor.ts';
 import { buildItemAccessCondition } from '../access/item-conditions.ts';
 import { Database, type Executor } from '../database/database.ts';
-import { ApiError } from '../http/api-error.ts';
 import { type Item, items } from '../items/items.tables.ts';
 import { SubscriptionsService } from '../realtime/subscriptions.service.ts';
 import { memberships } from '../workspaces/workspaces.tables.ts';
@@ -42,7 +44,7 @@ export class RoomAccessService {
     const [existingRoom] = await this.selectRooms(actor, [roomId]);
     const room = existingRoom ?? (await this.createItemRoom(actor, roomId));
     if (!room) {
-      throw createRefusal(actor, 'room');
+      throw createAccessError(actor, 'room');
     }
     requireAccessLevel(actor, level);
     return room;
@@ -65,27 +67,29 @@ export class RoomAccessService {
         ),
       );
     if (!row) {
-      throw createRefusal(actor, 'message');
+      throw createAccessError(actor, 'message');
     }
     requireAccessLevel(actor, level);
     return row;
   }
 
-  /** The ids of the members who may read the room. */
-  listReaderIds(
-    roomId: string,
-    executor: Executor = this.database,
-  ): Promise<string[]> {
-    return selectReaderIds(executor, roomId);
-  }
-
   /** The readers who have the room in their chat list: all but those who have not joined a team room. */
-  listRecipientIds(roomId: string): Promise<string[]> {
-    return selectReaderIds(
-      this.database,
-      roomId,
-      or(eq(rooms.kind, 'item'), buildRoomMemberCondition(memberships.userId)),
-    );
+  async listRecipientIds(roomId: string): Promise<string[]> {
+    const rows = await this.database
+      .select({ userId: memberships.userId })
+      .from(rooms)
+      .innerJoin(memberships, eq(memberships.workspaceId, rooms.workspaceId))
+      .where(
+        and(
+          eq(rooms.id, roomId),
+          buildUserRoomCondition(memberships.userId),
+          or(
+            eq(rooms.kind, 'item'),
+            buildRoomMemberCondition(memberships.userId),
+          ),
+        ),
+      );
+    return rows.map(row => row.userId);
   }
 
   private selectRooms(actor: Actor, roomIds: string[]): Promise<RoomRow[]> {
@@ -127,32 +131,4 @@ export async function insertItemRoom(
       itemId: item.id,
     })
     .onConflictDoNothing();
-}
-
-async function selectReaderIds(
-  executor: Executor,
-  roomId: string,
-  condition?: SQL,
-): Promise<string[]> {
-  const rows = await executor
-    .select({ userId: memberships.userId })
-    .from(rooms)
-    .innerJoin(memberships, eq(memberships.workspaceId, rooms.workspaceId))
-    .where(
-      and(
-        eq(rooms.id, roomId),
-        buildUserRoomCondition(memberships.userId),
-        condition,
-      ),
-    );
-  return rows.map(row => row.userId);
-}
-
-function createRefusal(actor: Actor, resourceName: string): ApiError {
-  return actor.kind === 'agent'
-    ? new ApiError(
-        'forbidden',
-        `${resourceName} does not exist or is outside the scope of this agent`,
-      )
-    : new ApiError('not_found', `${resourceName} not found`);
 }

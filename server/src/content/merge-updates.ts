@@ -13,3 +13,20 @@ export function mergeUpdates(updates: Uint8Array[]): Uint8Array {
   }
   return mergeUpdates(mergedChunks);
 }
+
+/** Removes and returns the first entry of `queue`, and more while their updates total at most `maxBytes`. */
+export function takeBatch<Entry>(
+  queue: Entry[],
+  maxBytes: number,
+  getUpdate: (entry: Entry) => Uint8Array,
+): Entry[] {
+  let totalBytes = 0;
+  const overflowIndex = queue.findIndex(entry => {
+    totalBytes += getUpdate(entry).byteLength;
+    return totalBytes > maxBytes;
+  });
+  return queue.splice(
+    0,
+    overflowIndex === -1 ? Infinity : Math.max(1, overflowIndex),
+  );
+}

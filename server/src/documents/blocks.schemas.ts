@@ -19,7 +19,7 @@ export const blockPageSchema = createPageSchema(blockSchema);
 const blockIdSchema = z.string().min(1).max(200);
 const expectedHashSchema = z.string().min(1).max(200);
 
-export const blockOperationSchema = z
+const blockOperationSchema = z
   .discriminatedUnion('type', [
     z.strictObject({ type: z.literal('append'), markdown: z.string() }),
     z.strictObject({

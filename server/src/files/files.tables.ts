@@ -15,7 +15,7 @@ import {
 import { createItemIdColumn } from '../items/items.tables.ts';
 import { createWorkspaceIdColumn } from '../workspaces/workspaces.tables.ts';
 
-export const FILE_PURPOSES = ['image', 'import'] as const;
+const FILE_PURPOSES = ['image', 'import'] as const;
 
 export const files = pgTable(
   'files',
@@ -30,7 +30,7 @@ export const files = pgTable(
   table => [index().on(table.workspaceId)],
 );
 
-export function createFileIdColumn() {
+function createFileIdColumn() {
   return uuid()
     .notNull()
     .references(() => files.id, { onDelete: 'cascade' });

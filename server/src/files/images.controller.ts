@@ -1,13 +1,17 @@
 import { Controller, Get, Header, Post, Put, Req } from '@nestjs/common';
-import { ApiBody, ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { z } from 'zod';
 import type { Actor } from '../access/actor.ts';
 import { AllowAgents, CurrentActor } from '../auth/auth.decorators.ts';
-import { IdParam, Returns, ReturnsNoContent } from '../http/decorators.ts';
+import {
+  AcceptsBytes,
+  IdParam,
+  Returns,
+  ReturnsFile,
+  ReturnsNoContent,
+} from '../http/decorators.ts';
+import { consumeRequestBody } from '../http/request-body.ts';
 import { ImagesService } from './images.service.ts';
-
-const BINARY_SCHEMA = { type: 'string', format: 'binary' };
 
 const imageFileSchema = z
   .object({ id: z.string(), contentType: z.string(), byteCount: z.number() })
@@ -19,24 +23,22 @@ export class ImagesController {
 
   @Post()
   @AllowAgents()
-  @ApiConsumes('application/octet-stream')
-  @ApiBody({ schema: BINARY_SCHEMA })
+  @AcceptsBytes()
   @Returns(imageFileSchema, 201)
   uploadImage(
     @CurrentActor() actor: Actor,
     @IdParam() itemId: string,
     @Req() request: Request,
   ) {
-    // The socket stays open after a refusal, so that the error reaches the client.
-    return this.images
-      .uploadImage(actor, itemId, request.iterator({ destroyOnReturn: false }))
-      .finally(() => request.resume());
+    return consumeRequestBody(request, body =>
+      this.images.uploadImage(actor, itemId, body),
+    );
   }
 
   @Get(':fileId')
   @AllowAgents()
   @Header('Cache-Control', 'no-store')
-  @ApiOkResponse({ content: { 'image/*': { schema: BINARY_SCHEMA } } })
+  @ReturnsFile('image/*')
   downloadImage(
     @CurrentActor() actor: Actor,
     @IdParam() itemId: string,

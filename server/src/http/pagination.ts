@@ -31,6 +31,10 @@ export function createSinglePage<Row>(rows: Row[]): Page<Row> {
   return { data: rows, nextCursor: null };
 }
 
+export const sequenceCursorSchema = z
+  .string()
+  .regex(/^\d{1,15}$/, 'expected a nextCursor value');
+
 export const timeCursorSchema = z
   .string()
   .regex(

@@ -14,9 +14,7 @@ import { items } from '../items/items.tables.ts';
 import { notifications } from './notifications.tables.ts';
 
 /** The notifications of `userId` whose item or room that user may open now. The query joins `items` and `rooms`. */
-export function buildNotificationAccessCondition(
-  userId: string | SQLWrapper,
-): SQL {
+function buildNotificationAccessCondition(userId: string | SQLWrapper): SQL {
   return sql`(${notifications.userId} = ${userId} and case
     when ${notifications.itemId} is null then ${buildUserRoomCondition(userId)}
     else ${items.deletedAt} is null and ${buildUserItemCondition(userId)} end)`;

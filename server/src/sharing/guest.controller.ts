@@ -5,9 +5,8 @@ import {
   Header,
   Param,
 } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
 import { Public } from '../auth/auth.decorators.ts';
-import { IdParam, Returns } from '../http/decorators.ts';
+import { IdParam, Returns, ReturnsFile } from '../http/decorators.ts';
 import { GuestService } from './guest.service.ts';
 import { guestItemSchema, guestTokenSchema } from './sharing.schemas.ts';
 
@@ -33,9 +32,7 @@ export class GuestController {
 
   @Get('images/:fileId')
   @GuestRoute()
-  @ApiOkResponse({
-    content: { 'image/*': { schema: { type: 'string', format: 'binary' } } },
-  })
+  @ReturnsFile('image/*')
   downloadGuestImage(
     @Param('token', { schema: guestTokenSchema }) token: string,
     @IdParam('fileId') fileId: string,

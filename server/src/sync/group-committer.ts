@@ -1,7 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
+import { createItemTrashedError } from '../access/access.service.ts';
 import { MAX_UPDATE_BYTES } from '../content/limits.ts';
-import { mergeUpdates } from '../content/merge-updates.ts';
+import { mergeUpdates, takeBatch } from '../content/merge-updates.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { encodeBase64 } from './base64.ts';
@@ -52,7 +53,11 @@ export class GroupCommitter {
   private async runCommitLoop(): Promise<void> {
     this.isRunning = true;
     while (this.pendingUpdates.length > 0) {
-      const batch = this.takeBatch();
+      const batch = takeBatch(
+        this.pendingUpdates,
+        MAX_UPDATE_BYTES,
+        ({ row }) => row.update,
+      );
       const commit = this.commitBatch(batch).catch((error: unknown) => {
         for (const update of batch) {
           update.reject(error);
@@ -61,19 +66,6 @@ export class GroupCommitter {
       await Promise.all([commit, delay(COMMIT_WINDOW_MS)]);
     }
     this.isRunning = false;
-  }
-
-  /** Takes at least one update, and more while the batch stays within MAX_UPDATE_BYTES. */
-  private takeBatch(): PendingUpdate[] {
-    let totalBytes = 0;
-    const overflowIndex = this.pendingUpdates.findIndex(({ row }) => {
-      totalBytes += row.update.byteLength;
-      return totalBytes > MAX_UPDATE_BYTES;
-    });
-    return this.pendingUpdates.splice(
-      0,
-      overflowIndex === -1 ? Infinity : Math.max(1, overflowIndex),
-    );
   }
 
   private async commitBatch(batch: PendingUpdate[]): Promise<void> {
@@ -122,9 +114,7 @@ function createRefusalError(
     case 'too_large':
       return createItemTooLargeError();
     case 'trashed':
-      return new ApiError('not_found', 'item is in the trash', {
-        reason: 'item_trashed',
-      });
+      return createItemTrashedError();
     case 'not_found':
       return new ApiError('not_found', 'item not found');
   }

@@ -1,27 +1,28 @@
 import { Controller, Delete, Get, Header, Post, Req } from '@nestjs/common';
-import { ApiBody, ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { UserActor } from '../access/actor.ts';
 import { CurrentActor, Public } from '../auth/auth.decorators.ts';
-import { IdParam, Returns } from '../http/decorators.ts';
+import {
+  AcceptsBytes,
+  IdParam,
+  Returns,
+  ReturnsFile,
+} from '../http/decorators.ts';
+import { consumeRequestBody } from '../http/request-body.ts';
 import { AvatarsService } from './avatars.service.ts';
 import { userSchema } from './users.schemas.ts';
-
-const BINARY_SCHEMA = { type: 'string', format: 'binary' };
 
 @Controller()
 export class AvatarsController {
   constructor(private readonly avatars: AvatarsService) {}
 
   @Post('users/me/avatar')
-  @ApiConsumes('application/octet-stream')
-  @ApiBody({ schema: BINARY_SCHEMA })
+  @AcceptsBytes()
   @Returns(userSchema)
   uploadAvatar(@CurrentActor() actor: UserActor, @Req() request: Request) {
-    // The socket stays open after a refusal, so that the error reaches the client.
-    return this.avatars
-      .replaceAvatar(actor.id, request.iterator({ destroyOnReturn: false }))
-      .finally(() => request.resume());
+    return consumeRequestBody(request, body =>
+      this.avatars.replaceAvatar(actor.id, body),
+    );
   }
 
   @Delete('users/me/avatar')
@@ -35,7 +36,7 @@ export class AvatarsController {
   @Public()
   @Header('Cache-Control', 'private, max-age=31536000, immutable')
   @Header('Cross-Origin-Resource-Policy', 'same-site')
-  @ApiOkResponse({ content: { 'image/*': { schema: BINARY_SCHEMA } } })
+  @ReturnsFile('image/*')
   downloadAvatar(@IdParam() avatarId: string) {
     return this.avatars.openAvatar(avatarId);
   }

@@ -60,3 +60,11 @@ export async function selectParticipants(
     })),
   ];
 }
+
+export async function selectParticipantNames(
+  executor: Executor,
+  workspaceId: string,
+): Promise<Map<string, string>> {
+  const participants = await selectParticipants(executor, workspaceId);
+  return new Map(participants.map(({ id, displayName }) => [id, displayName]));
+}

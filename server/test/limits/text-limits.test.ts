@@ -51,6 +51,12 @@ describe.each([
     displayName => owner.patch('/users/me', { displayName }),
   ],
   [
+    'an agent name',
+    60,
+    name =>
+      postInWorkspace('/agents', { name, scope: 'workspace', access: 'read' }),
+  ],
+  [
     'a room name',
     60,
     name => postInWorkspace('/rooms', { kind: 'team', name }),

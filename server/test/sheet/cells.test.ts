@@ -20,7 +20,7 @@ import { createReplicaPair, createTestSheet } from '../support/sheets.ts';
 
 describe('calculated sheet', () => {
   it('reports the cells that a remote edit changes and no others', () => {
-    const { first, second, sync } = createReplicaPair({
+    const { first, second, syncReplicas } = createReplicaPair({
       A1: '4',
       A2: '0',
       A3: '=A1/A2',
@@ -32,7 +32,7 @@ describe('calculated sheet', () => {
     );
 
     first.enterCells({ A2: '2' });
-    sync();
+    syncReplicas();
 
     expect(changes).toEqual([['A2', 'A3']]);
   });
@@ -96,14 +96,14 @@ describe('calculated sheet', () => {
   });
 
   it('keeps a format while the text changes concurrently', () => {
-    const { first, second, sync } = createReplicaPair();
+    const { first, second, syncReplicas } = createReplicaPair();
 
     formatRange(first.model, TAB_ID, getRange('A1'), {
       isBold: true,
       numberFormat: NUMBER_FORMATS.currency,
     });
     second.enterCells({ A1: '1200' });
-    sync();
+    syncReplicas();
 
     expect(first.getCell('A1')).toMatchObject({
       text: '$1,200.00',

@@ -82,14 +82,14 @@ describe('sheet properties', () => {
     );
     fc.assert(
       fc.property(steps, generatedSteps => {
-        const { first, second, sync } = createReplicaPair();
+        const { first, second, syncReplicas } = createReplicaPair();
         for (const { applyEdit, isFirst, syncsAfter } of generatedSteps) {
           applyEdit(isFirst ? first : second);
           if (syncsAfter) {
-            sync();
+            syncReplicas();
           }
         }
-        sync();
+        syncReplicas();
 
         const expectedCells = readCells(
           createTestSheet(

@@ -98,47 +98,47 @@ describe('rows and columns', () => {
 
 describe('concurrent edits', () => {
   it('commits an open edit to the same cell after a teammate inserts a row above it', () => {
-    const { first, second, sync } = createReplicaPair({ A1: '=B4*2' });
+    const { first, second, syncReplicas } = createReplicaPair({ A1: '=B4*2' });
     const editedKey = first.model.getCellKey(getAddress('B4'));
     insertLines(second.model, TAB_ID, 'row', 1, 1);
-    sync();
+    syncReplicas();
 
     setCells(first.model, TAB_ID, [
       { ...first.model.findCell(editedKey), raw: '21' },
     ]);
-    sync();
+    syncReplicas();
 
     expect(second.getCell('B5').text).toBe('21');
     expect(second.getCell('A1')).toMatchObject({ raw: '=B5*2', value: 42 });
   });
 
   it('moves an offline edit and its references past a concurrently inserted row', () => {
-    const { first, second, sync } = createReplicaPair();
+    const { first, second, syncReplicas } = createReplicaPair();
 
     first.enterCells({ B4: '21', C4: '=B4*2' });
     insertLines(second.model, TAB_ID, 'row', 0, 1);
-    sync();
+    syncReplicas();
 
     expect(second.getCell('C5')).toMatchObject({ raw: '=B5*2', value: 42 });
   });
 
   it('keeps both values when two members fill the same empty row offline', () => {
-    const { first, second, sync } = createReplicaPair();
+    const { first, second, syncReplicas } = createReplicaPair();
 
     first.enterCells({ A200: 'left' });
     second.enterCells({ B200: 'right' });
-    sync();
+    syncReplicas();
 
     expect(first.readTexts('A200:B200')).toEqual(['left', 'right']);
   });
 
   it('can insert between two rows that were inserted concurrently at one index', () => {
-    const { first, second, sync } = createReplicaPair();
+    const { first, second, syncReplicas } = createReplicaPair();
     for (const replica of [first, second]) {
       insertLines(replica.model, TAB_ID, 'row', 0, 1);
       replica.enterCells({ A1: 'outer' });
     }
-    sync();
+    syncReplicas();
 
     insertLines(first.model, TAB_ID, 'row', 1, 1);
 
@@ -146,11 +146,11 @@ describe('concurrent edits', () => {
   });
 
   it('undoes only the member’s own edit', () => {
-    const { first, second, sync } = createReplicaPair();
+    const { first, second, syncReplicas } = createReplicaPair();
     const undoManager = first.model.createUndoManager();
     first.enterCells({ A1: 'own' });
     second.enterCells({ B1: 'remote' });
-    sync();
+    syncReplicas();
 
     undoManager.undo();
 
@@ -158,11 +158,11 @@ describe('concurrent edits', () => {
   });
 
   it('tells apart two tabs that were given the same name', () => {
-    const { first, second, sync } = createReplicaPair();
+    const { first, second, syncReplicas } = createReplicaPair();
 
     addTab(first.model);
     addTab(second.model);
-    sync();
+    syncReplicas();
 
     expect(first.model.listTabs().map(tab => tab.name)).toEqual([
       'Sheet 1',
@@ -172,13 +172,13 @@ describe('concurrent edits', () => {
   });
 
   it('leaves one tab when each member deletes a different one of two', () => {
-    const { first, second, sync } = createReplicaPair();
+    const { first, second, syncReplicas } = createReplicaPair();
     const tabId = addTab(first.model);
-    sync();
+    syncReplicas();
 
     deleteTab(first.model, tabId);
     deleteTab(second.model, TAB_ID);
-    sync();
+    syncReplicas();
 
     expect(first.model.listTabs()).toHaveLength(1);
   });

@@ -43,11 +43,11 @@ export function syncDocs(left: Y.Doc, right: Y.Doc) {
   Y.applyUpdate(left, Y.encodeStateAsUpdate(right, Y.encodeStateVector(left)));
 }
 
-/** Two replicas with the same content, which exchange updates only in `sync`. */
+/** Two replicas with the same content, which exchange updates only in `syncReplicas`. */
 export function createReplicaPair(cells: Record<string, string> = {}) {
   const first = createTestSheet(cells);
   const second = createTestSheet();
-  const sync = () => syncDocs(first.doc, second.doc);
-  sync();
-  return { first, second, sync };
+  const syncReplicas = () => syncDocs(first.doc, second.doc);
+  syncReplicas();
+  return { first, second, syncReplicas };
 }

@@ -12,14 +12,14 @@ export function alignSequences<Value>(
   newValues: Value[],
   getSimilarity: (oldValue: Value, newValue: Value) => number,
 ): IndexPair[] {
-  const compare = (oldIndex: number, newIndex: number) =>
+  const getSimilarityAt = (oldIndex: number, newIndex: number) =>
     getSimilarity(oldValues[oldIndex], newValues[newIndex]);
   const prefix: IndexPair[] = [];
   const suffix: IndexPair[] = [];
   let [start, oldEnd, newEnd] = [0, oldValues.length, newValues.length];
   for (
     ;
-    start < oldEnd && start < newEnd && compare(start, start) === 1;
+    start < oldEnd && start < newEnd && getSimilarityAt(start, start) === 1;
     start++
   ) {
     prefix.push([start, start]);
@@ -27,7 +27,7 @@ export function alignSequences<Value>(
   while (
     start < oldEnd &&
     start < newEnd &&
-    compare(oldEnd - 1, newEnd - 1) === 1
+    getSimilarityAt(oldEnd - 1, newEnd - 1) === 1
   ) {
     suffix.push([--oldEnd, --newEnd]);
   }
@@ -36,7 +36,7 @@ export function alignSequences<Value>(
       ? alignByIndex
       : alignByScore;
   const middle = align(oldEnd - start, newEnd - start, (oldIndex, newIndex) =>
-    compare(start + oldIndex, start + newIndex),
+    getSimilarityAt(start + oldIndex, start + newIndex),
   );
   return [
     ...prefix,
@@ -53,18 +53,18 @@ type Comparator = (oldIndex: number, newIndex: number) => number;
 function alignByIndex(
   oldCount: number,
   newCount: number,
-  compare: Comparator,
+  getSimilarityAt: Comparator,
 ): IndexPair[] {
   return Array.from(
     { length: Math.min(oldCount, newCount) },
     (_, index): IndexPair => [index, index],
-  ).filter(pair => compare(...pair) > 0);
+  ).filter(pair => getSimilarityAt(...pair) > 0);
 }
 
 function alignByScore(
   oldCount: number,
   newCount: number,
-  compare: Comparator,
+  getSimilarityAt: Comparator,
 ): IndexPair[] {
   // scores[row][column] is the best sum for the values from those indexes onwards.
   const scores = Array.from(
@@ -74,7 +74,7 @@ function alignByScore(
   for (let row = oldCount - 1; row >= 0; row--) {
     for (let column = newCount - 1; column >= 0; column--) {
       scores[row][column] = Math.max(
-        scores[row + 1][column + 1] + compare(row, column),
+        scores[row + 1][column + 1] + getSimilarityAt(row, column),
         scores[row + 1][column],
         scores[row][column + 1],
       );
@@ -82,7 +82,7 @@ function alignByScore(
   }
   const pairs: IndexPair[] = [];
   for (let row = 0, column = 0; row < oldCount && column < newCount;) {
-    const similarity = compare(row, column);
+    const similarity = getSimilarityAt(row, column);
     if (
       similarity > 0 &&
       scores[row][column] === scores[row + 1][column + 1] + similarity

@@ -31,10 +31,6 @@ export function flattenBlocks(blocks: Block[]): Block[] {
   ]);
 }
 
-export function findBlock(blocks: Block[], blockId: string): Block | undefined {
-  return flattenBlocks(blocks).find(block => block.id === blockId);
-}
-
 export function getChildBlocks(block: Block): Block[] {
   if (block.type === 'table') {
     return block.rows.flat().flatMap(cell => cell.children);

@@ -206,13 +206,13 @@ export function mapMatrices(
   const distinctSizes = matrices.map(matrix => {
     const distinctSize = matrix.getDistinctSize();
     // A matrix that ends early is followed by #N/A, which is one more distinct row or column.
-    const measure = (key: keyof GridSize) =>
+    const countDistinct = (key: keyof GridSize) =>
       matrix[key] > 1 && matrix[key] < size[key]
         ? matrix[key] + 1
         : distinctSize[key];
     return {
-      rowCount: measure('rowCount'),
-      columnCount: measure('columnCount'),
+      rowCount: countDistinct('rowCount'),
+      columnCount: countDistinct('columnCount'),
     };
   });
   return new ArrayMatrix(

@@ -5,7 +5,7 @@ import { clearRange } from './cell-edits.ts';
 import { assertWithinLimit, SheetEditError } from './sheet-edit-error.ts';
 import { getLineKey, type SheetModel } from './sheet-model.ts';
 
-export const DEFAULT_COLUMN_WIDTH = 96;
+const DEFAULT_COLUMN_WIDTH = 96;
 export const MIN_COLUMN_WIDTH = 48;
 export const MAX_COLUMN_WIDTH = 640;
 

@@ -7,8 +7,9 @@ import {
   formatNotificationAction,
   formatNotificationSource,
 } from '../../content/notification-text.ts';
+import { getParticipantName } from '../../content/participant-names.ts';
 import type { Executor } from '../../database/database.ts';
-import { selectParticipants } from '../../workspaces/participants.service.ts';
+import { selectParticipantNames } from '../../workspaces/participants.service.ts';
 import { selectNotifications } from '../notification-queries.ts';
 import { targetSchema } from '../notifications.schemas.ts';
 import { notifications } from '../notifications.tables.ts';
@@ -105,8 +106,6 @@ async function createNameLookup(
   executor: Executor,
   workspaceId: string,
 ): Promise<(id: string) => string> {
-  const participants = await selectParticipants(executor, workspaceId);
-  return id =>
-    participants.find(participant => participant.id === id)?.displayName ??
-    'Former member';
+  const names = await selectParticipantNames(executor, workspaceId);
+  return id => getParticipantName(names, id);
 }

@@ -47,12 +47,12 @@ export function useLiveRange(source: SheetRangeSource): LiveRange {
     return { status: 'removed' };
   }
   const { rowCount, columnCount } = getRangeSize(range);
-  const shownRange = createRangeOfSize(getRangeStart(range), {
+  const visibleRange = createRangeOfSize(getRangeStart(range), {
     rowCount: Math.min(rowCount, MAX_LIVE_ROW_COUNT),
     columnCount: Math.min(columnCount, MAX_LIVE_COLUMN_COUNT),
   });
   const rows = openSheet.sheet
-    .readRange(source.tabId, shownRange)
+    .readRange(source.tabId, visibleRange)
     .map(row => row.map(createDisplayCell));
   return { ...openSheet, range, rows: alignHeadings(rows) };
 }
