@@ -1,6 +1,7 @@
 import { unwrapResponse } from '../src/api/unwrapResponse';
 import { getDocumentText, getEditorFrame, typeAtEnd } from './support/editor';
 import { createItem, expect, test } from './support/fixtures';
+import { editBlocks } from './support/history';
 import {
   blockServer,
   enterAirplaneMode,
@@ -75,17 +76,12 @@ test('offline text in a paragraph that a teammate deleted is kept as a version',
 }) => {
   const { id } = await createItem(team.maya, team.workspaceId);
   const params = { path: { id } };
-  const editBlocks = operation =>
-    unwrapResponse(
-      team.sam.api.POST('/items/{id}/blocks/edits', {
-        params,
-        body: { operations: [operation] },
-      }),
-    );
-  await editBlocks({
-    type: 'append',
-    markdown: 'Dock times\n\nWe leave Pier 9',
-  });
+  await editBlocks(team.sam, id, [
+    {
+      type: 'append',
+      markdown: 'Dock times\n\nWe leave Pier 9',
+    },
+  ]);
   const page = await openApp(team.maya, `items/${id}`);
   await expect(getDocumentText(page)).toContainText('Pier 9');
   await enterAirplaneMode(page);
@@ -93,11 +89,13 @@ test('offline text in a paragraph that a teammate deleted is kept as a version',
   const { data: blocks } = await unwrapResponse(
     team.sam.api.GET('/items/{id}/blocks', { params }),
   );
-  await editBlocks({
-    type: 'delete',
-    blockId: blocks[1].id,
-    expectedHash: blocks[1].hash,
-  });
+  await editBlocks(team.sam, id, [
+    {
+      type: 'delete',
+      blockId: blocks[1].id,
+      expectedHash: blocks[1].hash,
+    },
+  ]);
 
   await leaveAirplaneMode(page);
   await page.getByRole('button', { name: 'View my version' }).click();

@@ -2,6 +2,7 @@ import pg from 'pg';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { getDocumentText, typeAtEnd } from '../support/editor';
 import { createItem, expect, test } from '../support/fixtures';
+import { editBlocks } from '../support/history';
 import {
   blockServer,
   enterAirplaneMode,
@@ -29,18 +30,13 @@ test('working offline', async ({ team, openApp }) => {
   });
   await createItem(team.sam, team.workspaceId, { title: 'Carrier contracts' });
   const params = { path: { id } };
-  const editBlocks = operation =>
-    unwrapResponse(
-      team.sam.api.POST('/items/{id}/blocks/edits', {
-        params,
-        body: { operations: [operation] },
-      }),
-    );
-  await editBlocks({
-    type: 'append',
-    markdown:
-      'We leave Pier 9 on February 20 and ship from Kent two days later.\n\nOrders pause',
-  });
+  await editBlocks(team.sam, id, [
+    {
+      type: 'append',
+      markdown:
+        'We leave Pier 9 on February 20 and ship from Kent two days later.\n\nOrders pause',
+    },
+  ]);
   const page = await openApp(team.maya);
   const openRow = title =>
     page.getByRole('button', { name: title }).first().click();
@@ -59,11 +55,13 @@ test('working offline', async ({ team, openApp }) => {
   const { data: blocks } = await unwrapResponse(
     team.sam.api.GET('/items/{id}/blocks', { params }),
   );
-  await editBlocks({
-    type: 'delete',
-    blockId: blocks[1].id,
-    expectedHash: blocks[1].hash,
-  });
+  await editBlocks(team.sam, id, [
+    {
+      type: 'delete',
+      blockId: blocks[1].id,
+      expectedHash: blocks[1].hash,
+    },
+  ]);
   await leaveAirplaneMode(page);
   await expect(
     page.getByRole('button', { name: 'View my version' }),

@@ -4,7 +4,7 @@ import { unwrapResponse } from './unwrapResponse';
 import type { Schemas, Workspace } from './types';
 import { useInvalidateQueries } from './useInvalidateQueries';
 
-const WORKSPACES_KEY = ['workspaces', 'list'];
+export const WORKSPACES_KEY = ['workspaces', 'list'];
 
 export function useWorkspaces() {
   const api = useApi();
