@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { messageBodySchema, nameSchema } from '../content/text.ts';
 import { errorBodySchema } from '../http/api-error.ts';
 import { idSchema, timestampSchema } from '../http/common.schemas.ts';
-import { createPageSchema, timeCursorSchema } from '../http/pagination.ts';
+import {
+  createPageSchema,
+  sequenceCursorSchema,
+  timeCursorSchema,
+} from '../http/pagination.ts';
 import { registerSocketPayload } from '../realtime/socket-payloads.ts';
 import {
   ACCESS_LEVELS,
@@ -89,10 +93,7 @@ export const activityPageSchema = createPageSchema(activitySchema);
 
 export const listActivitySchema = z.object({
   outcome: z.enum(OUTCOMES).optional(),
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/, 'expected a nextCursor value')
-    .optional(),
+  cursor: sequenceCursorSchema.optional(),
 });
 
 export const taskSchema = z

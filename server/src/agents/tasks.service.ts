@@ -6,6 +6,7 @@ import { messages } from '../chat/chat.tables.ts';
 import { MessagesService } from '../chat/messages.service.ts';
 import { CommentsService } from '../comments/comments.service.ts';
 import { comments } from '../comments/comments.tables.ts';
+import { listMentionedIds } from '../content/mentions.ts';
 import { Database } from '../database/database.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import {
@@ -132,11 +133,11 @@ export class TasksService {
     const { data, nextCursor } = createPage(tasks, task =>
       formatTimeCursor(task.createdAt, task.id),
     );
-    // The author has withdrawn a task whose block is gone.
+    // The author has withdrawn a task whose mention is gone.
     return { data: data.filter(task => task.text !== ''), nextCursor };
   }
 
-  /** Leaves out the tasks of items that have left the agent's scope. */
+  /** Leaves out the tasks of items that have left the agent's scope. `text` is empty once it no longer mentions the agent. */
   private async selectTasks(
     agent: AgentActor,
     condition: SQL | undefined,
@@ -167,7 +168,11 @@ export class TasksService {
       status === 'out_of_scope' ? [] : { ...task, ...source, status },
     );
     await this.fillBlockTexts(tasks);
-    return tasks;
+    return tasks.map(task =>
+      listMentionedIds(task.text).includes(agent.id)
+        ? task
+        : { ...task, text: '' },
+    );
   }
 
   /** Reads the text now, because the author was often still typing when the task was created. */

@@ -145,6 +145,28 @@ describe('a mention in chat', () => {
     expect(await listData(agent, '/agent-tasks')).toEqual([]);
   });
 
+  it('hides a message once its mention is edited out', async () => {
+    const { owner, workspace, agent } = await createAgentWorkspace(server);
+    const room = await createTestRoom(owner, workspace, {
+      kind: 'team',
+      name: 'leads',
+    });
+    const message = await sendTestMessage(owner, room, {
+      body: `<@${agent.id}> hello`,
+    });
+    const [task] = await listData(agent, '/agent-tasks');
+
+    await owner
+      .patch(`/messages/${message.id}`, { body: 'Between us' })
+      .expect(200);
+
+    expect(await listData(agent, '/agent-tasks')).toEqual([]);
+    expect(
+      (await agent.patch(`/agent-tasks/${task.id}`, { status: 'done' })).body
+        .text,
+    ).toBe('');
+  });
+
   it('is withdrawn by deleting the message', async () => {
     const { owner, agent, item } = await createAgentWorkspace(server);
     const message = await sendTestMessage(owner, item, {
