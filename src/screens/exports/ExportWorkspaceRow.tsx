@@ -40,7 +40,7 @@ function ExportWorkspaceSheet({
   const option: ExportOption = {
     icon: 'archive-outline',
     title: 'Save as a .zip file',
-    subtitle: 'Markdown, Excel and image files',
+    subtitle: 'Markdown, Excel, images',
     request: createWorkspaceExport(workspace),
   };
   return (

@@ -72,7 +72,11 @@ export function FolderStep({
   return (
     <Screen header={header}>
       <ScrollView contentContainerStyle={importStyles.content}>
-        <VisibilityQuestion visibility={visibility} onChange={setVisibility} />
+        <VisibilityQuestion
+          privacyNote="Whatever was private in Quip stays private to you."
+          visibility={visibility}
+          onChange={setVisibility}
+        />
         <SectionHeader
           title="Folders"
           action={{

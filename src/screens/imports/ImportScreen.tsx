@@ -90,7 +90,7 @@ function Sources({ onChooseFile }: { onChooseFile(): void }) {
         />
         <ListRow
           title="Connect your account"
-          subtitle="We fetch everything from Quip"
+          subtitle="We fetch it all from Quip"
           leading={<IconTile icon="link" />}
           minHeight={76}
           hasChevron

@@ -75,7 +75,7 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { marginTop: 32, marginBottom: 24 },
+  ring: { marginTop: 12, marginBottom: 16 },
   labels: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -104,7 +104,11 @@ export function UploadStep({
             minHeight={76}
           />
         </Card>
-        <VisibilityQuestion visibility={visibility} onChange={setVisibility} />
+        <VisibilityQuestion
+          privacyNote="The “Private” folder of a Quip export stays private to you."
+          visibility={visibility}
+          onChange={setVisibility}
+        />
       </ScrollView>
       <ScreenFooter>
         {upload.error && (

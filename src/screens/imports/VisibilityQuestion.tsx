@@ -13,11 +13,14 @@ const QUESTION = 'Who can see what you import?';
 interface VisibilityQuestionProps {
   /** Undefined until the user answers. */
   visibility: ImportVisibility | undefined;
+  /** Says what stays restricted with either answer. */
+  privacyNote: string;
   onChange(visibility: ImportVisibility): void;
 }
 
 export function VisibilityQuestion({
   visibility,
+  privacyNote,
   onChange,
 }: VisibilityQuestionProps) {
   const workspaceName = useCurrentWorkspace()?.name ?? 'this workspace';
@@ -47,8 +50,7 @@ export function VisibilityQuestion({
         color="textMetadata"
         style={importStyles.footnote}
       >
-        Whatever was private in Quip stays private to you. You can share any
-        item later.
+        {privacyNote} You can change this for any item later.
       </Text>
     </View>
   );
