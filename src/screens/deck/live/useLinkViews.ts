@@ -7,6 +7,7 @@ import { useApi } from '../../../api/client';
 import { fetchItem, getItemKey } from '../../../api/items';
 import { useParticipants } from '../../../api/participants';
 import { useSlideSnapshots } from '../../../api/slides';
+import { useIsOffline } from '../../../session/connectionHooks';
 import { useObservableValue } from '../../../sync/ObservableValue';
 import { useSyncClient } from '../../../sync/SyncClient';
 import type { LinkView } from '../slide/linkView';
@@ -34,8 +35,12 @@ export function useLinkViews(
   deckId: string,
   sources: LinkSource[],
 ): (source: LinkSource) => LinkView {
-  const openSources = useOpenSources(sources.map(source => source.itemId));
   const { data: slides = [], isLoading } = useSlideSnapshots(deckId);
+  const isOffline = useIsOffline();
+  // Loading every source first would delay the snapshots, which are enough for the first paint.
+  const openSources = useOpenSources(
+    isLoading && !isOffline ? [] : sources.map(source => source.itemId),
+  );
   const snapshotByKey = new Map(
     slides.flatMap(slide => slide.links.map(link => [link.sourceKey, link])),
   );
