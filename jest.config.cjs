@@ -32,6 +32,7 @@ function createProject(platform, testPattern) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createProject('ios', '**/*.test.{ts,tsx}'),

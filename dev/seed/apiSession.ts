@@ -2,6 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 import type { paths } from '../../src/api/schema';
 import type { User } from '../../src/api/types';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
+import { createApiClient } from './apiClient';
 
 export interface SignInTarget {
   serverUrl: string;
@@ -29,10 +30,7 @@ export async function signInWithCode(
       body: { email, code: codes.get(email) ?? '' },
     }),
   );
-  const api = createClient<paths>({
-    baseUrl: serverUrl,
-    headers: { Authorization: `Bearer ${token}` },
-  });
+  const api = createApiClient(serverUrl, token);
   const user = await unwrapResponse(
     api.PATCH('/users/me', { body: { displayName } }),
   );

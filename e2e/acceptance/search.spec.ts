@@ -22,8 +22,8 @@ async function appendMessages(
   await client.end();
 }
 
-for (const laterMessageCount of [0, 2000]) {
-  test(`a result opens at its message, ${laterMessageCount} messages back`, async ({
+for (const newerMessageCount of [0, 2000]) {
+  test(`a result opens at its message, ${newerMessageCount} messages back`, async ({
     backend,
     team,
     openApp,
@@ -34,7 +34,7 @@ for (const laterMessageCount of [0, 2000]) {
       room.id,
       'The budget is approved',
     );
-    await appendMessages(backend.databaseUrl, message, laterMessageCount);
+    await appendMessages(backend.databaseUrl, message, newerMessageCount);
     const page = await openApp(team.maya);
 
     await page.getByRole('tab', { name: 'Search' }).click();
