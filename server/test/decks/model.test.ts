@@ -15,7 +15,7 @@ import { syncDocs } from '../support/sheets.ts';
 
 const itemId = randomUUID();
 const createSources = (blockIds: string) =>
-  [...blockIds].map(blockId => ({ itemId, blockId }));
+  blockIds.split('').map(blockId => ({ itemId, blockId }));
 
 /** Each string is a slide, and each of its letters the block id of a link. */
 function createDeck(...slides: string[]) {
@@ -55,7 +55,7 @@ describe('a deck', () => {
   });
 
   it('keeps the order of an array through many moves', () => {
-    const expected = [...'abcdefg'];
+    const expected = 'abcdefg'.split('');
     const doc = createDeck(...expected);
 
     for (let step = 0; step < 300; step++) {
