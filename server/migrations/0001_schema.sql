@@ -534,6 +534,7 @@ CREATE INDEX "rooms_workspace_id_kind_last_message_at_index" ON "rooms" USING bt
 CREATE INDEX "comment_threads_item_id_created_at_id_index" ON "comment_threads" USING btree ("item_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_thread_id_created_at_index" ON "comments" USING btree ("thread_id","created_at");--> statement-breakpoint
 CREATE INDEX "slide_snapshots_source_item_id_index" ON "slide_snapshots" USING btree ("source_item_id");--> statement-breakpoint
+CREATE INDEX "source_tombstones_workspace_id_index" ON "source_tombstones" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "files_workspace_id_index" ON "files" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "item_images_file_id_index" ON "item_images" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "folders_workspace_id_index" ON "folders" USING btree ("workspace_id");--> statement-breakpoint

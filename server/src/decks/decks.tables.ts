@@ -38,13 +38,17 @@ export const slideSnapshots = pgTable(
 );
 
 /** Who could open a purged source item, and so may still see its snapshots. */
-export const sourceTombstones = pgTable('source_tombstones', {
-  itemId: uuid().primaryKey(),
-  workspaceId: createWorkspaceIdColumn(),
-  folderId: uuid(),
-  visibility: text({ enum: VISIBILITIES }).notNull(),
-  /** The creator, and the members that the item was shared with. */
-  userIds: uuid().array().notNull(),
-});
+export const sourceTombstones = pgTable(
+  'source_tombstones',
+  {
+    itemId: uuid().primaryKey(),
+    workspaceId: createWorkspaceIdColumn(),
+    folderId: uuid(),
+    visibility: text({ enum: VISIBILITIES }).notNull(),
+    /** The creator, and the members that the item was shared with. */
+    userIds: uuid().array().notNull(),
+  },
+  table => [index().on(table.workspaceId)],
+);
 
 export type SlideSnapshot = typeof slideSnapshots.$inferSelect;
