@@ -58,7 +58,7 @@ export class EntryLoader {
     const { file, messageFile, messages, notes } =
       await this.source.readEntry(entry);
     const tableSheetId = deriveId(entry.targetId, 'tables');
-    const content = await this.workers.runTask(convertFileTask, {
+    const content = await this.workers.runBulkTask(convertFileTask, {
       ...file,
       messageFile,
       title: entry.title,

@@ -11,6 +11,7 @@ import { ApiError } from '../http/api-error.ts';
 import { insertFavorite } from '../items/favorites.service.ts';
 import { ItemsService } from '../items/items.service.ts';
 import type { Item } from '../items/items.tables.ts';
+import { KeyedQueue } from '../jobs/keyed-queue.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
 import { lockWorkspace } from '../workspaces/workspace-lock.ts';
@@ -29,6 +30,9 @@ const MAX_NOTE_COUNT = 20;
 
 @Injectable()
 export class EntryWriter {
+  /** All imports of a process share one pool connection for their writes. */
+  private readonly writeQueue = new KeyedQueue();
+
   constructor(
     private readonly database: Database,
     private readonly workers: WorkerPool,
@@ -46,29 +50,31 @@ export class EntryWriter {
     entry: ImportEntryRow,
     loaded: LoadedEntry,
   ): Promise<void> {
-    await this.database.transaction(async transaction => {
-      const isRoom = entry.type === 'chat';
-      const isCreated = isRoom
-        ? await this.messages.storeTeamRoom(
-            transaction,
-            job,
-            entry,
-            loaded.messages,
-          )
-        : await this.storeItem(transaction, job, entry, loaded);
-      const outcome: Outcome = {
-        status: 'imported',
-        title: loaded.title,
-        type: isRoom ? 'chat' : loaded.type,
-        reason: joinNotes([...loaded.notes]),
-      };
-      await this.jobs.recordOutcome(
-        transaction,
-        job,
-        [entry.entryIndex],
-        isCreated ? outcome : ALREADY_IMPORTED,
-      );
-    });
+    await this.writeQueue.runTask('entries', () =>
+      this.database.transaction(async transaction => {
+        const isRoom = entry.type === 'chat';
+        const isCreated = isRoom
+          ? await this.messages.storeTeamRoom(
+              transaction,
+              job,
+              entry,
+              loaded.messages,
+            )
+          : await this.storeItem(transaction, job, entry, loaded);
+        const outcome: Outcome = {
+          status: 'imported',
+          title: loaded.title,
+          type: isRoom ? 'chat' : loaded.type,
+          reason: joinNotes([...loaded.notes]),
+        };
+        await this.jobs.recordOutcome(
+          transaction,
+          job,
+          [entry.entryIndex],
+          isCreated ? outcome : ALREADY_IMPORTED,
+        );
+      }),
+    );
   }
 
   /** Returns false when the item exists. */

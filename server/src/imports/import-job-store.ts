@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, notExists, type SQL, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { Database, type Executor } from '../database/database.ts';
 import { FileStore } from '../files/file-store.ts';
+import { files } from '../files/files.tables.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import type { ReportEntry } from './imports.schemas.ts';
 import {
@@ -204,6 +205,23 @@ export class ImportJobStore {
         reason: reason ?? undefined,
       }),
     );
+  }
+
+  /** An upload has no job when its process died first, or when its uploader deleted their account. */
+  async deleteUnusedUploads(): Promise<void> {
+    const holders = this.database
+      .select()
+      .from(importJobs)
+      .where(eq(importJobs.fileId, files.id));
+    await this.database
+      .delete(files)
+      .where(
+        and(
+          eq(files.purpose, 'import'),
+          lte(files.createdAt, sql`now() - interval '1 hour'`),
+          notExists(holders),
+        ),
+      );
   }
 
   announceProgress(job: ImportJobRow): void {

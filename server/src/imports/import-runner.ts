@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -57,9 +57,7 @@ export class ImportRunner {
   /** Lists the source unless an earlier run did, then imports the pending entries in order. */
   async runJob(run: ImportRun): Promise<void> {
     const { job } = run;
-    const temporaryDirectory = await mkdtemp(
-      path.join(tmpdir(), 'sheaf-import-'),
-    );
+    const temporaryDirectory = await createTemporaryDirectory(job.id);
     let source: ImportSource | undefined;
     try {
       source = await this.openSource(run, temporaryDirectory);
@@ -177,4 +175,18 @@ export class ImportRunner {
     this.logger.error(describeError(error));
     return 'Something went wrong on the server. Import again to retry.';
   }
+}
+
+/** Also removes the directories that killed runs of the job left on this host. */
+async function createTemporaryDirectory(jobId: string): Promise<string> {
+  const prefix = `sheaf-import-${jobId}-`;
+  const staleNames = (await readdir(tmpdir())).filter(name =>
+    name.startsWith(prefix),
+  );
+  await Promise.all(
+    staleNames.map(name =>
+      rm(path.join(tmpdir(), name), { recursive: true, force: true }),
+    ),
+  );
+  return mkdtemp(path.join(tmpdir(), prefix));
 }

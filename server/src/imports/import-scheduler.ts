@@ -3,9 +3,11 @@ import {
   Injectable,
   Logger,
   type OnApplicationBootstrap,
+  type OnModuleInit,
 } from '@nestjs/common';
 import { and, eq, ne } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
+import { JobsService } from '../jobs/jobs.service.ts';
 import { RepeatingTask } from '../jobs/repeating-task.ts';
 import { describeError } from '../logging/describe-error.ts';
 import { memberships } from '../workspaces/workspaces.tables.ts';
@@ -28,7 +30,7 @@ interface ActiveRun extends ImportRun {
  */
 @Injectable()
 export class ImportScheduler
-  implements OnApplicationBootstrap, BeforeApplicationShutdown
+  implements OnModuleInit, OnApplicationBootstrap, BeforeApplicationShutdown
 {
   private readonly logger = new Logger(ImportScheduler.name);
   /** Each run with the promise of its end. */
@@ -42,7 +44,14 @@ export class ImportScheduler
     private readonly database: Database,
     private readonly jobs: ImportJobStore,
     private readonly runner: ImportRunner,
+    private readonly schedules: JobsService,
   ) {}
+
+  onModuleInit(): void {
+    this.schedules.registerSchedule('delete_unused_uploads', '50 3 * * *', () =>
+      this.jobs.deleteUnusedUploads(),
+    );
+  }
 
   onApplicationBootstrap(): void {
     this.tick.start();

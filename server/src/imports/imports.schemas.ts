@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { quipTokenSchema } from '../content/quip-token.ts';
 import { idSchema, timestampSchema } from '../http/common.schemas.ts';
 import { createPageSchema } from '../http/pagination.ts';
 import { VISIBILITIES } from '../items/items.tables.ts';
@@ -9,11 +10,6 @@ import {
   OUTCOMES,
   REASON_CODES,
 } from './imports.tables.ts';
-
-const quipTokenSchema = z
-  .string()
-  .trim()
-  .regex(/^[!-~]{1,1000}$/, 'Paste the whole token, without spaces.');
 
 export const createImportSchema = z
   .object({

@@ -13,6 +13,7 @@ import type {} from 'multer';
 import { finalize } from 'rxjs';
 import { MAX_IMPORT_UPLOAD_BYTES } from '../content/limits.ts';
 import { ApiError } from '../http/api-error.ts';
+import { reportError } from '../http/error.filter.ts';
 
 const MAX_FIELD_BYTES = 1000;
 
@@ -40,7 +41,9 @@ export class UploadInterceptor extends FileInterceptor('file', {
       const response = await super.intercept(context, next);
       return response.pipe(
         finalize(
-          () => request.file && void rm(request.file.path, { force: true }),
+          () =>
+            request.file &&
+            void rm(request.file.path, { force: true }).catch(reportError),
         ),
       );
     } catch (error) {

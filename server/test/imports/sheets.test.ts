@@ -68,6 +68,12 @@ describe('CSV', () => {
     expect(notes).toBe('');
   });
 
+  it('does not split a TSV file at its commas', async () => {
+    expect((await convertSource('tsv', 'Chen, Maya')).tabs[0].values).toEqual([
+      ['Chen, Maya'],
+    ]);
+  });
+
   it('reports how it read an ambiguous date', async () => {
     expect((await convertSource('csv', 'a,01/02/2027')).notes).toContain(
       '“01/02/2027” in B1 can be read two ways',

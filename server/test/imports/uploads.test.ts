@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { formatQuipTable } from '../../dev/quip/quip-html.ts';
 import { files } from '../../src/files/files.tables.ts';
+import { ImportJobStore } from '../../src/imports/import-job-store.ts';
+import { items } from '../../src/items/items.tables.ts';
 import { workspaces } from '../../src/workspaces/workspaces.tables.ts';
 import {
   createImportWorkspace,
@@ -10,6 +12,7 @@ import {
   findItemId,
   PNG_BYTES,
   sendUpload,
+  waitForJob,
 } from '../support/imports.ts';
 import { useTestServer } from '../support/test-server.ts';
 
@@ -147,6 +150,50 @@ describe('a zip of ordinary files', () => {
     expect(firstJob.report[27].reasonCode).toBe('item_limit_reached');
     expect(secondJob).toMatchObject({ imported: 3, skipped: 25 });
     expect(await list('/items')).toHaveLength(28);
+  });
+
+  it('deletes an old upload that has no job', async () => {
+    const { workspace } = await createImportWorkspace(server);
+    const fields = {
+      workspaceId: workspace.id,
+      purpose: 'import',
+      contentType: 'application/zip',
+    } as const;
+    const [, recentFile] = await server.database
+      .insert(files)
+      .values([{ ...fields, createdAt: new Date(0) }, fields])
+      .returning();
+
+    await server.app.get(ImportJobStore).deleteUnusedUploads();
+
+    expect(
+      await server.database
+        .select()
+        .from(files)
+        .where(eq(files.workspaceId, workspace.id)),
+    ).toEqual([recentFile]);
+  });
+
+  it('keeps what it imported when cancelled, and imports no more', async () => {
+    const { owner, workspace } = await createImportWorkspace(server);
+    const { body } = await sendUpload(
+      server,
+      owner,
+      workspace,
+      'notes.zip',
+      await createZip(createNumberedFiles(500)),
+    );
+    await waitForJob(owner, body.id, job => job.imported > 0);
+
+    const { body: job } = await owner.post(`/imports/${body.id}/cancel`);
+
+    expect(job).toMatchObject({
+      status: 'cancelled',
+      skipped: 500 - job.imported,
+    });
+    expect(
+      await server.database.$count(items, eq(items.workspaceId, workspace.id)),
+    ).toBe(job.imported);
   });
 
   it('deletes the upload when the job ends', async () => {

@@ -5,6 +5,7 @@ import {
   type CalculatedSheet,
   getCalculatedSheet,
 } from '../../content/sheet/calculated-sheet.ts';
+import { convertPointsToCharacters } from '../../content/sheet/column-widths.ts';
 import { getColumnWidth } from '../../content/sheet/line-edits.ts';
 import {
   getDisplayFormat,
@@ -18,9 +19,6 @@ import { convertToExcelFormula, EXCEL_ERRORS } from './excel-formulas.ts';
 
 const MAX_WORKSHEET_NAME_LENGTH = 31;
 const RESERVED_WORKSHEET_NAME = 'History';
-/** Excel measures a column in characters of its default font. */
-const CHARACTER_WIDTH = 7;
-const COLUMN_PADDING = 5;
 
 export async function writeXlsx({
   title,
@@ -71,9 +69,9 @@ function fillWorksheet(
     columnIndex < sheet.getUsedSize(tabId).columnCount;
     columnIndex++
   ) {
-    worksheet.getColumn(columnIndex + 1).width =
-      (getColumnWidth(model, tabId, columnIndex) - COLUMN_PADDING) /
-      CHARACTER_WIDTH;
+    worksheet.getColumn(columnIndex + 1).width = convertPointsToCharacters(
+      getColumnWidth(model, tabId, columnIndex),
+    );
   }
   const keys = new Set(
     model.cellMaps.flatMap(map => model.listKeys(map, tabId, WHOLE_GRID)),

@@ -146,16 +146,18 @@ export class ArchiveSource implements ImportSource {
         this.layout.producer !== 'unknown' && folderPath[0] === 'Starred',
     };
     try {
-      const summary = await this.workers.runTask(
+      const summary = await this.workers.runBulkTask(
         inspectFileTask,
         await this.readFile(filePath),
       );
       summary.imageAddresses
         .flatMap(address => resolveRelativeAddress(filePath, address))
         .forEach(imagePath => usedImagePaths.add(imagePath));
+      const mayRepeat =
+        summary.isQuipThread || this.layout.producer !== 'unknown';
       return {
         ...entry,
-        key: `file:${summary.isQuipThread ? name : filePath}:${summary.hash}`,
+        key: `file:${mayRepeat ? name : filePath}:${summary.hash}`,
         title: adaptTitle(summary.title?.trim() || entry.title),
       };
     } catch (error) {

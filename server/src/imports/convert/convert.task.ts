@@ -72,8 +72,9 @@ async function parseFile({
     case 'markdown':
       return parseMarkdownFile(decodeText(bytes));
     case 'csv':
-    case 'tsv':
       return parseCsv(decodeText(bytes));
+    case 'tsv':
+      return parseCsv(decodeText(bytes), '\t');
     case 'docx':
       return (await import('./parse-docx.ts')).parseDocx(Buffer.from(bytes));
     case 'xlsx':

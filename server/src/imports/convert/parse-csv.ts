@@ -16,9 +16,14 @@ const PROTECTED_TEXT = /^'(?=\s*[-=+@\t\n])/;
 /** How Excel users keep leading zeros. */
 const QUOTED_TEXT_FORMULA = /^="([^"]*)"$/;
 
-export function parseCsv(source: string): ParsedContent {
+/** Without `knownDelimiter`, the content decides. */
+export function parseCsv(
+  source: string,
+  knownDelimiter?: string,
+): ParsedContent {
   const text = source.replace(/\r\n?/g, '\n');
-  const delimiter = DELIMITER_HINT.exec(text)?.[1] ?? detectDelimiter(text);
+  const delimiter =
+    DELIMITER_HINT.exec(text)?.[1] ?? knownDelimiter ?? detectDelimiter(text);
   const rows = readRows(
     text.replace(DELIMITER_HINT, ''),
     isAlwaysSpaced(text, delimiter) ? `${delimiter} ` : delimiter,

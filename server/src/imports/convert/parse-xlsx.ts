@@ -3,6 +3,7 @@ import {
   convertValueToRaw,
   isUsableNumberFormat,
 } from '../../content/formula/input.ts';
+import { convertCharactersToPoints } from '../../content/sheet/column-widths.ts';
 import type { ImportedCell } from '../../content/sheet/import-tabs.ts';
 import { DAMAGED_FILE_MESSAGE, ImportError } from '../import-error.ts';
 import { listPackageParts, listPartNotes } from './office-package.ts';
@@ -14,8 +15,6 @@ import {
 
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
-const POINTS_PER_CHARACTER = 7;
-const CELL_PADDING_POINTS = 5;
 /** Shown for a formula that Sheaf cannot evaluate when the file stores no results, as Quip's export. */
 const MISSING_VALUE = '#N/A';
 /** Strings, which stay, or the prefix that Excel gives its newer functions. */
@@ -91,7 +90,7 @@ function readWorksheet(
       if (width) {
         tab.columnWidths.set(
           cell.columnIndex,
-          Math.round(width * POINTS_PER_CHARACTER + CELL_PADDING_POINTS),
+          convertCharactersToPoints(width),
         );
       }
       if (source.note) {

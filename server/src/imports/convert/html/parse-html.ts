@@ -1,4 +1,5 @@
 import { isFormula } from '../../../content/formula/input.ts';
+import { ImportError } from '../../import-error.ts';
 import { isSameTitle } from '../text.ts';
 import { getBlockText } from '../../../content/document/blocks.ts';
 import { createParsedContent, type ParsedContent } from '../parsed-content.ts';
@@ -15,6 +16,11 @@ export function parseHtml(html: string, isSpreadsheet = false): ParsedContent {
   const dom = parseDom(html);
   const [body] = findElements(dom, element => element.tagName === 'body');
   const [head] = findElements(dom, element => element.tagName === 'head');
+  if (!body) {
+    throw new ImportError(
+      'The page only frames other pages. Import those instead.',
+    );
+  }
   const content = createParsedContent('doc');
   const context: HtmlContext = {
     content,
