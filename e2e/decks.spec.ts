@@ -1,5 +1,5 @@
 import { unwrapResponse } from '../src/api/unwrapResponse';
-import { editBlocks, sendComment } from './support/comments';
+import { sendComment } from './support/comments';
 import {
   createDeck,
   getSlide,
@@ -15,6 +15,7 @@ import {
 } from './support/documents';
 import { getDocumentText, typeAtEnd } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { editBlocks } from './support/history';
 import { blockServer, getOfflineBanner } from './support/offline';
 
 test('a deck made from a doc is presented with keys and swipes, and stays live', async ({

@@ -8,7 +8,7 @@ const listPaths = path =>
   [...files.keys()].filter(key => key === path || key.startsWith(`${path}/`));
 
 function createFetch({ path = undefined } = {}) {
-  async function transfer(request) {
+  async function runTransfer(request) {
     // The library creates the file before the response is complete.
     if (path) {
       files.set(path, '');
@@ -26,7 +26,7 @@ function createFetch({ path = undefined } = {}) {
     let cancel;
     const task = new Promise((resolve, reject) => {
       cancel = () => reject(new Error('canceled'));
-      transfer({ method, url, headers, body }).then(resolve, reject);
+      runTransfer({ method, url, headers, body }).then(resolve, reject);
     });
     return Object.assign(task, { cancel, uploadProgress: jest.fn() });
   };

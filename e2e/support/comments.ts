@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { ApiSession } from '../../dev/seed/apiSession';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { createItem } from './fixtures';
+import { editBlocks } from './history';
 
 export function getCommentsPanel(page: Page) {
   return page.getByRole('complementary', { name: 'Comments' });
@@ -16,15 +17,6 @@ export async function sendComment(
     .getByRole('textbox', { name: inputLabel })
     .fill(text);
   await getCommentsPanel(page).getByRole('button', { name: 'Send' }).click();
-}
-
-export function editBlocks({ api }: ApiSession, itemId: string, operations) {
-  return unwrapResponse(
-    api.POST('/items/{id}/blocks/edits', {
-      params: { path: { id: itemId } },
-      body: { operations },
-    }),
-  );
 }
 
 export async function deleteFirstBlock(session: ApiSession, itemId: string) {

@@ -16,9 +16,10 @@ import {
   useWorkspaceId,
 } from '../store/hooks';
 import {
-  type PendingItems,
   pendingItemRemoved,
+  type PendingItems,
   pendingItemSaved,
+  selectIsAwaitingCreation,
 } from '../store/pendingItemsSlice';
 import { useSyncClient } from '../sync/SyncClient';
 import { type ApiClient, useApi } from './client';
@@ -282,8 +283,8 @@ export function useDiscardPendingItem(
   const store = useAppStore();
   const queryClient = useQueryClient();
   const syncClient = useSyncClient();
-  const isAwaitingCreation = useAppSelector(
-    state => state.pendingItems[itemId]?.operation === 'create',
+  const isAwaitingCreation = useAppSelector(state =>
+    selectIsAwaitingCreation(state, itemId),
   );
   function discardItem() {
     syncClient.discardItem(itemId);

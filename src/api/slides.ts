@@ -1,5 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAppSelector } from '../store/hooks';
+import { selectIsAwaitingCreation } from '../store/pendingItemsSlice';
 import { type ApiClient, useApi } from './client';
 import { unwrapResponse } from './unwrapResponse';
 
@@ -18,8 +19,8 @@ export function getSlidesQuery(api: ApiClient, deckId: string) {
 
 /** The deck's slides as the server last saw them, with the content that this user may see. */
 export function useSlideSnapshots(deckId: string) {
-  const isAwaitingCreation = useAppSelector(
-    state => state.pendingItems[deckId]?.operation === 'create',
+  const isAwaitingCreation = useAppSelector(state =>
+    selectIsAwaitingCreation(state, deckId),
   );
   return useQuery({
     ...getSlidesQuery(useApi(), deckId),

@@ -5,6 +5,7 @@ import { hasErrorCode } from '../api/errors';
 import { fetchItem, getItemKey } from '../api/items';
 import { getSlidesQuery } from '../api/slides';
 import type { Item } from '../api/types';
+import { selectIsAwaitingCreation } from '../store/pendingItemsSlice';
 import { createSerialTask } from '../sync/createSerialTask';
 import { listStoredItems } from '../sync/itemRecords';
 import type { Replica } from '../sync/Replica';
@@ -151,9 +152,7 @@ export class ItemCache {
   }
 
   private isAwaitingCreation(itemId: string): boolean {
-    return (
-      this.context.store.getState().pendingItems[itemId]?.operation === 'create'
-    );
+    return selectIsAwaitingCreation(this.context.store.getState(), itemId);
   }
 
   /** Includes what other browser tabs have opened. */

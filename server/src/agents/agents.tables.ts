@@ -93,4 +93,3 @@ export const agentTasks = pgTable(
 );
 
 export type Agent = typeof agents.$inferSelect;
-export type AgentTaskRow = typeof agentTasks.$inferSelect;

@@ -1,20 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { Controller, Get, Query, Res } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import type { Actor, UserActor } from '../access/actor.ts';
 import { AllowAgents, CurrentActor } from '../auth/auth.decorators.ts';
-import { IdParam } from '../http/decorators.ts';
+import { IdParam, ReturnsFile } from '../http/decorators.ts';
 import { type ExportQuery, exportQuerySchema } from './exports.schemas.ts';
 import { type ExportedFile, ItemExportService } from './item-export.service.ts';
 import { WorkspaceExportService } from './workspace-export.service.ts';
-
-function ReturnsFile(...mediaTypes: string[]): MethodDecorator {
-  const schema = { type: 'string', format: 'binary' };
-  return ApiOkResponse({
-    content: Object.fromEntries(mediaTypes.map(type => [type, { schema }])),
-  });
-}
 
 @Controller()
 export class ExportsController {

@@ -11,11 +11,11 @@ import { ApiError } from '../http/api-error.ts';
 import type { Item } from '../items/items.tables.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
+import { selectParticipantNames } from '../workspaces/participants.service.ts';
 import { MAX_CSV_FIELD_COUNT, writeCsvTask } from './convert/csv.task.ts';
 import { writeXlsxTask } from './convert/xlsx.task.ts';
 import type { ExportQuery } from './exports.schemas.ts';
 import { MarkdownExportService } from './markdown-export.service.ts';
-import { selectParticipantNames } from './participant-names.ts';
 
 export interface ExportedFile {
   fileName: string;

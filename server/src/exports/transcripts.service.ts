@@ -11,9 +11,9 @@ import {
 import { buildRoomAccessCondition } from '../chat/room-conditions.ts';
 import { comments, commentThreads } from '../comments/comments.tables.ts';
 import { decodeMentions } from '../content/mentions.ts';
+import { getParticipantName } from '../content/participant-names.ts';
 import { Database } from '../database/database.ts';
 import { items } from '../items/items.tables.ts';
-import { getParticipantName } from './convert/portable-blocks.ts';
 
 const MESSAGE_BATCH_SIZE = 1000;
 const ROOM_DIRECTORY_NAMES = {

@@ -9,11 +9,11 @@ import { FileStore } from '../files/file-store.ts';
 import type { StoredFile } from '../files/files.tables.ts';
 import { folders } from '../folders/folders.tables.ts';
 import { type Item, items } from '../items/items.tables.ts';
+import { selectParticipantNames } from '../workspaces/participants.service.ts';
 import { workspaces } from '../workspaces/workspaces.tables.ts';
 import { ArchivePaths, formatRelativeAddress } from './archive-paths.ts';
 import { type ExportedFile, ItemExportService } from './item-export.service.ts';
 import { MarkdownExportService } from './markdown-export.service.ts';
-import { selectParticipantNames } from './participant-names.ts';
 import {
   type TranscriptContext,
   TranscriptsService,

@@ -3,9 +3,10 @@ import { eq } from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { decodeMentions } from '../content/mentions.ts';
+import { getParticipantName } from '../content/participant-names.ts';
 import { Database } from '../database/database.ts';
 import { users } from '../users/users.tables.ts';
-import { selectParticipants } from '../workspaces/participants.service.ts';
+import { selectParticipantNames } from '../workspaces/participants.service.ts';
 import { memberships } from '../workspaces/workspaces.tables.ts';
 import { createSnippet, findMatches, highlightText } from './highlights.ts';
 import {
@@ -48,10 +49,8 @@ export class SearchService {
     if (words.length === 0) {
       return { docs: [], messages: [], people: [] };
     }
-    const participants = await selectParticipants(this.database, workspaceId);
-    const getName = (id: string) =>
-      participants.find(participant => participant.id === id)?.displayName ??
-      'Former member';
+    const names = await selectParticipantNames(this.database, workspaceId);
+    const getName = (id: string) => getParticipantName(names, id);
     const context: SearchContext = {
       actor,
       workspaceId,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../http/common.schemas.ts';
-import { createPageSchema } from '../http/pagination.ts';
+import { createPageSchema, sequenceCursorSchema } from '../http/pagination.ts';
 import { renderedContentSchema } from '../rendering/rendering.schemas.ts';
 import { VERSION_KINDS } from './versions.tables.ts';
 
@@ -62,10 +62,7 @@ export const undoResultSchema = z
   .meta({ id: 'UndoResult' });
 
 export const listVersionsSchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/, 'expected a nextCursor value')
-    .optional(),
+  cursor: sequenceCursorSchema.optional(),
 });
 
 export const createVersionSchema = z

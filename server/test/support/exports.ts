@@ -71,7 +71,7 @@ export function formatLiveTable(sheet, rangeName: string) {
   return `[Live table](${formatRangeAddress({ itemId: sheet.id, ...reference })})`;
 }
 
-export async function readItemDoc(server, itemId: string) {
+async function readItemDoc(server, itemId: string) {
   return createDocFromState(
     await server.app.get(ContentService).readState(itemId),
   );

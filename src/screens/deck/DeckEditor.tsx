@@ -44,7 +44,7 @@ export function DeckEditor(props: ItemEditorProps) {
   });
   const hasSlides = slides.length > 0;
   const openPicker = () => actions.setSheet({ kind: 'picker' });
-  const present = () => actions.startPresenting();
+  const startPresenting = () => actions.startPresenting();
 
   function renderSlide({ item: slide }: { item: LiveSlide }) {
     const openThreads = threads.filter(
@@ -76,7 +76,13 @@ export function DeckEditor(props: ItemEditorProps) {
       }
       menuActions={
         hasSlides
-          ? [{ label: 'Present', icon: 'play-outline', onPress: present }]
+          ? [
+              {
+                label: 'Present',
+                icon: 'play-outline',
+                onPress: startPresenting,
+              },
+            ]
           : []
       }
       getCommentAnchor={() =>
@@ -94,7 +100,7 @@ export function DeckEditor(props: ItemEditorProps) {
             <SlideListHeader
               slideCount={slides.length}
               onReorder={() => actions.setSheet({ kind: 'reorder' })}
-              onPresent={present}
+              onPresent={startPresenting}
             />
           }
           ListFooterComponent={<View style={{ height: toolbarClearance }} />}

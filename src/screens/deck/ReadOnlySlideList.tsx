@@ -22,7 +22,7 @@ export function ReadOnlySlideList({
   header,
   renderImage,
 }: ReadOnlySlideListProps) {
-  const keptSlides = slides.filter(slide => slide.change !== 'deleted');
+  const remainingSlides = slides.filter(slide => slide.change !== 'deleted');
   return (
     <FlashList
       data={slides}
@@ -44,7 +44,7 @@ export function ReadOnlySlideList({
             {slide.change === 'deleted' ? (
               <Badge icon="remove" tone="error" label="Removed" />
             ) : (
-              <Text variant="label">{keptSlides.indexOf(slide) + 1}</Text>
+              <Text variant="label">{remainingSlides.indexOf(slide) + 1}</Text>
             )}
             {slide.change === 'inserted' && (
               <Badge icon="add" tone="spreadsheet" label="Added" />

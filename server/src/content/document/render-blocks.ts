@@ -1,3 +1,4 @@
+import { FORMER_MEMBER_NAME } from '../participant-names.ts';
 import type {
   Block,
   Inline,
@@ -181,7 +182,7 @@ function renderInlines(
       text:
         inline.kind === 'item'
           ? (name ?? 'No access')
-          : `@${name ?? 'Former member'}`,
+          : `@${name ?? FORMER_MEMBER_NAME}`,
     };
   });
 }

@@ -8,6 +8,7 @@ import type {
 import { getSourceKey } from '../../content/deck/link-source.ts';
 import type { SourceContent } from '../../content/deck/source-content.ts';
 import { appendInline } from '../../content/document/inlines.ts';
+import { getParticipantName } from '../../content/participant-names.ts';
 
 /** What the exporting actor may know about the people, items and images that blocks refer to. */
 export interface ExportReferences {
@@ -139,11 +140,4 @@ function convertMention(
   return link
     ? createText(link.title, { href: link.address })
     : createText('No access');
-}
-
-export function getParticipantName(
-  names: Map<string, string>,
-  id: string,
-): string {
-  return names.get(id) ?? 'Former member';
 }
