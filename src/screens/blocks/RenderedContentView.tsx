@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Text } from '../../components/Text';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import { ReadOnlySlideList } from '../deck/ReadOnlySlideList';
 import { BlockView, type BlockViewProps } from './BlockView';
@@ -38,7 +38,7 @@ export function RenderedContentView({
   switch (content.type) {
     case 'doc':
       return (
-        <FlashList
+        <RecyclingList
           data={content.blocks}
           getItemType={block => block.type}
           ListHeaderComponent={header}

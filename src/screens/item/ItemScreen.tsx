@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonPage } from '../../components/Skeleton';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useSwitchToWorkspace } from '../../hooks/useSwitchToWorkspace';
 import { useSuppressConnectionProblem } from '../../session/connectionHooks';
 import { useUserSession } from '../../session/UserSession';
 import { selectIsSyncPaused } from '../../store/connectionSlice';
@@ -23,7 +24,6 @@ import { DeckEditor } from '../deck/DeckEditor';
 import { DocumentEditor } from '../document/DocumentEditor';
 import { SheetEditor } from '../sheet/SheetEditor';
 import type { ItemRouteParams } from './itemEditor';
-import { useSelectItemWorkspace } from './useSelectItemWorkspace';
 
 const EDITORS = { doc: DocumentEditor, sheet: SheetEditor, deck: DeckEditor };
 
@@ -56,7 +56,7 @@ function ItemContent({
   const isSyncPaused = useAppSelector(selectIsSyncPaused);
   const { data: item, error, refetch } = useItem(params.itemId);
   const loadStatus = useObservableValue(replica.loadStatus);
-  useSelectItemWorkspace(item);
+  useSwitchToWorkspace(item?.workspaceId);
   useEffect(
     () => navigation.setOptions({ title: item?.title }),
     [navigation, item?.title],
