@@ -10,12 +10,21 @@ const SHARED_RESTRICTIONS = [
     message: 'It needs Buffer, which Hermes lacks. Use base64-js.',
   },
 ];
+const RECYCLING_LIST_ONLY = {
+  name: '@shopify/flash-list',
+  importNames: ['FlashList'],
+  message: 'It throws when it loses rows. Use RecyclingList.',
+};
 const ENTRY_POINT_ONLY = {
   regex: '^\\.{1,2}/(.*/)?(dev|web|services/native)/',
   message: 'Only an entry point imports an implementation of a service.',
 };
 
-function restrictImports(files, forbiddenLayers = []) {
+function restrictImports(
+  files,
+  forbiddenLayers = [],
+  paths = [RECYCLING_LIST_ONLY],
+) {
   const layerRestrictions = forbiddenLayers.map(layer => ({
     regex: `^(\\.\\./)+${layer}/(?!types$)`,
     message: `This layer must not depend on ${layer}/. See docs/architecture.md.`,
@@ -25,7 +34,10 @@ function restrictImports(files, forbiddenLayers = []) {
     ENTRY_POINT_ONLY,
     ...layerRestrictions,
   ];
-  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
+  };
 }
 
 module.exports = [
@@ -61,6 +73,7 @@ module.exports = [
   },
 
   restrictImports(['App.tsx', 'src/**']),
+  restrictImports(['src/lists/**'], ['screens', 'navigation'], []),
   restrictImports(
     ['src/{api,hooks,session,store,sync}/**'],
     ['screens', 'navigation'],

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useThreads } from '../../api/comments';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { RecyclingList } from '../../lists/RecyclingList';
 import type { CommentAnchor, ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
 import { useItemToolbarClearance } from '../item/ItemToolbar';
@@ -90,7 +90,7 @@ export function DeckEditor(props: ItemEditorProps) {
       }
     >
       {hasSlides ? (
-        <FlashList
+        <RecyclingList
           {...listProps}
           data={slides}
           keyExtractor={slide => slide.id}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
+import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import type { RenderedImage } from '../blocks/BlockImage';
 import { SlideView } from './slide/SlideView';
@@ -24,7 +24,7 @@ export function ReadOnlySlideList({
 }: ReadOnlySlideListProps) {
   const remainingSlides = slides.filter(slide => slide.change !== 'deleted');
   return (
-    <FlashList
+    <RecyclingList
       data={slides}
       // Nothing in the list takes the focus, so the keyboard needs the list itself to scroll it.
       tabIndex={0}
