@@ -183,13 +183,11 @@ describe('a bad update', () => {
 
   it('that was stored is quarantined without harming the item', async () => {
     const { owner, item, socket } = await createOpenItem();
-    await server.database
-      .insert(itemUpdates)
-      .values({
-        itemId: item.id,
-        actorId: owner.id,
-        update: Uint8Array.of(200, 7),
-      });
+    await server.database.insert(itemUpdates).values({
+      itemId: item.id,
+      actorId: owner.id,
+      update: Uint8Array.of(200, 7),
+    });
     await sendUpdate(socket, item.id, createTextUpdate('intact'));
 
     await server.app.get(CompactionService).compactItem(item.id);
@@ -208,13 +206,11 @@ describe('a failed read', () => {
   it('answers a join with an error, never with an empty document', async () => {
     const { item, socket } = await createOpenItem();
     const corruptState = Uint8Array.of(200, 7);
-    await server.database
-      .insert(itemStates)
-      .values({
-        itemId: item.id,
-        state: corruptState,
-        stateVector: corruptState,
-      });
+    await server.database.insert(itemStates).values({
+      itemId: item.id,
+      state: corruptState,
+      stateVector: corruptState,
+    });
 
     const reply = await socket.emitWithAck('join', {
       itemId: item.id,

@@ -54,9 +54,9 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
         { email, code: nextCode, requestId },
         {
           onSuccess: session => dispatch(signedIn(session)),
-          onError: error => {
+          onError: verifyError => {
             triggerHaptic('notificationError');
-            if (hasErrorCode(error, 'forbidden')) {
+            if (hasErrorCode(verifyError, 'forbidden')) {
               navigation.navigate('SignIn', undefined, { pop: true });
             }
           },

@@ -61,12 +61,10 @@ export function BlockTable({ rows, sheetTitle }: BlockTableProps) {
                   <Text
                     selectable
                     style={[
-                      {
-                        textAlign:
-                          rowIndex === 0 && isNumberColumn(columnIndex)
-                            ? 'right'
-                            : align,
-                      },
+                      { textAlign: align },
+                      rowIndex === 0 &&
+                        isNumberColumn(columnIndex) &&
+                        styles.numberHeading,
                       isHeader && styles.headerText,
                     ]}
                   >
@@ -109,6 +107,7 @@ function createStyles({ colors }: Theme) {
       paddingHorizontal: 14,
       paddingVertical: 12,
     },
+    numberHeading: { textAlign: 'right' },
     headerText: { fontFamily: fonts.semiBold },
   });
 }
