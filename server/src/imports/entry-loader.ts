@@ -37,6 +37,11 @@ export interface LoadedEntry extends ConvertedContent {
 /** Does the slow part of an entry's import, before its transaction: reading, converting and downloading. */
 export class EntryLoader {
   private readonly targetsByAddress = new Map<string, LinkTarget>();
+  private prefetch?: {
+    entry: ImportEntryRow;
+    results: Promise<PromiseSettledResult<LoadedEntry>[]>;
+  };
+  private stagedEntryCount = 0;
 
   constructor(
     private readonly source: ImportSource,
@@ -54,7 +59,25 @@ export class EntryLoader {
     }
   }
 
-  async loadEntry(entry: ImportEntryRow): Promise<LoadedEntry> {
+  /** Then starts on `nextEntry`, so that it is converted while the caller stores `entry`. */
+  async loadEntry(
+    entry: ImportEntryRow,
+    nextEntry?: ImportEntryRow,
+  ): Promise<LoadedEntry> {
+    const [result] = await (this.prefetch?.entry === entry
+      ? this.prefetch.results
+      : Promise.allSettled([this.convertEntry(entry)]));
+    this.prefetch = nextEntry && {
+      entry: nextEntry,
+      results: Promise.allSettled([this.convertEntry(nextEntry)]),
+    };
+    if (result.status === 'rejected') {
+      throw result.reason;
+    }
+    return result.value;
+  }
+
+  private async convertEntry(entry: ImportEntryRow): Promise<LoadedEntry> {
     const { file, messageFile, messages, notes } =
       await this.source.readEntry(entry);
     const tableSheetId = deriveId(entry.targetId, 'tables');
@@ -129,6 +152,8 @@ export class EntryLoader {
     notes: Set<string>,
   ): Promise<StagedImage[]> {
     const images: StagedImage[] = [];
+    // Two entries are in progress at most, so two sets of file names are reused.
+    const slotIndex = this.stagedEntryCount++ % 2;
     const altsByAddress = new Map(
       blocks.flatMap(block =>
         block.type === 'image' ? [[block.fileId, block.alt]] : [],
@@ -143,7 +168,7 @@ export class EntryLoader {
         const { contentType, bytes } = await readImageBytes([source]);
         const filePath = path.join(
           this.temporaryDirectory,
-          `image-${images.length}`,
+          `image-${slotIndex}-${images.length}`,
         );
         await writeFile(filePath, bytes);
         images.push({ address, contentType, filePath });

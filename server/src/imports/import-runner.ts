@@ -79,7 +79,11 @@ export class ImportRunner {
       await this.jobs.finishJob(job, 'done');
     } finally {
       source?.close?.();
-      await rm(temporaryDirectory, { recursive: true, force: true });
+      await rm(temporaryDirectory, {
+        recursive: true,
+        force: true,
+        maxRetries: 3,
+      });
     }
   }
 
@@ -122,7 +126,7 @@ export class ImportRunner {
     entries: ImportEntryRow[],
   ): Promise<void> {
     const skippedIndexes: number[] = [];
-    for (const entry of entries) {
+    for (const [index, entry] of entries.entries()) {
       // Rooms do not count toward the item limit.
       if (skippedIndexes.length > 0 && entry.type !== 'chat') {
         skippedIndexes.push(entry.entryIndex);
@@ -130,8 +134,15 @@ export class ImportRunner {
       }
       signal.throwIfAborted();
       progress.current = { title: entry.title, type: entry.type };
+      // A request to Quip is made only when it is needed, because it counts toward the rate limit.
+      const nextEntry =
+        job.source === 'upload' ? entries.at(index + 1) : undefined;
       try {
-        await this.writer.storeEntry(job, entry, await loader.loadEntry(entry));
+        await this.writer.storeEntry(
+          job,
+          entry,
+          await loader.loadEntry(entry, nextEntry),
+        );
       } catch (error) {
         signal.throwIfAborted();
         if (

@@ -5,6 +5,8 @@ import type { WorkerTask } from './worker-task.ts';
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const BULK_THREAD_COUNT = 2;
+/** The default young generation keeps about 40 MB more resident in each busy thread. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
 
 /** Keeps CPU-heavy work off the event loop that serves sockets. */
 @Injectable()
@@ -13,11 +15,13 @@ export class WorkerPool implements OnApplicationShutdown {
     minThreads: 1,
     maxThreads: Math.min(4, Math.max(2, availableParallelism() - 1)),
     idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: RESOURCE_LIMITS,
   });
   private readonly bulkThreads = new Piscina({
     minThreads: 0,
     maxThreads: BULK_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: RESOURCE_LIMITS,
   });
 
   runTask<Input, Output>(

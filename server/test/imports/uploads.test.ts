@@ -49,6 +49,31 @@ describe('a zip of ordinary files', () => {
     ).toEqual(PNG_BYTES);
   });
 
+  it('gives each of several documents its own image', async () => {
+    const { importZip, readItemBlocks, owner } =
+      await createImportWorkspace(server);
+    const images = [1, 2, 3].map(byte =>
+      Buffer.concat([PNG_BYTES, Buffer.of(byte)]),
+    );
+
+    const { report } = await importZip(
+      Object.fromEntries(
+        images.map((image, index) => [
+          `${index}.md`,
+          `![](data:image/png;base64,${image.toString('base64')})`,
+        ]),
+      ),
+    );
+
+    for (const [index, expectedImage] of images.entries()) {
+      const [{ fileId }] = await readItemBlocks(report[index].itemId);
+      expect(
+        (await owner.get(`/items/${report[index].itemId}/images/${fileId}`))
+          .body,
+      ).toEqual(expectedImage);
+    }
+  });
+
   it('fails a bad file alone, and names every file that it leaves out', async () => {
     const { importZip } = await createImportWorkspace(server);
 
