@@ -23,9 +23,11 @@ import { itemStates, itemUpdates, quarantinedUpdates } from './sync.tables.ts';
 
 const SWEEP_INTERVAL_MS = 500;
 const SWEEP_CONCURRENCY = 2;
-const MAX_ITEMS_PER_SWEEP = 200;
+const MAX_IDLE_ITEMS_PER_SWEEP = 200;
+// Bounds the cost of items in continuous use; with more of them, each waits longer.
+const MAX_BUSY_ITEMS_PER_SWEEP = 5;
 const IDLE_THRESHOLD = sql`now() - interval '1.5 seconds'`;
-const MAX_AGE_THRESHOLD = sql`now() - interval '10 seconds'`;
+const BUSY_AGE_THRESHOLD = sql`now() - interval '4 seconds'`;
 
 export interface ContentChange {
   item: Item;
@@ -119,17 +121,21 @@ export class CompactionService
     });
   }
 
+  private async listDueItems(): Promise<{ itemId: string }[]> {
+    const { rows } = await this.database.execute<{ itemId: string }>(sql`
+      with pending as (
+        select item_id as "itemId", min(created_at) as first_at, max(created_at) as last_at
+        from ${itemUpdates} group by item_id)
+      (select "itemId" from pending where last_at < ${IDLE_THRESHOLD}
+        order by last_at desc limit ${MAX_IDLE_ITEMS_PER_SWEEP})
+      union all
+      (select "itemId" from pending where last_at >= ${IDLE_THRESHOLD} and first_at < ${BUSY_AGE_THRESHOLD}
+        order by first_at limit ${MAX_BUSY_ITEMS_PER_SWEEP})`);
+    return rows;
+  }
+
   private async compactDueItems(): Promise<void> {
-    // Newest first, so that a backlog from an import does not delay what people are editing.
-    const dueRows = await this.database
-      .select({ itemId: itemUpdates.itemId })
-      .from(itemUpdates)
-      .groupBy(itemUpdates.itemId)
-      .having(
-        sql`max(${itemUpdates.createdAt}) < ${IDLE_THRESHOLD} or min(${itemUpdates.createdAt}) < ${MAX_AGE_THRESHOLD}`,
-      )
-      .orderBy(sql`max(${itemUpdates.id}) desc`)
-      .limit(MAX_ITEMS_PER_SWEEP);
+    const dueRows = await this.listDueItems();
     const changedWorkspaceIds = new Set<string>();
     const sharedIterator = dueRows.values();
     const compactRemainingItems = async () => {
