@@ -67,6 +67,7 @@ export async function createPopulatedWorkspace(server) {
     email: 'example@example.com',
     emoji: '👍',
     q: PRIVATE_TEXT,
+    scope: 'folders',
     ref: 'A1',
     range: 'A1:B2',
     state: 'AAA=',
