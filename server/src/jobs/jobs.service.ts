@@ -18,8 +18,10 @@ import type { z } from 'zod';
 import { SETTINGS, type Settings } from '../config/settings.ts';
 import { createPool, type Executor } from '../database/database.ts';
 import { describeError } from '../logging/describe-error.ts';
+import { RepeatingTask } from './repeating-task.ts';
 
 const JOB_CONCURRENCY = 4;
+const SUPERVISION_INTERVAL_MS = 2000;
 
 export interface JobDefinition<Payload> {
   name: string;
@@ -42,6 +44,11 @@ export class JobsService
   private readonly taskList: TaskList = {};
   private readonly crontabLines: string[] = [];
   private readonly pool: pg.Pool;
+  // The runner stops by itself after a database error that it cannot retry.
+  private readonly supervision = new RepeatingTask(
+    SUPERVISION_INTERVAL_MS,
+    () => this.startRunnerIfStopped(),
+  );
   private runner?: Runner;
 
   constructor(@Inject(SETTINGS) settings: Settings) {
@@ -82,23 +89,39 @@ export class JobsService
   }
 
   async onApplicationBootstrap(): Promise<void> {
+    await this.startRunnerIfStopped();
+    this.supervision.start();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.supervision.stop();
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+
+  private async startRunnerIfStopped(): Promise<void> {
+    if (this.runner) {
+      return;
+    }
     this.runner = await run({
       pgPool: this.pool,
       concurrency: JOB_CONCURRENCY,
       taskList: this.taskList,
       crontab: this.crontabLines.join('\n'),
       noHandleSignals: true,
+      // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: new JobLogger(() => (level: string, message) => {
         if (level === 'error') {
           this.logger.error(message);
         }
       }),
     });
-  }
-
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
-    await this.pool.end();
+    void this.runner.promise
+      .catch((error: unknown) => this.logger.error(describeError(error)))
+      .finally(() => {
+        this.runner = undefined;
+      });
   }
 
   private registerTask(
