@@ -13,7 +13,11 @@ import {
   pressKey,
   readMarkdown,
 } from './support/documents';
-import { getDocumentText, typeAtEnd } from './support/editor';
+import {
+  getDocumentText,
+  moveCaretToLineStart,
+  typeAtEnd,
+} from './support/editor';
 import { expect, test } from './support/fixtures';
 import { editBlocks } from './support/history';
 import { blockServer, getOfflineBanner } from './support/offline';
@@ -72,7 +76,7 @@ test('a slide follows its text through Enter at the start, conversion to a headi
   const heading = getDocumentText(page).locator('h2').first();
 
   await typeAtEnd(page, ' today');
-  await page.keyboard.press('Home');
+  await moveCaretToLineStart(page);
   await page.keyboard.press('Enter');
   await pressKey(page, 'Text style');
   await pressKey(page, 'Medium heading');

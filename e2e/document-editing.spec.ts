@@ -7,7 +7,12 @@ import {
   pressKey,
   readMarkdown,
 } from './support/documents';
-import { getDocumentText, getEditorFrame, typeAtEnd } from './support/editor';
+import {
+  getDocumentText,
+  getEditorFrame,
+  moveCaretToLineStart,
+  typeAtEnd,
+} from './support/editor';
 import { createItem, expect, test } from './support/fixtures';
 
 test('writes with the toolbar, Markdown shortcuts, mentions and an image', async ({
@@ -113,7 +118,7 @@ test('a block’s id and comment follow its text through Enter, conversion and c
   await expect(highlight).toHaveText('pause');
 
   await typeAtEnd(page, '');
-  await page.keyboard.press('Home');
+  await moveCaretToLineStart(page);
   await page.keyboard.press('Enter');
   await pressKey(page, 'Text style');
   await pressKey(page, 'Medium heading');
