@@ -63,6 +63,6 @@ p.is-editor-empty::before {
   overflow-wrap: anywhere;
 }
 
-.shows-first-screen .tiptap > :nth-child(n + 50) {
+.shows-first-screen .tiptap > :nth-child(n + 26) {
   display: none;
 }

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { useAppSelector } from '../store/hooks';
 import { UNSYNCED_SLICE_NAMES } from '../store/userReducers';
 import { useSyncClient } from '../sync/SyncClient';
+import { useHeldCondition } from '../sync/useHeldCondition';
 
 /** True while signing out would discard something. */
 export function useHasUnsyncedWork(): boolean {
@@ -19,9 +20,7 @@ export function useHasUnsyncedWork(): boolean {
 /** True while the server lacks the item's creation, title or some of its edits. */
 export function useIsItemUnsynced(itemId: string): boolean {
   const { unsyncedItemIds } = useSyncClient();
-  const hasQueuedUpdates = useSyncExternalStore(unsyncedItemIds.subscribe, () =>
-    unsyncedItemIds.getValue().includes(itemId),
-  );
+  const hasQueuedUpdates = useHeldCondition(unsyncedItemIds, itemIds => itemIds.includes(itemId));
   const isPending = useAppSelector(state => itemId in state.pendingItems);
   return hasQueuedUpdates || isPending;
 }

@@ -5,14 +5,16 @@ import { useAppSelector } from '../../store/hooks';
 import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 import { useSyncClient } from '../../sync/SyncClient';
+import { useHeldCondition } from '../../sync/useHeldCondition';
 
 /** Says "Saved" only when the server has the item, its title and every edit. */
 export function SaveStatusLabel({ replica }: { replica: Replica }) {
   const syncClient = useSyncClient();
-  const saveStatus = useObservableValue(replica.saveStatus);
+  const isRefused = useObservableValue(replica.refusal) !== null;
+  const isUnsynced = useHeldCondition(replica.saveStatus, status => status !== 'saved');
   const isSyncPaused = useAppSelector(selectIsSyncPaused);
   const pending = useAppSelector(state => state.pendingItems[replica.itemId]);
-  if (saveStatus === 'refused') {
+  if (isRefused) {
     return (
       <Pressable
         role="button"
@@ -25,7 +27,7 @@ export function SaveStatusLabel({ replica }: { replica: Replica }) {
       </Pressable>
     );
   }
-  const isSaved = saveStatus === 'saved' && !pending;
+  const isSaved = !isUnsynced && !pending;
   const isWaiting = !isSaved && (isSyncPaused || pending?.isOverLimit);
   const progressLabel = isSaved ? 'Saved' : 'Saving…';
   return (
