@@ -16,7 +16,8 @@ import type { PresenceEntry } from './sync.schemas.ts';
 import { createItemTooLargeError } from './validation.ts';
 
 // Counted from the start of the previous commit, so that an idle server commits at once.
-const COMMIT_WINDOW_MS = 25;
+// A longer window sends fewer packets in a busy item; this one keeps delivery under 50 ms.
+const COMMIT_WINDOW_MS = 35;
 
 export interface ClientUpdate extends UpdateRow {
   socketId: string;
