@@ -20,7 +20,9 @@ export function useHasUnsyncedWork(): boolean {
 /** True while the server lacks the item's creation, title or some of its edits. */
 export function useIsItemUnsynced(itemId: string): boolean {
   const { unsyncedItemIds } = useSyncClient();
-  const hasQueuedUpdates = useHeldCondition(unsyncedItemIds, itemIds => itemIds.includes(itemId));
+  const hasQueuedUpdates = useHeldCondition(unsyncedItemIds, itemIds =>
+    itemIds.includes(itemId),
+  );
   const isPending = useAppSelector(state => itemId in state.pendingItems);
   return hasQueuedUpdates || isPending;
 }

@@ -11,7 +11,10 @@ import { useHeldCondition } from '../../sync/useHeldCondition';
 export function SaveStatusLabel({ replica }: { replica: Replica }) {
   const syncClient = useSyncClient();
   const isRefused = useObservableValue(replica.refusal) !== null;
-  const isUnsynced = useHeldCondition(replica.saveStatus, status => status !== 'saved');
+  const isUnsynced = useHeldCondition(
+    replica.saveStatus,
+    status => status !== 'saved',
+  );
   const isSyncPaused = useAppSelector(selectIsSyncPaused);
   const pending = useAppSelector(state => state.pendingItems[replica.itemId]);
   if (isRefused) {
