@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createTestMessage, TEST_ROOM } from '../support/chatData';
+import { receiveLink } from '../support/links';
 import { relaunchApp } from '../support/offline';
 import {
   pressButton,
@@ -18,16 +19,6 @@ const ROUTES = {
     lastSequence: 0,
   },
 };
-
-function receiveLink(url) {
-  const { calls, results } = Linking.addEventListener.mock;
-  const activeCalls = calls.filter(
-    (_call, index) => results[index].value.remove.mock.calls.length === 0,
-  );
-  return act(async () =>
-    activeCalls.forEach(([, listener]) => listener({ url })),
-  );
-}
 
 const findComposer = () => screen.findByLabelText('Message #general');
 
