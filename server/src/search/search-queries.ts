@@ -86,6 +86,8 @@ export async function selectContentMatches(
     .select({ segments: itemSearchRows.segments })
     .from(itemSearchRows)
     .where(isMatchInItem)
+    // Content sorts after comment, and is the better result.
+    .orderBy(desc(itemSearchRows.kind))
     .limit(1)
     .as('first_match');
 

@@ -144,6 +144,21 @@ describe('searching items', () => {
     ).toMatchObject([{ threadId: thread.id }]);
   });
 
+  it('shows an item’s text rather than a comment when both match', async () => {
+    const { owner, workspace, item } = await createDocumentWithText('Plan');
+    await owner.post(`/items/${item.id}/threads`, {
+      anchorBlockId: 'block-1',
+      body: 'Forklifts?',
+    });
+    await editItem(owner, item, doc =>
+      appendParagraph(doc, 'Forklifts', 'block-2'),
+    );
+
+    expect(
+      (await searchWorkspace(owner, workspace, 'forklift')).docs,
+    ).toMatchObject([{ anchorId: 'block-2' }]);
+  });
+
   it('indexes more distinct words than one tsvector holds', async () => {
     const words = Array.from(
       { length: 120_000 },
