@@ -19,18 +19,13 @@ import { RecentSection } from './RecentSection';
 import { useCreateActions } from './useCreateActions';
 import { useFolderContent } from './useFolderContent';
 import { type RowHandlers, useRowHandlers } from './useRowHandlers';
+import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 
 export function HomeScreen() {
   const { actions, sheets, createAndOpenItem } = useCreateActions(null);
   const { rowHandlers, rowMenu } = useRowHandlers();
   return (
-    <Screen
-      header={
-        <ScreenHeader>
-          <Wordmark />
-        </ScreenHeader>
-      }
-    >
+    <Screen header={<HomeHeader />}>
       <HomeContent
         rowHandlers={rowHandlers}
         onCreateDocument={() => createAndOpenItem('doc')}
@@ -45,6 +40,17 @@ export function HomeScreen() {
 interface HomeContentProps {
   rowHandlers: RowHandlers;
   onCreateDocument(): void;
+}
+
+/** The sidebar already shows the logo. */
+function HomeHeader() {
+  return useResponsiveLayout().hasSidebar ? (
+    <ScreenHeader title="Home" />
+  ) : (
+    <ScreenHeader>
+      <Wordmark />
+    </ScreenHeader>
+  );
 }
 
 function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
