@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,8 +6,9 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     // Worker threads inherit execArgv and load their TypeScript tasks through it.
     execArgv: ['--import', './test/support/register-typescript.js'],
-    maxWorkers: '100%',
-    // Each file has its own server and database; sharing loaded modules halves the run's time.
+    // More would exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
+    // Each file has its own server and database; loading the modules once is much faster.
     isolate: false,
     testTimeout: 30_000,
     hookTimeout: 60_000,
