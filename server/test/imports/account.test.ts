@@ -170,7 +170,7 @@ describe('importing an account', () => {
   });
 
   it('makes a shared chat a team room, and notifies nobody', async () => {
-    const { importAccount, owner, member, list } =
+    const { importAccount, owner, member, listResources } =
       await createAccountWorkspace();
 
     const job = await importAccount();
@@ -179,7 +179,7 @@ describe('importing an account', () => {
     expect(
       (await owner.get(`/rooms/${roomId}/messages`)).body.data,
     ).toMatchObject([{ body: '@Sam Okafor can you bring the gazebo?' }]);
-    expect(await list('/inbox', member)).toEqual([]);
+    expect(await listResources('/inbox', member)).toEqual([]);
   });
 
   it('creates nothing when run again, and erases the token', async () => {

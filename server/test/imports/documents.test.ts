@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
-  formatQuipItem as item,
-  formatQuipList as list,
+  formatQuipItem,
+  formatQuipList,
   formatQuipTable,
 } from '../../dev/quip/quip-html.ts';
 import { createZip } from '../support/imports.ts';
@@ -11,34 +11,45 @@ describe('HTML', () => {
   it.each([
     [
       'checklists',
-      list(7, item('Done', 'checked') + item('Open')),
+      formatQuipList(
+        7,
+        formatQuipItem('Done', 'checked') + formatQuipItem('Open'),
+      ),
       '- [x] Done\n- [ ] Open',
     ],
     [
       'sublists that are siblings',
-      list(6, `${item('A')}<ul>${item('B')}</ul>${item('C')}`),
+      formatQuipList(
+        6,
+        `${formatQuipItem('A')}<ul>${formatQuipItem('B')}</ul>${formatQuipItem('C')}`,
+      ),
       '1. A\n   1. B\n2. C',
     ],
     [
       'bullets under a numbered step',
-      list(6, item('A')) + list(5, `<ul>${item('B')}</ul>`),
+      formatQuipList(6, formatQuipItem('A')) +
+        formatQuipList(5, `<ul>${formatQuipItem('B')}</ul>`),
       '1. A\n   - B',
     ],
     [
       'continued numbering',
-      `${list(6, item('A'))}<p>Text</p>${list(6, item('B'), 'class="list-numbering-continue"')}`,
+      `${formatQuipList(6, formatQuipItem('A'))}<p>Text</p>${formatQuipList(6, formatQuipItem('B'), 'class="list-numbering-continue"')}`,
       '1. A\n\nText\n\n2. B',
     ],
     [
       'restarted numbering',
-      list(
+      formatQuipList(
         6,
-        item('A'),
+        formatQuipItem('A'),
         'class="list-numbering-restart-at" style="--indent0: 4"',
       ),
       '4. A',
     ],
-    ['only the last break dropped', list(5, item('A<br>B')), '- A<br>B'],
+    [
+      'only the last break dropped',
+      formatQuipList(5, formatQuipItem('A<br>B')),
+      '- A<br>B',
+    ],
     [
       'every line of code',
       "<pre class='prettyprint'>if x:<br>\u00A0\u00A0<code>y</code><br><br>z</pre>",

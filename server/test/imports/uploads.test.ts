@@ -113,7 +113,7 @@ describe('a zip of ordinary files', () => {
   });
 
   it('adapts long titles, deep directories and U+0000', async () => {
-    const { importZip, list, readMarkdown } =
+    const { importZip, listResources, readMarkdown } =
       await createImportWorkspace(server);
 
     const { report } = await importZip({
@@ -121,7 +121,7 @@ describe('a zip of ordinary files', () => {
     });
 
     expect(report[0].title).toHaveLength(200);
-    expect(await list('/folders')).toHaveLength(20);
+    expect(await listResources('/folders')).toHaveLength(20);
     expect(await readMarkdown(report[0].itemId)).toBe('ab');
   });
 
@@ -154,7 +154,7 @@ describe('a zip of ordinary files', () => {
   });
 
   it('stops at the Free limit, and a rerun after upgrading brings the rest once', async () => {
-    const { importZip, list, workspace } = await createImportWorkspace(
+    const { importZip, listResources, workspace } = await createImportWorkspace(
       server,
       'free',
     );
@@ -174,7 +174,7 @@ describe('a zip of ordinary files', () => {
     });
     expect(firstJob.report[27].reasonCode).toBe('item_limit_reached');
     expect(secondJob).toMatchObject({ imported: 3, skipped: 25 });
-    expect(await list('/items')).toHaveLength(28);
+    expect(await listResources('/items')).toHaveLength(28);
   });
 
   it('deletes an old upload that has no job', async () => {
@@ -304,7 +304,7 @@ describe('the archives of Quip exporters', () => {
   });
 
   it('reads baqup: starred copies as favorites, and conversations as restricted chats', async () => {
-    const { importZip, list, listItemPaths, owner, member } =
+    const { importZip, listResources, listItemPaths, owner, member } =
       await createImportWorkspace(server);
     const plan = wrapThread('Plan: Q1', '<p>Due <control /> soon&#8203;</p>');
     const createMessages = (title: string) =>
@@ -323,7 +323,9 @@ describe('the archives of Quip exporters', () => {
       'Imported/Plan: Q1',
     ]);
     expect(await listItemPaths(member)).toEqual([]);
-    expect(await list('/favorites')).toMatchObject([{ title: 'Plan: Q1' }]);
+    expect(await listResources('/favorites')).toMatchObject([
+      { title: 'Plan: Q1' },
+    ]);
     for (const { itemId } of job.report) {
       expect(
         (await owner.get(`/rooms/${itemId}/messages`)).body.data,
@@ -379,7 +381,8 @@ describe('refusals', () => {
   ])(
     'refuses an upload with %s, and stores nothing',
     async (reason, status, fileName, createContent) => {
-      const { owner, workspace, list } = await createImportWorkspace(server);
+      const { owner, workspace, listResources } =
+        await createImportWorkspace(server);
 
       const response = await sendUpload(
         server,
@@ -390,7 +393,7 @@ describe('refusals', () => {
       );
 
       expect([response.status, response.body.reason]).toEqual([status, reason]);
-      expect(await list('/imports')).toEqual([]);
+      expect(await listResources('/imports')).toEqual([]);
     },
   );
 

@@ -71,7 +71,7 @@ export async function createImportWorkspace(
   const { owner, member, workspace } = await createTestWorkspace(server, {
     plan,
   });
-  const list = async (path: string, user = owner) =>
+  const listResources = async (path: string, user = owner) =>
     (await user.get(`${path}?workspaceId=${workspace.id}`).expect(200)).body
       .data;
   const importFile = async (
@@ -99,7 +99,7 @@ export async function createImportWorkspace(
     owner,
     member,
     workspace,
-    list,
+    listResources,
     importFile,
     importZip: async (files, fields?: object) =>
       importFile('export.zip', await createZip(files), fields),
@@ -108,12 +108,12 @@ export async function createImportWorkspace(
       serializeMarkdown(await readItemBlocks(itemId)),
     /** Each item as `Folder/Subfolder/Title`, sorted. */
     listItemPaths: async (user = owner) => {
-      const folders = await list('/folders');
+      const folders = await listResources('/folders');
       const getPath = folderId => {
         const folder = folders.find(({ id }) => id === folderId);
         return folder ? `${getPath(folder.parentId)}${folder.name}/` : '';
       };
-      return (await list('/items', user))
+      return (await listResources('/items', user))
         .map(item => getPath(item.folderId) + item.title)
         .sort();
     },
