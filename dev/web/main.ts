@@ -1,8 +1,9 @@
 import { createWebServices } from '../../web/createWebServices';
 import { renderApp } from '../../web/renderApp';
-import { SERVER_PORT, WEB_PORT } from '../ports';
-import { FakePush } from '../fakes/FakePush';
 import { FakeBilling } from '../fakes/FakeBilling';
+import { FakePush } from '../fakes/FakePush';
+import { SERVER_PORT, WEB_PORT } from '../ports';
+import { setFontScale } from './fontScale';
 
 // Vite serves this entry point in development; in browser tests the server itself does.
 const isServedByVite = location.port === String(WEB_PORT);
@@ -19,7 +20,7 @@ const billing = new FakeBilling({
 const push = new FakePush(
   query.get('push') === 'denied' ? 'denied' : undefined,
 );
-// Lets a browser test or the console emit a push.
-Object.assign(window, { fakePush: push });
+// Lets a browser test or the console emit a push and change the text size.
+Object.assign(window, { fakePush: push, setFontScale });
 
 renderApp({ ...createWebServices(serverUrl), billing, push });

@@ -1,13 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Frame, type Page } from '@playwright/test';
 import { TAP_TARGET_SIZE } from '../../src/theme/layout';
 
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=link], [role=menuitem], [role=checkbox], [role=radio], [role=switch]';
 
 /** Links inside a sentence are exempt, as in WCAG. */
-function listSmallTargets(page: Page) {
-  return page.locator(CONTROL_SELECTOR).evaluateAll(
+function listSmallTargets(frame: Frame) {
+  return frame.locator(CONTROL_SELECTOR).evaluateAll(
     (controls, minimumSize) =>
       controls
         .filter(
@@ -30,8 +30,9 @@ function listSmallTargets(page: Page) {
 
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ['violations'] })
+    // The legacy mode is faster, but cannot enter the editor's sandboxed frame.
+    .setLegacyMode(page.frames().length === 1)
+    .options({ resultTypes: ['violations'] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -52,9 +53,49 @@ async function listConsoleProblems(page: Page) {
     );
 }
 
+/** Text that extends past a box around it, up to the nearest box that scrolls or is positioned freely. */
+function listOverflowingText(page: Page) {
+  return page.locator('[dir=auto]:visible').evaluateAll(elements => {
+    const TOLERANCE = 2;
+    function isOverflowing(text: Element) {
+      const { top, right, bottom, left } = text.getBoundingClientRect();
+      for (let child = text; child.parentElement; child = child.parentElement) {
+        const { overflowX, overflowY } = getComputedStyle(child.parentElement);
+        if (
+          getComputedStyle(child).position === 'absolute' ||
+          /auto|scroll/.test(overflowX + overflowY)
+        ) {
+          return false;
+        }
+        const box = child.parentElement.getBoundingClientRect();
+        const overflow = Math.max(
+          box.top - top,
+          box.left - left,
+          bottom - box.bottom,
+          right - box.right,
+        );
+        if (box.height > 0 && overflow > TOLERANCE) {
+          return true;
+        }
+      }
+      return false;
+    }
+    return elements
+      .filter(text => !text.closest('[aria-hidden=true], [inert]'))
+      .filter(isOverflowing)
+      .map(text => (text.ariaLabel ?? text.textContent).slice(0, 60));
+  });
+}
+
+export async function auditLargeText(page: Page, name: string) {
+  expect
+    .soft(await listOverflowingText(page), `overflowing large text in ${name}`)
+    .toEqual([]);
+}
+
 export async function auditScreen(page: Page, name: string) {
   const problems = [
-    ...(await listSmallTargets(page)),
+    ...(await Promise.all(page.frames().map(listSmallTargets))).flat(),
     ...(await listSeriousViolations(page)),
     ...new Set(await listConsoleProblems(page)),
   ];

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { auditScreen } from './accessibility';
+import { auditLargeText, auditScreen } from './accessibility';
 
 const VIEWPORTS = [
   { width: 360, height: 740 },
@@ -7,12 +7,22 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 const WIDTH_FILTER = process.env.SCREENSHOT_WIDTH;
-const STABLE_FRAME_ATTEMPT_COUNT = 6;
+const LARGE_TEXT_WIDTH = 390;
+const LARGE_FONT_SCALE = 2;
+const STABLE_FRAME_ATTEMPT_COUNT = 10;
 
-/** Repeats until two pictures are equal, so that a sheet or a menu has finished moving. */
-async function takeStableScreenshot(page: Page, path: string) {
+function setFontScale(page: Page, fontScale: number) {
+  return page.evaluate(async scale => {
+    window.setFontScale(scale);
+    await new Promise(resolve => requestAnimationFrame(resolve));
+  }, fontScale);
+}
+
+/** Repeats until two images are equal, so that a sheet or a menu has finished moving. */
+async function takeStableScreenshot(page: Page, path?: string, fontScale = 1) {
   let previousImage = Buffer.alloc(0);
   for (let attempt = 0; attempt < STABLE_FRAME_ATTEMPT_COUNT; attempt++) {
+    await setFontScale(page, fontScale);
     const image = await page.screenshot({ path });
     if (image.equals(previousImage)) {
       return;
@@ -21,23 +31,24 @@ async function takeStableScreenshot(page: Page, path: string) {
   }
 }
 
-/** A menu is positioned for the window in which it opened, and a sheet belongs to one layout. */
+/** A menu is positioned for the window in which it opened. */
 async function listViewports(page: Page) {
   if (await page.getByRole('menu').isVisible()) {
     return [page.viewportSize()];
   }
-  const hasOpenSheet = (await page.getByRole('dialog').count()) > 0;
-  return VIEWPORTS.filter(({ width }) => !hasOpenSheet || width < 700).filter(
+  return VIEWPORTS.filter(
     ({ width }) => !WIDTH_FILTER || width === Number(WIDTH_FILTER),
   );
 }
 
-/** Writes screenshots/<width>/<name>.light.png and .dark.png, and audits the screen, at each width. */
+/**
+ * Audits the screen at each width and writes screenshots/<width>/<name>.{light,dark}.png,
+ * and screenshots/large-text/<name>.png at a font scale of 200%.
+ */
 export async function captureScreen(page: Page, name: string) {
   const initialViewport = page.viewportSize();
-  const viewports = await listViewports(page);
   await page.mouse.move(0, 0);
-  for (const viewport of viewports) {
+  for (const viewport of await listViewports(page)) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
@@ -47,6 +58,16 @@ export async function captureScreen(page: Page, name: string) {
       );
     }
     await auditScreen(page, `${name} at ${viewport.width}`);
+    if (viewport.width === LARGE_TEXT_WIDTH) {
+      await takeStableScreenshot(
+        page,
+        `screenshots/large-text/${name}.png`,
+        LARGE_FONT_SCALE,
+      );
+      await auditLargeText(page, name);
+    }
   }
+  // The test continues once the initial layout is back.
   await page.setViewportSize(initialViewport);
+  await takeStableScreenshot(page);
 }

@@ -28,17 +28,21 @@ interface BottomSheetProps extends SheetHeaderProps {
 }
 
 /** A modal sheet, or a dialog in a wide window. Open while it is mounted. */
-export function BottomSheet({
+export function BottomSheet(props: BottomSheetProps) {
+  const { isWide } = useResponsiveLayout();
+  // The library does not follow a change of `bottomInset`, so the sheet reopens when the layout changes.
+  return <ModalSheet key={String(isWide)} isDialog={isWide} {...props} />;
+}
+
+function ModalSheet({
+  isDialog,
   height,
   isContentDraggable,
   children,
   ...headerProps
-}: BottomSheetProps) {
+}: BottomSheetProps & { isDialog: boolean }) {
   const styles = useStyles(createStyles);
   const { width } = useWindowDimensions();
-  const { isWide } = useResponsiveLayout();
-  // The library does not follow a change of `bottomInset` while the sheet is open.
-  const [isDialog] = useState(isWide);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -79,7 +83,7 @@ export function BottomSheet({
       topInset={insets.top + 8}
       detached={isDialog}
       bottomInset={isDialog ? DIALOG_BOTTOM_INSET : 0}
-      style={isWide && { marginHorizontal: (width - MAX_FORM_WIDTH) / 2 }}
+      style={isDialog && { marginHorizontal: (width - MAX_FORM_WIDTH) / 2 }}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
