@@ -1,8 +1,9 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import type { Schemas } from './types';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import { useInvalidateQueries } from './useInvalidateQueries';
 
 export type Agent = Schemas['ListedAgent'];
@@ -24,12 +25,8 @@ export function useAgents() {
   const workspaceId = useWorkspaceId();
   return useQuery({
     queryKey: [...AGENTS_KEY, 'list', workspaceId],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/agents', { params: { query: { workspaceId } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(api.GET('/agents', { params: { query: { workspaceId } } })),
     ...LIVE_QUERY_OPTIONS,
   });
 }
@@ -50,9 +47,8 @@ export function useAgentActivity(
           },
         }),
       ),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.data),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
     ...LIVE_QUERY_OPTIONS,
   });
 }
@@ -88,12 +84,11 @@ export function useRevokeAgent(id: string) {
   });
 }
 
-/** How the user's own mentions of agents stand, other than those that are done. */
+/** The statuses of the user's own mentions of agents, except `done`. */
 export function useAgentMentions() {
   const api = useApi();
   return useQuery({
     queryKey: [...AGENTS_KEY, 'mentions'],
-    queryFn: async () =>
-      (await unwrapResponse(api.GET('/agent-mentions'))).data,
+    queryFn: () => unwrapList(api.GET('/agent-mentions')),
   });
 }

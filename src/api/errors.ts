@@ -10,6 +10,30 @@ export class ApiError extends Error {
 /** The server did not answer. */
 export class NetworkError extends Error {}
 
+function parseErrorBody(text: string): ErrorBody | undefined {
+  try {
+    const body = JSON.parse(text);
+    return typeof body?.code === 'string' ? body : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The error page of a reverse proxy or a captive portal is a NetworkError: neither a success nor a refusal. */
+export function parseErrorResponse(
+  status: number,
+  text: string,
+): ApiError | NetworkError {
+  const body = parseErrorBody(text);
+  if (body) {
+    return new ApiError(body);
+  }
+  const message = `a proxy answered with status ${status}`;
+  return status === 413
+    ? new ApiError({ code: 'payload_too_large', message })
+    : new NetworkError(message);
+}
+
 export function hasErrorCode(error: unknown, code: ErrorBody['code']): boolean {
   return error instanceof ApiError && error.body.code === code;
 }

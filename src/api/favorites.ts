@@ -4,7 +4,7 @@ import { useAppSelector, useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
 import { applyPendingTitle } from './items';
 import type { Item } from './types';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 
 function getFavoritesKey(workspaceId: string) {
   return ['items', 'favorites', workspaceId];
@@ -16,12 +16,8 @@ export function useFavorites() {
   const pendingItems = useAppSelector(state => state.pendingItems);
   return useQuery({
     queryKey: getFavoritesKey(workspaceId),
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/favorites', { params: { query: { workspaceId } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(api.GET('/favorites', { params: { query: { workspaceId } } })),
     select: useCallback(
       (items: Item[]) =>
         items.map(item => applyPendingTitle(item, pendingItems)),
@@ -30,7 +26,7 @@ export function useFavorites() {
   });
 }
 
-/** Shows the result of `updateList` at once, and takes it back when the request fails. */
+/** Shows the result of `updateList` at once, and reverts it when the request fails. */
 function useFavoritesMutation<Input>(
   mutationFn: (input: Input) => Promise<unknown>,
   updateList: (favorites: Item[], input: Input) => Item[],

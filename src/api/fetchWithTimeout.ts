@@ -1,6 +1,4 @@
-import { NetworkError } from './errors';
-
-/** Sends a copy of `request`, which stays usable. Rejects unless the Sheaf server itself answers in time. */
+/** Sends a copy of `request`, which stays usable. */
 export async function fetchWithTimeout(
   request: Request,
   timeoutMs: number,
@@ -10,17 +8,7 @@ export async function fetchWithTimeout(
   const timer = setTimeout(abortRequest, timeoutMs);
   request.signal?.addEventListener('abort', abortRequest);
   try {
-    const response = await fetch(request.clone(), {
-      signal: controller.signal,
-    });
-    // The server's errors are JSON. Any other comes from a proxy or a captive portal.
-    if (
-      !response.ok &&
-      !response.headers.get('Content-Type')?.includes('json')
-    ) {
-      throw new NetworkError(`status ${response.status} has no JSON body`);
-    }
-    return response;
+    return await fetch(request.clone(), { signal: controller.signal });
   } finally {
     clearTimeout(timer);
     request.signal?.removeEventListener('abort', abortRequest);

@@ -1,7 +1,7 @@
 import type { FileRequest, FileResponse } from '../services/FileCache';
 import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from '../store/hooks';
-import { ApiError, NetworkError } from './errors';
+import { NetworkError, parseErrorResponse } from './errors';
 
 /** File transfers bypass the API client, so that their bytes never pass through JavaScript. */
 export function useFileEndpoint(path: string): FileRequest {
@@ -19,7 +19,7 @@ export function throwNetworkError(): never {
 
 export function requireSuccess({ status, body }: FileResponse): string {
   if (status >= 400) {
-    throw new ApiError(JSON.parse(body));
+    throw parseErrorResponse(status, body);
   }
   return body;
 }

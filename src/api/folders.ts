@@ -4,7 +4,7 @@ import { useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
 import { describeError, hasErrorReason } from './errors';
 import type { Schemas } from './types';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import { useInvalidateQueries } from './useInvalidateQueries';
 
 export type Folder = Schemas['Folder'];
@@ -18,12 +18,8 @@ export function useFolders() {
   const workspaceId = useWorkspaceId();
   return useQuery({
     queryKey: [...FOLDERS_KEY, workspaceId],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/folders', { params: { query: { workspaceId } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(api.GET('/folders', { params: { query: { workspaceId } } })),
   });
 }
 

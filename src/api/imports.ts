@@ -10,7 +10,7 @@ import {
   useFileEndpoint,
 } from './fileRequests';
 import type { Schemas } from './types';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import { useAbortSignal } from './useAbortSignal';
 
 export type ImportJob = Schemas['ImportJob'];
@@ -31,12 +31,8 @@ export function useImportJobs() {
   const workspaceId = useWorkspaceId();
   return useQuery({
     queryKey: ['imports', 'list', workspaceId],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/imports', { params: { query: { workspaceId } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(api.GET('/imports', { params: { query: { workspaceId } } })),
   });
 }
 

@@ -8,8 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { useWorkspaceId } from '../store/hooks';
 import { type ApiClient, useApi } from './client';
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import type { Schemas } from './types';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 
 export type Notification = Schemas['Notification'];
 
@@ -28,15 +29,14 @@ export function getNotificationsQuery(api: ApiClient, workspaceId: string) {
           params: { query: { workspaceId, cursor: pageParam || undefined } },
         }),
       ),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
+    ...CURSOR_PAGINATION,
   });
 }
 
 export function useNotifications() {
   return useInfiniteQuery({
     ...getNotificationsQuery(useApi(), useWorkspaceId()),
-    select: ({ pages }) => pages.flatMap(page => page.data),
+    select: flattenPages,
   });
 }
 
@@ -45,8 +45,7 @@ export function useUnreadNotificationCounts(): (workspaceId: string) => number {
   const api = useApi();
   const { data: counts } = useQuery({
     queryKey: [...INBOX_KEY, 'unread-counts'],
-    queryFn: async () =>
-      (await unwrapResponse(api.GET('/inbox/unread-counts'))).data,
+    queryFn: () => unwrapList(api.GET('/inbox/unread-counts')),
   });
   return workspaceId =>
     counts?.find(count => count.workspaceId === workspaceId)?.unreadCount ?? 0;

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import { useInvalidateQueries } from './useInvalidateQueries';
 
 const INVITES_KEY = ['workspaces', 'invites'];
@@ -11,12 +11,10 @@ export function useInvites() {
   const id = useWorkspaceId();
   return useQuery({
     queryKey: [...INVITES_KEY, id],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/workspaces/{id}/invites', { params: { path: { id } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(
+        api.GET('/workspaces/{id}/invites', { params: { path: { id } } }),
+      ),
     meta: { isTransient: true },
   });
 }

@@ -1,72 +1,17 @@
-import {
-  type InfiniteData,
-  type QueryClient,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { v4 as generateUuid } from 'uuid';
-import { selectIsOffline } from '../store/connectionSlice';
-import {
-  useAppSelector,
-  useAppStore,
-  useCurrentUser,
-  useWorkspaceId,
-} from '../store/hooks';
-import {
-  pendingItemRemoved,
-  type PendingItems,
-  pendingItemSaved,
-  selectIsAwaitingCreation,
-} from '../store/pendingItemsSlice';
-import { useSyncClient } from '../sync/SyncClient';
+import { useAppSelector, useWorkspaceId } from '../store/hooks';
+import { type PendingItems } from '../store/pendingItemsSlice';
+import { getItemKey } from './cachedItems';
 import { type ApiClient, useApi } from './client';
-import { NetworkError } from './errors';
-import type { Item, Schemas } from './types';
-import { unwrapResponse } from './unwrapResponse';
-
-const CREATION_TIMEOUT_MS = 5000;
-
-export function getItemKey(itemId: string) {
-  return ['items', 'detail', itemId];
-}
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import type { Item } from './types';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 
 export function fetchItem(api: ApiClient, itemId: string): Promise<Item> {
   return unwrapResponse(
     api.GET('/items/{id}', { params: { path: { id: itemId } } }),
   );
-}
-
-export function sendItemCreation(
-  api: ApiClient,
-  { id, workspaceId, folderId, type, title, visibility }: Item,
-): Promise<Item> {
-  return unwrapResponse(
-    api.POST('/items', {
-      body: { id, workspaceId, folderId, type, title, visibility },
-    }),
-  );
-}
-
-export function sendItemUpdate(
-  api: ApiClient,
-  itemId: string,
-  body: Schemas['UpdateItem'],
-): Promise<Item> {
-  return unwrapResponse(
-    api.PATCH('/items/{id}', { params: { path: { id: itemId } }, body }),
-  );
-}
-
-/** Resolves when the lists on screen have been refetched. */
-export function cacheItem(queryClient: QueryClient, item: Item): Promise<void> {
-  queryClient.setQueryData(getItemKey(item.id), item);
-  return queryClient.invalidateQueries({
-    queryKey: ['items'],
-    predicate: ({ queryKey }) => queryKey[1] !== 'detail',
-  });
 }
 
 interface ItemFilter {
@@ -125,9 +70,8 @@ export function useItems(filter: ItemFilter = {}) {
           },
         }),
       ),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => mergePendingItems(pages.flatMap(page => page.data)),
+    ...CURSOR_PAGINATION,
+    select: data => mergePendingItems(flattenPages(data)),
   });
 }
 
@@ -136,12 +80,10 @@ export function useRecentItems() {
   const workspaceId = useWorkspaceId();
   return useQuery({
     queryKey: ['items', 'recent', workspaceId],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/items/recent', { params: { query: { workspaceId } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(
+        api.GET('/items/recent', { params: { query: { workspaceId } } }),
+      ),
     select: useMergePendingItems(),
   });
 }
@@ -161,139 +103,6 @@ export function useItem(itemId: string) {
   });
 }
 
-/** Resolves with undefined when the server gives no answer within CREATION_TIMEOUT_MS. */
-function tryItemCreation(
-  api: ApiClient,
-  item: Item,
-): Promise<Item | undefined> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(undefined), CREATION_TIMEOUT_MS);
-    sendItemCreation(api, item)
-      .then(resolve, error =>
-        error instanceof NetworkError ? resolve(undefined) : reject(error),
-      )
-      .finally(() => clearTimeout(timer));
-  });
-}
-
-type NewItem = Omit<Schemas['CreateItem'], 'id' | 'workspaceId'> & {
-  workspaceId?: string;
-  /** The initial Yjs state. */
-  content?: Uint8Array;
-};
-
-/** Without a connection the item is created on the device, and sent later under the same id. */
-export function useCreateItem() {
-  const api = useApi();
-  const store = useAppStore();
-  const queryClient = useQueryClient();
-  const syncClient = useSyncClient();
-  const user = useCurrentUser();
-  const currentWorkspaceId = useWorkspaceId();
-  return useMutation({
-    mutationFn: async ({
-      content,
-      workspaceId = currentWorkspaceId,
-      folderId = null,
-      visibility = 'workspace',
-      type,
-      title,
-    }: NewItem) => {
-      const createdAt = new Date().toISOString();
-      const localItem: Item = {
-        id: generateUuid(),
-        workspaceId,
-        folderId,
-        type,
-        title,
-        visibility,
-        createdBy: user.id,
-        updatedBy: user.id,
-        createdAt,
-        updatedAt: createdAt,
-        deletedAt: null,
-      };
-      const serverItem = selectIsOffline(store.getState())
-        ? undefined
-        : await tryItemCreation(api, localItem);
-      if (!serverItem) {
-        store.dispatch(
-          pendingItemSaved({ operation: 'create', item: localItem }),
-        );
-      }
-      const item = serverItem ?? localItem;
-      syncClient.initializeItem(localItem.id, content);
-      cacheItem(queryClient, item);
-      return item;
-    },
-  });
-}
-
-function findCachedItem(
-  queryClient: QueryClient,
-  itemId: string,
-): Item | undefined {
-  const listedItems = [
-    ...queryClient
-      .getQueriesData<InfiniteData<Schemas['ItemPage']>>({
-        queryKey: ['items', 'list'],
-      })
-      .flatMap(([, list]) => list?.pages.flatMap(page => page.data) ?? []),
-    ...queryClient
-      .getQueriesData<Item[]>({ queryKey: ['items', 'recent'] })
-      .flatMap(([, items = []]) => items),
-  ];
-  return (
-    queryClient.getQueryData<Item>(getItemKey(itemId)) ??
-    listedItems.find(item => item.id === itemId)
-  );
-}
-
-/** A rename is queued, so it shows at once and works offline. So is any change to an item that the server does not have yet. */
-export function useUpdateItem() {
-  const api = useApi();
-  const store = useAppStore();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: async ({
-      itemId,
-      ...changes
-    }: { itemId: string } & Schemas['UpdateItem']) => {
-      const pending = store.getState().pendingItems[itemId];
-      const isRename = Object.keys(changes).every(name => name === 'title');
-      const cachedItem = pending?.item ?? findCachedItem(queryClient, itemId);
-      if (cachedItem && (isRename || pending?.operation === 'create')) {
-        const item = { ...cachedItem, ...changes };
-        store.dispatch(
-          pendingItemSaved({ operation: 'rename', ...pending, item }),
-        );
-        return item;
-      }
-      const item = await sendItemUpdate(api, itemId, changes);
-      cacheItem(queryClient, item);
-      return item;
-    },
-  });
-}
-
-/** For an item that the server does not have yet, returns the function that deletes it from the device. */
-export function useDiscardPendingItem(
-  itemId: string,
-): (() => void) | undefined {
-  const store = useAppStore();
-  const queryClient = useQueryClient();
-  const syncClient = useSyncClient();
-  const isAwaitingCreation = useAppSelector(state =>
-    selectIsAwaitingCreation(state, itemId),
-  );
-  function discardItem() {
-    syncClient.discardItem(itemId);
-    store.dispatch(pendingItemRemoved(itemId));
-    queryClient.removeQueries({ queryKey: getItemKey(itemId) });
-  }
-  return isAwaitingCreation ? discardItem : undefined;
-}
-
 export function useRecordItemView() {
   const api = useApi();
   return useMutation({
@@ -305,3 +114,6 @@ export function useRecordItemView() {
       ),
   });
 }
+
+export { useCreateItem, useUpdateItem } from './itemMutations';
+export { getItemKey };

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
 import type { Schemas } from './types';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import { useInvalidateQueries } from './useInvalidateQueries';
 
 export type Membership = Schemas['Membership'];
@@ -12,12 +12,10 @@ export function useMembers() {
   const id = useWorkspaceId();
   return useQuery({
     queryKey: ['workspaces', 'members', id],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/workspaces/{id}/members', { params: { path: { id } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(
+        api.GET('/workspaces/{id}/members', { params: { path: { id } } }),
+      ),
   });
 }
 

@@ -23,7 +23,6 @@ import {
 } from './messageWindow';
 import { useToggleReaction } from './reactions';
 import type { Room } from './rooms';
-
 import { unwrapResponse } from './unwrapResponse';
 import { updateQueries } from './updateQueries';
 

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { FORMER_MEMBER_NAME } from '#content/participant-names';
 import { useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList } from './unwrapResponse';
 import type { Participant } from './types';
 
 const NO_PARTICIPANTS: Participant[] = [];
@@ -14,14 +14,12 @@ export function useParticipants() {
   const workspaceId = useWorkspaceId();
   const { data } = useQuery({
     queryKey: ['participants', workspaceId],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/workspaces/{id}/participants', {
-            params: { path: { id: workspaceId } },
-          }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(
+        api.GET('/workspaces/{id}/participants', {
+          params: { path: { id: workspaceId } },
+        }),
+      ),
   });
   const getParticipant = useCallback(
     (id: string): Participant =>

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { useApi } from './client';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import { useInvalidateQueries } from './useInvalidateQueries';
 import { useStoreUser } from './users';
 
@@ -11,8 +11,7 @@ export function usePasskeys() {
   const api = useApi();
   return useQuery({
     queryKey: PASSKEYS_KEY,
-    queryFn: async () =>
-      (await unwrapResponse(api.GET('/users/me/passkeys'))).data,
+    queryFn: () => unwrapList(api.GET('/users/me/passkeys')),
   });
 }
 

@@ -8,7 +8,7 @@ import { useCurrentUser, useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
 import type { Message } from './messageWindow';
 import type { Schemas } from './types';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import { updateQueries } from './updateQueries';
 
 export type Room = Schemas['Room'];
@@ -38,12 +38,8 @@ export function useRooms() {
   const workspaceId = useWorkspaceId();
   return useQuery({
     queryKey: getRoomListKey(workspaceId),
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/rooms', { params: { query: { workspaceId } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(api.GET('/rooms', { params: { query: { workspaceId } } })),
   });
 }
 

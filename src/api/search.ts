@@ -4,14 +4,17 @@ import { useApi } from './client';
 import { unwrapResponse } from './unwrapResponse';
 
 /** Keeps the previous results on screen while the next ones load. */
-export function useSearch(q: string) {
+export function useSearch(query: string) {
   const api = useApi();
   const workspaceId = useWorkspaceId();
   return useQuery({
-    queryKey: ['search', workspaceId, q],
+    queryKey: ['search', workspaceId, query],
     queryFn: ({ signal }) =>
       unwrapResponse(
-        api.GET('/search', { params: { query: { workspaceId, q } }, signal }),
+        api.GET('/search', {
+          params: { query: { workspaceId, q: query } },
+          signal,
+        }),
       ),
     placeholderData: keepPreviousData,
     // A result must not outlive the access to it.

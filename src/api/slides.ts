@@ -2,18 +2,16 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAppSelector } from '../store/hooks';
 import { selectIsAwaitingCreation } from '../store/pendingItemsSlice';
 import { type ApiClient, useApi } from './client';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList } from './unwrapResponse';
 
 /** Under `items`, which the server invalidates when a source's content or visibility changes. */
 export function getSlidesQuery(api: ApiClient, deckId: string) {
   return queryOptions({
     queryKey: ['items', 'slides', deckId],
-    queryFn: async () =>
-      (
-        await unwrapResponse(
-          api.GET('/items/{id}/slides', { params: { path: { id: deckId } } }),
-        )
-      ).data,
+    queryFn: () =>
+      unwrapList(
+        api.GET('/items/{id}/slides', { params: { path: { id: deckId } } }),
+      ),
   });
 }
 

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useWorkspaceId } from '../store/hooks';
 import { useApi } from './client';
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { unwrapResponse } from './unwrapResponse';
 import { useInvalidateQueries } from './useInvalidateQueries';
 
@@ -15,9 +16,8 @@ export function useTrashedItems() {
           params: { query: { workspaceId, cursor: pageParam || undefined } },
         }),
       ),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.data),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
   });
 }
 

@@ -11,3 +11,10 @@ export async function unwrapResponse<Data>(
   }
   return data as Data;
 }
+
+/** Resolves with the rows of a list that has one page. */
+export async function unwrapList<Row>(
+  request: Promise<{ data?: { data: Row[] }; error?: ErrorBody }>,
+): Promise<Row[]> {
+  return (await unwrapResponse(request)).data;
+}

@@ -5,6 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApi } from './client';
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import type { Schemas } from './types';
 import { unwrapResponse } from './unwrapResponse';
 
@@ -43,9 +44,8 @@ export function useVersions(itemId: string) {
           },
         }),
       ),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => groupAgentRuns(pages.flatMap(page => page.data)),
+    ...CURSOR_PAGINATION,
+    select: data => groupAgentRuns(flattenPages(data)),
     // Any edit changes which version is current.
     staleTime: 0,
     meta: { isTransient: true },

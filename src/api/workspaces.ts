@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './client';
-import { unwrapResponse } from './unwrapResponse';
+import { unwrapList, unwrapResponse } from './unwrapResponse';
 import type { Schemas, Workspace } from './types';
 import { useInvalidateQueries } from './useInvalidateQueries';
 
@@ -10,7 +10,7 @@ export function useWorkspaces() {
   const api = useApi();
   return useQuery({
     queryKey: WORKSPACES_KEY,
-    queryFn: async () => (await unwrapResponse(api.GET('/workspaces'))).data,
+    queryFn: () => unwrapList(api.GET('/workspaces')),
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ConnectionListener } from '../api/client';
+import type { ConnectionListener } from '../api/RequestSender';
 import {
   type Reachability,
   reachabilityChanged,

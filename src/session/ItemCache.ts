@@ -1,8 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import * as Y from 'yjs';
 import { getDocumentBody } from '#content/document/body';
+import { getItemKey } from '../api/cachedItems';
 import { hasErrorCode } from '../api/errors';
-import { fetchItem, getItemKey } from '../api/items';
+import { fetchItem } from '../api/items';
 import { getSlidesQuery } from '../api/slides';
 import type { Item } from '../api/types';
 import { selectIsAwaitingCreation } from '../store/pendingItemsSlice';

@@ -1,5 +1,6 @@
+import { cacheItem } from '../api/cachedItems';
 import { hasErrorCode, isTransientError } from '../api/errors';
-import { cacheItem, sendItemCreation, sendItemUpdate } from '../api/items';
+import { sendItemCreation, sendItemUpdate } from '../api/itemMutations';
 import type { Item } from '../api/types';
 import { showToast } from '../components/Toast';
 import {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { MAX_TITLE_LENGTH } from '#content/limits';
 import { describeFolderError, useCreateFolder } from '../../api/folders';
-import { useCreateItem } from '../../api/items';
+import { useCreateItem } from '../../api/itemMutations';
 import type { Item } from '../../api/types';
 import type { MenuAction } from '../../components/ContextMenu';
 import { TextPromptSheet } from '../../components/TextPromptSheet';

@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { MAX_TITLE_LENGTH } from '#content/limits';
 import { truncateText } from '#content/text';
-import { useDuplicateItem } from '../../api/duplication';
 import { describeError } from '../../api/errors';
-import { useDiscardPendingItem, useUpdateItem } from '../../api/items';
+import {
+  useDiscardPendingItem,
+  useDuplicateItem,
+  useUpdateItem,
+} from '../../api/itemMutations';
 import { useRestoreItem, useTrashItem } from '../../api/trash';
 import type { Item } from '../../api/types';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -38,7 +41,7 @@ export function useItemActions(
   const [openSheet, setOpenSheet] = useState<
     'rename' | 'move' | 'share' | 'export' | 'discard'
   >();
-  const updateItem = useUpdateItem();
+  const updateItem = useUpdateItem({ handlesErrors: true });
   const duplicateItem = useDuplicateItem();
   const trashItem = useTrashItem();
   const restoreItem = useRestoreItem();
