@@ -1,8 +1,9 @@
 import { defineWorkerTask } from '../../src/workers/worker-task.ts';
 
-/** Occupies its thread while `flag[0]` is 0. */
-export function waitForFlag(flag: Int32Array) {
-  return Atomics.wait(flag, 0, 0);
+/** Counts its start in `counters[1]`, then occupies its thread while `counters[0]` is 0. */
+export function waitForFlag(counters: Int32Array) {
+  Atomics.add(counters, 1, 1);
+  return Atomics.wait(counters, 0, 0);
 }
 
 export const waitForFlagTask = defineWorkerTask(import.meta.url, waitForFlag);
