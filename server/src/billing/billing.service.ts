@@ -3,9 +3,10 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
+import { buildItemVisibilityCondition } from '../access/item-conditions.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
-import { countItems } from '../items/item-limit.ts';
+import { countItems, getItemLimit } from '../items/item-limit.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import type { Workspace } from '../workspaces/workspaces.schemas.ts';
@@ -38,9 +39,12 @@ export class BillingService implements OnModuleInit {
     );
   }
 
-  async getUsage(actor: Actor, workspaceId: string): Promise<Usage> {
+  /** Under an item limit the count includes restricted items, which use it up. Otherwise it would only reveal them. */
+async getUsage(actor: Actor, workspaceId: string): Promise<Usage> {
     await this.access.requireAdmin(actor, workspaceId);
-    return { itemCount: await countItems(this.database, workspaceId) };
+    const { plan } = await this.workspacesService.getWorkspace(actor, workspaceId);
+const condition = getItemLimit(plan) === null ? buildItemVisibilityCondition(actor) : undefined;
+return { itemCount: await countItems(this.database, workspaceId, condition) };
   }
 
   async applyReceipt(

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { FREE_PLAN_ITEM_LIMIT } from '../content/limits.ts';
 import type { Executor } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -11,12 +11,10 @@ export function getItemLimit(plan: Plan): number | null {
 }
 
 export function countItems(
-  executor: Executor,
-  workspaceId: string,
-): Promise<number> {
+  executor: Executor, workspaceId: string, condition?: SQL): Promise<number> {
   return executor.$count(
     items,
-    and(eq(items.workspaceId, workspaceId), isNull(items.deletedAt)),
+    and(eq(items.workspaceId, workspaceId), isNull(items.deletedAt), condition),
   );
 }
 
