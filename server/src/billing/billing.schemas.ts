@@ -6,7 +6,9 @@ export const usageSchema = z
   .object({
     itemCount: z
       .number()
-      .describe('The items outside the trash: all of them under an item limit, otherwise those that the caller may open.'),
+      .describe(
+        'The items outside the trash: all of them under an item limit, otherwise those that the caller may open.',
+      ),
   })
   .meta({ id: 'Usage' });
 

@@ -40,11 +40,19 @@ export class BillingService implements OnModuleInit {
   }
 
   /** Under an item limit the count includes restricted items, which use it up. Otherwise it would only reveal them. */
-async getUsage(actor: Actor, workspaceId: string): Promise<Usage> {
+  async getUsage(actor: Actor, workspaceId: string): Promise<Usage> {
     await this.access.requireAdmin(actor, workspaceId);
-    const { plan } = await this.workspacesService.getWorkspace(actor, workspaceId);
-const condition = getItemLimit(plan) === null ? buildItemVisibilityCondition(actor) : undefined;
-return { itemCount: await countItems(this.database, workspaceId, condition) };
+    const { plan } = await this.workspacesService.getWorkspace(
+      actor,
+      workspaceId,
+    );
+    const condition =
+      getItemLimit(plan) === null
+        ? buildItemVisibilityCondition(actor)
+        : undefined;
+    return {
+      itemCount: await countItems(this.database, workspaceId, condition),
+    };
   }
 
   async applyReceipt(

@@ -47,6 +47,8 @@ export const sourceTombstones = pgTable(
     visibility: text({ enum: VISIBILITIES }).notNull(),
     /** The creator, and the members that the item was shared with. */
     userIds: uuid().array().notNull(),
+    /** The images that the item held. */
+    fileIds: uuid().array().notNull().default([]),
   },
   table => [index().on(table.workspaceId)],
 );

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { LinkSource } from '../content/deck/link-source.ts';
 import { listSources } from '../content/deck/slides.ts';
+import { groupBy } from '../content/group-by.ts';
 import { Database, type Executor } from '../database/database.ts';
 import { acquireLock } from '../database/locks.ts';
 import { EventHook } from '../events/event-hook.ts';
@@ -19,7 +20,7 @@ import {
 import {
   copySnapshots,
   insertSnapshots,
-  saveSnapshot,
+  saveSnapshots,
   selectSnapshots,
   selectStaleSnapshots,
   updateSlideIds,
@@ -139,17 +140,15 @@ export class SlideSnapshotsService implements OnModuleInit {
     condition: SQL | undefined,
   ): Promise<void> {
     const staleSnapshots = await selectStaleSnapshots(transaction, condition);
-    for (const itemId of new Set(staleSnapshots.map(row => row.sourceItemId))) {
-      const snapshots = staleSnapshots.filter(
-        row => row.sourceItemId === itemId,
-      );
+    for (const [itemId, snapshots] of groupBy(
+      staleSnapshots,
+      row => row.sourceItemId,
+    )) {
       const contents = await this.workers.runTask(readSourceContentsTask, {
         state: await this.content.readState(itemId, transaction),
         sources: snapshots.map(row => row.source),
       });
-      for (const [index, snapshot] of snapshots.entries()) {
-        await saveSnapshot(transaction, snapshot, contents[index]);
-      }
+      await saveSnapshots(transaction, snapshots, contents);
     }
   }
 }

@@ -2,7 +2,6 @@ import {
   and,
   eq,
   exists,
-  inArray,
   isNull,
   notExists,
   or,
@@ -15,7 +14,7 @@ import type { Slide } from '../content/deck/slides.ts';
 import type { SourceContent } from '../content/deck/source-content.ts';
 import { flattenBlocks } from '../content/document/blocks.ts';
 import type { Executor } from '../database/database.ts';
-import { itemImages } from '../files/files.tables.ts';
+import { copyItemImages } from '../files/image-queries.ts';
 import { items } from '../items/items.tables.ts';
 import { itemUpdates } from '../sync/sync.tables.ts';
 import {
@@ -108,51 +107,35 @@ export function selectStaleSnapshots(
     );
 }
 
-export type StaleSnapshot = Awaited<
-  ReturnType<typeof selectStaleSnapshots>
->[number];
+type StaleSnapshot = Awaited<ReturnType<typeof selectStaleSnapshots>>[number];
 
-/** Without `content`, the snapshot is marked as removed and keeps its last content. */
-export async function saveSnapshot(
+/** `contents` is parallel to `snapshots`. A snapshot without one is marked as removed and keeps its last content. */
+export async function saveSnapshots(
   transaction: Executor,
-  { deckId, sourceKey, sourceItemId, sourceUpdatedAt }: StaleSnapshot,
-  content: SourceContent | undefined,
+  snapshots: StaleSnapshot[],
+  contents: (SourceContent | undefined)[],
 ): Promise<void> {
-  await transaction
-    .update(slideSnapshots)
-    .set({
-      sourceUpdatedAt,
-      isRemoved: !content,
-      ...(content && { content, savedAt: sourceUpdatedAt }),
-    })
-    .where(
-      and(
-        eq(slideSnapshots.deckId, deckId),
-        eq(slideSnapshots.sourceKey, sourceKey),
-      ),
+  const rows = snapshots.map((snapshot, index) => ({
+    ...snapshot,
+    content: contents[index],
+  }));
+  await transaction.execute(sql`
+    update ${slideSnapshots} as snapshot set
+      source_updated_at = saved."sourceUpdatedAt",
+      is_removed = saved.content is null,
+      content = coalesce(saved.content, snapshot.content),
+      saved_at = case when saved.content is null then snapshot.saved_at else saved."sourceUpdatedAt" end
+    from jsonb_to_recordset(${JSON.stringify(rows)})
+      as saved("deckId" uuid, "sourceKey" text, "sourceUpdatedAt" timestamptz, content jsonb)
+    where snapshot.deck_id = saved."deckId" and snapshot.source_key = saved."sourceKey"`);
+  for (const { deckId, sourceItemId, content } of rows) {
+    const fileIds = flattenBlocks(content ? [content.block] : []).flatMap(
+      block => (block.type === 'image' ? block.fileId : []),
     );
-  const fileIds = flattenBlocks(content ? [content.block] : []).flatMap(
-    block => (block.type === 'image' ? block.fileId : []),
-  );
-  // The deck holds the images too, so that they outlive the source item.
-  if (fileIds.length > 0) {
-    await transaction
-      .insert(itemImages)
-      .select(
-        transaction
-          .select({
-            itemId: sql`${deckId}::uuid`.as('item_id'),
-            fileId: itemImages.fileId,
-          })
-          .from(itemImages)
-          .where(
-            and(
-              eq(itemImages.itemId, sourceItemId),
-              inArray(itemImages.fileId, fileIds),
-            ),
-          ),
-      )
-      .onConflictDoNothing();
+    // The deck holds the images too, so that they outlive the source item.
+    if (fileIds.length > 0) {
+      await copyItemImages(transaction, sourceItemId, deckId, fileIds);
+    }
   }
 }
 

@@ -1,10 +1,11 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, type AnyColumn, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor.ts';
 import {
   buildAgentScopeCondition,
   buildItemVisibilityCondition,
 } from '../access/item-conditions.ts';
 import type { Executor } from '../database/database.ts';
+import { itemImages } from '../files/files.tables.ts';
 import { type Item, items, itemShares } from '../items/items.tables.ts';
 import { slideSnapshots, sourceTombstones } from './decks.tables.ts';
 
@@ -63,7 +64,31 @@ export async function selectVisibleSources(
   return sources;
 }
 
-/** Records who may open `item`, if a deck has a snapshot of it. */
+/** True for an image that a source of `deck` holds, or held when it was purged, if `viewer` may see that source. */
+export async function buildSourceImageCondition(
+  executor: Executor,
+  viewer: Viewer,
+  deck: Item,
+  fileIdColumn: AnyColumn,
+): Promise<SQL> {
+  const links = await executor
+    .selectDistinct({ itemId: slideSnapshots.sourceItemId })
+    .from(slideSnapshots)
+    .where(eq(slideSnapshots.deckId, deck.id));
+  const sources = await selectVisibleSources(
+    executor,
+    viewer,
+    deck.workspaceId,
+    links.map(link => link.itemId),
+  );
+  const sourceIds = sql.param([...sources.keys()]);
+  return sql`${fileIdColumn} in (
+    select file_id from ${itemImages} where item_id = any(${sourceIds})
+    union all
+    select unnest(file_ids) from ${sourceTombstones} where item_id = any(${sourceIds}))`;
+}
+
+/** Records who may open `item` and which images it holds, if a deck has a snapshot of it. */
 export async function insertTombstone(
   transaction: Executor,
   { id, workspaceId, folderId, visibility, createdBy }: Item,
@@ -80,6 +105,10 @@ export async function insertTombstone(
     .select()
     .from(itemShares)
     .where(eq(itemShares.itemId, id));
+  const images = await transaction
+    .select()
+    .from(itemImages)
+    .where(eq(itemImages.itemId, id));
   await transaction
     .insert(sourceTombstones)
     .values({
@@ -88,6 +117,7 @@ export async function insertTombstone(
       folderId,
       visibility,
       userIds: [createdBy, ...shares.map(share => share.userId)],
+      fileIds: images.map(image => image.fileId),
     })
     .onConflictDoNothing();
 }

@@ -1,9 +1,10 @@
 import { Injectable, type OnModuleInit, StreamableFile } from '@nestjs/common';
-import { and, eq, notExists, sql, sum } from 'drizzle-orm';
+import { and, eq, ne, notExists, sum } from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { buildItemAccessCondition } from '../access/item-conditions.ts';
 import { Database, type Executor } from '../database/database.ts';
+import type { Viewer } from '../decks/source-access.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import { DuplicationService } from '../items/duplication.service.ts';
 import { type Item, items } from '../items/items.tables.ts';
@@ -13,6 +14,7 @@ import type { Plan } from '../workspaces/workspaces.tables.ts';
 import { type ByteSource, FileStore } from './file-store.ts';
 import { files, itemImages, type StoredFile } from './files.tables.ts';
 import { type ImageBytes, readImageBytes } from './image-bytes.ts';
+import { copyItemImages, selectVisibleImages } from './image-queries.ts';
 
 const GIGABYTE = 1024 ** 3;
 const QUOTA_GIGABYTES: Record<Plan, number> = {
@@ -34,7 +36,7 @@ export class ImagesService implements OnModuleInit {
 
   onModuleInit(): void {
     this.duplication.itemDuplicated.subscribe(({ source, copy }, transaction) =>
-      this.copyImages(transaction, source.id, copy.id),
+      copyItemImages(transaction, source.id, copy.id),
     );
     this.jobs.registerSchedule('delete_unused_images', '40 3 * * *', () =>
       this.deleteUnusedImages(),
@@ -46,7 +48,9 @@ export class ImagesService implements OnModuleInit {
     itemId: string,
     source: ByteSource,
   ): Promise<StoredFile> {
-    const item = await this.access.requireItemAccess(actor, itemId, 'write');
+    const item = await this.access.requireItemAccess(actor, itemId, 'write', {
+      type: 'doc',
+    });
     const image = await readImageBytes(source);
     return this.database.transaction(transaction =>
       this.storeImage(transaction, item, image),
@@ -90,18 +94,20 @@ export class ImagesService implements OnModuleInit {
     itemId: string,
     fileId: string,
   ): Promise<StreamableFile> {
-    await this.access.requireItemAccess(actor, itemId, 'read');
-    return this.openImage(itemId, fileId);
+    const item = await this.access.requireItemAccess(actor, itemId, 'read');
+    return this.openImage(actor, item, fileId);
   }
 
-  /** Opens an image that `itemId` holds, without an access check. */
-  async openImage(itemId: string, fileId: string): Promise<StreamableFile> {
-    const [row] = await this.database
-      .select({ file: files })
-      .from(itemImages)
-      .innerJoin(files, eq(files.id, itemImages.fileId))
-      .where(and(eq(itemImages.itemId, itemId), eq(itemImages.fileId, fileId)));
-    const { file } = requireFound(row, 'image');
+  /** The caller checks access to `item`. */
+  async openImage(
+    viewer: Viewer,
+    item: Item,
+    fileId: string,
+  ): Promise<StreamableFile> {
+    const [image] = await selectVisibleImages(this.database, viewer, item, [
+      fileId,
+    ]);
+    const file = requireFound(image, 'image');
     return new StreamableFile(this.fileStore.openStream(file), {
       type: file.contentType,
       length: file.byteCount,
@@ -118,6 +124,7 @@ export class ImagesService implements OnModuleInit {
       actor,
       itemId,
       'write',
+      { type: 'doc' },
     );
     const [source] = await this.database
       .select({ id: items.id })
@@ -127,6 +134,8 @@ export class ImagesService implements OnModuleInit {
         and(
           eq(itemImages.fileId, fileId),
           eq(items.workspaceId, workspaceId),
+          // A deck also holds images of sources that its reader may not open.
+          ne(items.type, 'deck'),
           buildItemAccessCondition(actor),
         ),
       )
@@ -136,22 +145,6 @@ export class ImagesService implements OnModuleInit {
       .insert(itemImages)
       .values({ itemId, fileId })
       .onConflictDoNothing();
-  }
-
-  private async copyImages(
-    transaction: Executor,
-    sourceItemId: string,
-    targetItemId: string,
-  ): Promise<void> {
-    await transaction.insert(itemImages).select(
-      transaction
-        .select({
-          itemId: sql`${targetItemId}::uuid`.as('item_id'),
-          fileId: itemImages.fileId,
-        })
-        .from(itemImages)
-        .where(eq(itemImages.itemId, sourceItemId)),
-    );
   }
 
   /** An image stays while an item holds it, because that item's versions may show it. */

@@ -11,7 +11,10 @@ export function getItemLimit(plan: Plan): number | null {
 }
 
 export function countItems(
-  executor: Executor, workspaceId: string, condition?: SQL): Promise<number> {
+  executor: Executor,
+  workspaceId: string,
+  condition?: SQL,
+): Promise<number> {
   return executor.$count(
     items,
     and(eq(items.workspaceId, workspaceId), isNull(items.deletedAt), condition),

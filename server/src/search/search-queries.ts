@@ -7,6 +7,7 @@ import {
   inArray,
   isNull,
   ne,
+  notExists,
   or,
   type SQL,
   sql,
@@ -16,6 +17,7 @@ import { buildItemAccessCondition } from '../access/item-conditions.ts';
 import { messages, rooms } from '../chat/chat.tables.ts';
 import { buildRoomAccessCondition } from '../chat/room-conditions.ts';
 import type { Executor } from '../database/database.ts';
+import { sourceTombstones } from '../decks/decks.tables.ts';
 import { items } from '../items/items.tables.ts';
 import { itemSearchRows, messageSearchRows } from './search.tables.ts';
 
@@ -74,6 +76,13 @@ export async function selectContentMatches(
       and(
         eq(items.id, itemSearchRows.sourceItemId),
         buildItemAccessCondition(actor),
+        // A client chooses the id of a new item, and can reuse that of a purged source.
+        notExists(
+          executor
+            .select()
+            .from(sourceTombstones)
+            .where(eq(sourceTombstones.itemId, items.id)),
+        ),
       ),
     );
   // `is true` keeps the planner on the index of item ids, which is cheaper for one item.

@@ -28,6 +28,6 @@ export class GuestService {
 
   async downloadImage(token: string, fileId: string): Promise<StreamableFile> {
     const item = await this.guestLinks.requireGuestItem(token);
-    return this.images.openImage(item.id, fileId);
+    return this.images.openImage({ kind: 'guest' }, item, fileId);
   }
 }

@@ -19,7 +19,8 @@ async function getPlan({ owner, workspace }) {
   return response.body.plan;
 }
 
-describe('plans', () => { const server = useTestServer();
+describe('plans', () => {
+  const server = useTestServer();
 
   it('sets the plan of a verified receipt and lifts the item limit', async () => {
     const team = await createTestWorkspace(server);
@@ -55,17 +56,27 @@ describe('plans', () => { const server = useTestServer();
     await Promise.all(teams.map(team => submitReceipt(team, receipt)));
 
     expect(new Set(await Promise.all(teams.map(getPlan)))).toEqual(
-      new Set(['free', 'pro'])); });
+      new Set(['free', 'pro']),
+    );
+  });
 
-it.each([['free', 2], ['pro', 1]])('counts another member’s restricted item only against a limit (%s plan)', async (plan, expectedCount) => {
-const { owner, member, workspace } = await createTestWorkspace(server, { plan });
-await createTestItem(member, workspace);
-await createTestItem(member, workspace, { visibility: 'restricted' });
+  it.each([
+    ['free', 2],
+    ['pro', 1],
+  ])(
+    'counts another member’s restricted item only against a limit (%s plan)',
+    async (plan, expectedCount) => {
+      const { owner, member, workspace } = await createTestWorkspace(server, {
+        plan,
+      });
+      await createTestItem(member, workspace);
+      await createTestItem(member, workspace, { visibility: 'restricted' });
 
-const { body } = await owner.get(`/workspaces/${workspace.id}/usage`);
+      const { body } = await owner.get(`/workspaces/${workspace.id}/usage`);
 
-expect(body.itemCount).toBe(expectedCount);
-});
+      expect(body.itemCount).toBe(expectedCount);
+    },
+  );
 });
 
 describe('a production server', () => {

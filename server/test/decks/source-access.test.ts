@@ -98,6 +98,7 @@ describe('the text and title of a restricted source', () => {
     await createTestItem(member, workspace, { id: source.id });
 
     expect(await readFirstLink(member, deck)).toEqual(NO_ACCESS);
+    expect(await searchDecks(member, workspace, 'salaries')).toEqual([]);
   });
 
   it('reach a member with whom the source is shared', async () => {

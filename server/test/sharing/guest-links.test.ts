@@ -12,17 +12,12 @@ import {
 import { ImagesService } from '../../src/files/images.service.ts';
 import { workspaces } from '../../src/workspaces/workspaces.tables.ts';
 import { createTestClient, createTestItem } from '../support/factories.ts';
+import { createGuestLink } from '../support/guests.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { openReplica } from '../support/test-socket.ts';
 import { appendMarkdown, createOpenItem } from '../support/versions.ts';
 
 const server = useTestServer();
-
-/** Returns the link's path in the API. */
-async function createGuestLink(client, item) {
-  const { body } = await client.put(`/items/${item.id}/guest-link`).expect(200);
-  return new URL(body.url).pathname.replace('/app', '');
-}
 
 function getAsGuest(path) {
   return createTestClient(server).get(path);

@@ -8,6 +8,7 @@ import {
   createTestItem,
   createTestWorkspace,
 } from './factories.ts';
+import { createGuestLink } from './guests.ts';
 import { openReplica } from './test-socket.ts';
 import { appendMarkdown } from './versions.ts';
 
@@ -86,10 +87,7 @@ export async function readFirstLink(client, deck) {
 }
 
 export async function getGuestContent(server, owner, deck) {
-  const { body: link } = await owner
-    .put(`/items/${deck.id}/guest-link`)
-    .expect(200);
-  const path = new URL(link.url).pathname.replace('/app', '');
+  const path = await createGuestLink(owner, deck);
   return (await createTestClient(server).get(path).expect(200)).body.content;
 }
 

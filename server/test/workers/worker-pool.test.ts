@@ -1,7 +1,12 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { Logger } from '@nestjs/common';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { BULK_TASK_TIMEOUT_MS, TASK_TIMEOUT_MS, WorkerPool, WorkerTimeoutError } from '../../src/workers/worker-pool.ts';
+import {
+  BULK_TASK_TIMEOUT_MS,
+  TASK_TIMEOUT_MS,
+  WorkerPool,
+  WorkerTimeoutError,
+} from '../../src/workers/worker-pool.ts';
 import { waitForFlagTask } from './wait-for-flag.task.ts';
 
 /** More than either group has threads. */
@@ -10,7 +15,8 @@ const BLOCKING_TASK_COUNT = 8;
 let workers: WorkerPool;
 
 beforeEach(() => {
-  Logger.overrideLogger(false); workers = new WorkerPool();
+  Logger.overrideLogger(false);
+  workers = new WorkerPool();
 });
 
 afterEach(async () => {
@@ -25,7 +31,11 @@ function createCounters(flag: number) {
 /** Resolves once two of the tasks, which never finish, are running. */
 async function occupyThreads(methodName: 'runTask' | 'runBulkTask') {
   const counters = createCounters(0);
-  const outcomes = Promise.allSettled(Array.from({ length: BLOCKING_TASK_COUNT }, () => workers[methodName](waitForFlagTask, counters)));
+  const outcomes = Promise.allSettled(
+    Array.from({ length: BLOCKING_TASK_COUNT }, () =>
+      workers[methodName](waitForFlagTask, counters),
+    ),
+  );
   // expect.poll would advance the fake timers.
   while (Atomics.load(counters, 1) < 2) {
     await delay(20);
@@ -36,18 +46,30 @@ async function occupyThreads(methodName: 'runTask' | 'runBulkTask') {
 it('runs a task while bulk tasks occupy their threads', async () => {
   await occupyThreads('runBulkTask');
 
-  expect(await workers.runTask(waitForFlagTask, createCounters(1))).toBe('not-equal');
+  expect(await workers.runTask(waitForFlagTask, createCounters(1))).toBe(
+    'not-equal',
+  );
 });
 
 it.each([
   ['runTask', TASK_TIMEOUT_MS],
   ['runBulkTask', BULK_TASK_TIMEOUT_MS],
-] as const)('%s ends tasks after %i ms and frees their threads', async (methodName, timeoutMs) => {
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  const { outcomes } = await occupyThreads(methodName);
+] as const)(
+  '%s ends tasks after %i ms and frees their threads',
+  async (methodName, timeoutMs) => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const { outcomes } = await occupyThreads(methodName);
 
-  vi.advanceTimersByTime(timeoutMs);
+    vi.advanceTimersByTime(timeoutMs);
 
-  expect(await outcomes).toEqual(Array(BLOCKING_TASK_COUNT).fill({ status: 'rejected', reason: new WorkerTimeoutError('waitForFlag', timeoutMs) }));
-  expect(await workers[methodName](waitForFlagTask, createCounters(1))).toBe('not-equal');
-});
+    expect(await outcomes).toEqual(
+      Array(BLOCKING_TASK_COUNT).fill({
+        status: 'rejected',
+        reason: new WorkerTimeoutError('waitForFlag', timeoutMs),
+      }),
+    );
+    expect(await workers[methodName](waitForFlagTask, createCounters(1))).toBe(
+      'not-equal',
+    );
+  },
+);

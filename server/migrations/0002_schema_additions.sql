@@ -1,0 +1,1 @@
+ALTER TABLE "source_tombstones" ADD COLUMN "file_ids" uuid[] DEFAULT '{}' NOT NULL;
