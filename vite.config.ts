@@ -71,6 +71,16 @@ const contentSecurityPolicyPlugin: Plugin = {
   },
 };
 
+/** Without an icon in the HTML itself, the browser requests /favicon.ico. */
+const faviconPlugin: Plugin = {
+  name: 'favicon',
+  transformIndexHtml() {
+    const icon = readFileSync('assets/app-icon.svg', 'base64');
+    const attrs = { rel: 'icon', href: `data:image/svg+xml;base64,${icon}` };
+    return [{ tag: 'link', attrs, injectTo: 'head' }];
+  },
+};
+
 // The command line names the entry point's directory: web or dev/web.
 export default defineConfig(({ mode }) => {
   const define = {
@@ -79,7 +89,12 @@ export default defineConfig(({ mode }) => {
   };
   return {
     base: '/app/',
-    plugins: [workletsPlugin, react(), contentSecurityPolicyPlugin],
+    plugins: [
+      workletsPlugin,
+      react(),
+      faviconPlugin,
+      contentSecurityPolicyPlugin,
+    ],
     define,
     resolve: {
       alias: { 'react-native': 'react-native-web' },

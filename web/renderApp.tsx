@@ -1,10 +1,9 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
-import iconUrl from '../assets/app-icon.svg';
 import type { Services } from '../src/services/services';
-import './styles.css';
 import { loadEditorPage } from './editorPage';
 import { installTooltips } from './tooltips';
+import './styles.css';
 
 export function renderApp(services: Services): void {
   const container = document.getElementById('root');
@@ -16,10 +15,5 @@ export function renderApp(services: Services): void {
     // Loaded ahead, so that a document still opens after the connection is lost.
     loadEditorPage().catch(console.error);
   }
-  createRoot(container).render(
-    <>
-      <link rel="icon" href={iconUrl} />
-      <App services={services} />
-    </>,
-  );
+  createRoot(container).render(<App services={services} />);
 }

@@ -26,11 +26,17 @@ body,
   margin: 0;
 }
 body {
-  overflow: hidden;
   -webkit-font-smoothing: antialiased;
 }
 #root {
   display: flex;
+}
+
+/* Unlike `hidden`, `clip` does not scroll when a control in an opening sheet receives focus. */
+body,
+#root,
+[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
 }
 
 /* A field draws its own focus outline. */

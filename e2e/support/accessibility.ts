@@ -53,7 +53,7 @@ async function listConsoleProblems(page: Page) {
     );
 }
 
-/** Text that extends past a box around it, up to the nearest box that scrolls or is positioned freely. */
+/** Text that extends past a box around it, up to the nearest box that scrolls or is offset on purpose. */
 function listOverflowingText(page: Page) {
   return page.locator('[dir=auto]:visible').evaluateAll(elements => {
     const TOLERANCE = 2;
@@ -61,8 +61,10 @@ function listOverflowingText(page: Page) {
       const { top, right, bottom, left } = text.getBoundingClientRect();
       for (let child = text; child.parentElement; child = child.parentElement) {
         const { overflowX, overflowY } = getComputedStyle(child.parentElement);
+        const { position, margin } = getComputedStyle(child);
         if (
-          getComputedStyle(child).position === 'absolute' ||
+          position === 'absolute' ||
+          margin.includes('-') ||
           /auto|scroll/.test(overflowX + overflowY)
         ) {
           return false;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Tone, TONES } from '../theme/colors';
 import { radii } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
-import { fonts } from '../theme/typography';
+import { fonts, MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,7 +21,7 @@ export function CountBadge({ count }: { count: number }) {
       <Text
         variant="caption"
         color="textOnAction"
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}

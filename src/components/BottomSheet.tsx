@@ -11,15 +11,18 @@ import { CARD_GAP, gutters, MAX_FORM_WIDTH, radii } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { Text } from './Text';
+import { CanFocusContext } from './TextField';
+import { hideToast } from './Toast';
 import { useBottomInset } from './useBottomInset';
 import { useDismissHandler } from './useDismissHandler';
 import { useResponsiveLayout } from './useResponsiveLayout';
-import { hideToast } from './Toast';
-import { CanFocusContext } from './TextField';
 
 const DIALOG_BOTTOM_INSET = 96;
 
 interface BottomSheetProps extends SheetHeaderProps {
+  /** Shown under the title of a sheet that fits its children. */
+  message?: string;
   /** A fixed height such as `'92%'`, for children that scroll themselves. By default the sheet fits its children. */
   height?: string;
   /** The children have a drag gesture of their own, so only the handle moves the sheet. */
@@ -36,6 +39,7 @@ export function BottomSheet(props: BottomSheetProps) {
 
 function ModalSheet({
   isDialog,
+  message,
   height,
   isContentDraggable,
   children,
@@ -100,6 +104,11 @@ function ModalSheet({
             <View {...dialogProps}>
               <SheetHeader {...headerProps} />
               <View style={[styles.content, { paddingBottom }]}>
+                {message && (
+                  <Text color="textMetadata" style={styles.message}>
+                    {message}
+                  </Text>
+                )}
                 {children}
               </View>
             </View>
@@ -159,6 +168,7 @@ function createStyles({ colors, shadows }: Theme) {
       opacity: 0.5,
       backgroundColor: colors.controlBorder,
     },
+    message: { paddingHorizontal: 4, paddingBottom: 8 },
     fixedContent: { flex: 1 },
     content: { paddingHorizontal: gutters.list, gap: CARD_GAP },
   });

@@ -88,7 +88,8 @@ function createStyles({ colors, shadows }: Theme) {
       minHeight: 52,
       paddingHorizontal: 24,
       paddingVertical: 8,
-      borderRadius: radii.capsule,
+      // Fully round on one line; a label that wraps stays inside the corners.
+      borderRadius: radii.sheet,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,12 +1,11 @@
-import { StyleSheet } from 'react-native';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { Text } from './Text';
 
 interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isPending?: boolean;
   onConfirm(): void;
@@ -17,27 +16,21 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive,
   isPending,
   onConfirm,
   onClose,
 }: ConfirmSheetProps) {
   return (
-    <BottomSheet title={title} onClose={onClose}>
-      <Text color="textMetadata" style={styles.message}>
-        {message}
-      </Text>
+    <BottomSheet title={title} message={message} onClose={onClose}>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
         isPending={isPending}
         onPress={onConfirm}
       />
-      <Button label="Cancel" variant="outline" onPress={onClose} />
+      <Button label={cancelLabel} variant="outline" onPress={onClose} />
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: 4, paddingBottom: 8 },
-});

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, TAB_BAR_HEIGHT } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { type MenuAnchor, MenuPressable } from './MenuPressable';
 import { Text } from './Text';
@@ -124,6 +125,11 @@ function getActionColor(action: MenuAction) {
 function useMenuPosition(anchor: MenuAnchor, actions: MenuAction[]) {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const textScale = Math.min(Math.max(window.fontScale, 1), MAX_FONT_SCALE);
+  const width = Math.min(
+    MENU_WIDTH * textScale,
+    window.width - 2 * WINDOW_MARGIN,
+  );
   const height =
     actions.length * ROW_HEIGHT +
     actions.filter(hasDivider).length * DIVIDER_HEIGHT +
@@ -132,15 +138,16 @@ function useMenuPosition(anchor: MenuAnchor, actions: MenuAction[]) {
   const roomBelow =
     window.height - insets.bottom - WINDOW_MARGIN - topWhenBelow;
   const roomAbove = anchor.y - ANCHOR_GAP - insets.top - WINDOW_MARGIN;
-  const fitsRight = anchor.x + MENU_WIDTH <= window.width - WINDOW_MARGIN;
+  const fitsRight = anchor.x + width <= window.width - WINDOW_MARGIN;
   const left = Math.max(
     WINDOW_MARGIN,
-    fitsRight ? anchor.x : anchor.x + anchor.width - MENU_WIDTH,
+    fitsRight ? anchor.x : anchor.x + anchor.width - width,
   );
   return roomBelow >= Math.min(height + TAB_BAR_HEIGHT, roomAbove)
-    ? { left, top: topWhenBelow, maxHeight: roomBelow }
+    ? { left, width, top: topWhenBelow, maxHeight: roomBelow }
     : {
         left,
+        width,
         bottom: window.height - anchor.y + ANCHOR_GAP,
         maxHeight: roomAbove,
       };
@@ -153,7 +160,6 @@ function createStyles({ colors, shadows }: Theme) {
     preview: { position: 'absolute', pointerEvents: 'none' },
     menu: {
       position: 'absolute',
-      width: MENU_WIDTH,
       padding: MENU_PADDING,
       borderRadius: radii.menu,
       borderCurve: 'continuous',

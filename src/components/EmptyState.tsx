@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
+import { useTabBarClearance } from './useBottomInset';
+import { useIsLargeText } from './useIsLargeText';
 
 interface EmptyStateProps {
   title: string;
@@ -16,6 +18,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Centred in the available height, and scrolls when it does not fit. */
 export function EmptyState({
   title,
   message,
@@ -24,9 +27,17 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps) {
+  const paddingBottom = useTabBarClearance();
+  // Large text needs the illustration's space.
+  const hasIllustration = !useIsLargeText();
   return (
-    <View style={styles.container}>
-      {icon ? <Illustration icon={icon} tone={tone} /> : illustration}
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, { paddingBottom }]}
+    >
+      {hasIllustration &&
+        (icon ? <Illustration icon={icon} tone={tone} /> : illustration)}
       <View style={styles.labels}>
         <Text variant="title" role="heading" isCentered>
           {title}
@@ -36,7 +47,7 @@ export function EmptyState({
         </Text>
       </View>
       {children && <View style={styles.actions}>{children}</View>}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -47,8 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 24,
     paddingTop: 16,
-    paddingBottom: 64,
   },
   labels: { maxWidth: 320, paddingTop: 16, gap: 8 },
-  actions: { minWidth: 180, paddingTop: 28, gap: 10 },
+  actions: { minWidth: 180, maxWidth: '100%', paddingTop: 28, gap: 10 },
 });

@@ -6,6 +6,7 @@ import { useStyles } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { type MenuAnchor, MenuPressable } from './MenuPressable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Pick<
   PressableProps,
@@ -41,30 +42,40 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const lineCounts = isLargeText
+    ? { title: 3, subtitle: 4 }
+    : { title: subtitle ? 1 : 2, subtitle: 2 };
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={[styles.body, { minHeight }]}>
-        <View style={styles.labels}>
-          <Text
-            variant="rowTitle"
-            color={color}
-            numberOfLines={subtitle ? 1 : 2}
-          >
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="secondary" color="textMetadata" numberOfLines={2}>
-              {subtitle}
+        <View style={[styles.columns, isLargeText && styles.wrappingColumns]}>
+          <View style={isLargeText ? styles.wideLabels : styles.labels}>
+            <Text
+              variant="rowTitle"
+              color={color}
+              numberOfLines={lineCounts.title}
+            >
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text
+                variant="secondary"
+                color="textMetadata"
+                numberOfLines={lineCounts.subtitle}
+              >
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {value !== undefined && (
+            <Text variant="secondary" color="textMetadata">
+              {value}
             </Text>
           )}
-        </View>
-        {value !== undefined && (
-          <Text variant="secondary" color="textMetadata">
-            {value}
-          </Text>
-        )}
-        {trailing}
+          {trailing}
+        </View>{' '}
         {hasChevron && (
           <Icon name="chevron-forward" size={20} color="controlBorder" />
         )}
@@ -103,6 +114,10 @@ function createStyles({ colors }: Theme) {
       borderTopWidth: 1,
       borderTopColor: colors.separator,
     },
+    columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
     labels: { flex: 1, paddingVertical: 10 },
+    // A value or a control that does not fit beside the labels moves under them.
+    wrappingColumns: { flexWrap: 'wrap', rowGap: 4, paddingVertical: 10 },
+    wideLabels: { flexGrow: 1, flexBasis: '72%' },
   });
 }

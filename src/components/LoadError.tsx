@@ -1,5 +1,6 @@
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
 
 interface LoadErrorProps {
   /** Completes "Couldn’t load …", such as "this folder". */
@@ -9,11 +10,13 @@ interface LoadErrorProps {
 }
 
 export function LoadError({ subject, isOffline, onRetry }: LoadErrorProps) {
+  const title = `Couldn’t load ${subject}`;
+  useAnnouncement(title);
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'neutral' : 'error'}
-      title={`Couldn’t load ${subject}`}
+      title={title}
       message={
         isOffline
           ? 'You’re offline. Try again when you’re connected.'

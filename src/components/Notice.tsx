@@ -5,6 +5,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { fonts } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -15,11 +16,13 @@ interface NoticeProps {
 export function Notice({ message, tone, icon = 'alert-circle' }: NoticeProps) {
   const { colors } = useTheme();
   const { color, fill } = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View
       accessible
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} size={20} color={color} />

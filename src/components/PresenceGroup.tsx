@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { Avatar, type AvatarSubject, getAvatarRadius } from './Avatar';
 import { Text } from './Text';
 
@@ -32,7 +33,12 @@ export function PresenceGroup({ subjects }: { subjects: AvatarSubject[] }) {
         </View>
       ))}
       {hiddenCount > 0 && (
-        <Text variant="caption" color="textSubtle" style={styles.hiddenCount}>
+        <Text
+          variant="caption"
+          color="textSubtle"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.hiddenCount}
+        >
           +{hiddenCount}
         </Text>
       )}

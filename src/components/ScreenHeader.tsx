@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gutters, TAP_TARGET_SIZE } from '../theme/layout';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -21,30 +23,38 @@ export function ScreenHeader({
   children,
   actions,
 }: ScreenHeaderProps) {
+  const titleLineCount = useIsLargeText() && onBack ? 2 : 1;
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />
-      )}
-      <View style={styles.labels}>
-        {children}
-        {title && (
-          <Text
-            variant={onBack ? 'heading' : 'largeTitle'}
-            role="heading"
-            numberOfLines={1}
-          >
-            {title}
-          </Text>
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      {' '}
+      <View style={styles.header}>
+        {onBack && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            onPress={() => onBack()}
+          />
         )}
-        {subtitle && (
-          <Text variant="caption" color="textMetadata" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        <View style={styles.labels}>
+          {children}
+          {title && (
+            <Text
+              variant={onBack ? 'heading' : 'largeTitle'}
+              role="heading"
+              numberOfLines={titleLineCount}
+            >
+              {title}
+            </Text>
+          )}
+          {subtitle && (
+            <Text variant="caption" color="textMetadata" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

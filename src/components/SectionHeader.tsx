@@ -56,9 +56,12 @@ const styles = StyleSheet.create({
     minHeight: TAP_TARGET_SIZE,
     paddingHorizontal: 4,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
+    alignContent: 'flex-end',
+    columnGap: 12,
   },
-  title: { flex: 1, paddingBottom: 8 },
+  title: { flexGrow: 1, flexShrink: 1, paddingTop: 12, paddingBottom: 8 },
   detail: { paddingBottom: 8 },
   action: {
     minWidth: TAP_TARGET_SIZE,

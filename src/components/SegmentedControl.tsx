@@ -4,6 +4,7 @@ import { radii, TAP_TARGET_SIZE } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -20,14 +21,19 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles(createStyles);
   const { triggerHaptic } = useServices();
+  const isStacked = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isStacked && styles.row]}
+    >
       {options.map(option => (
         <Pressable
           key={option.value}
           role="radio"
           aria-checked={option.value === value}
-          style={styles.segment}
+          style={[styles.segment, !isStacked && styles.rowSegment]}
           onPress={() => {
             triggerHaptic('selection');
             onChange(option.value);
@@ -56,14 +62,16 @@ export function SegmentedControl<Value extends string>({
 function createStyles({ colors, shadows }: Theme) {
   return StyleSheet.create({
     track: {
-      flexDirection: 'row',
-      borderRadius: radii.capsule,
+      borderRadius: TAP_TARGET_SIZE / 2,
       backgroundColor: colors.selectedFill,
     },
-    segment: { flex: 1, minHeight: TAP_TARGET_SIZE, padding: 3 },
+    row: { flexDirection: 'row' },
+    segment: { minHeight: TAP_TARGET_SIZE, padding: 3 },
+    rowSegment: { flex: 1 },
     thumb: {
       flexGrow: 1,
       paddingHorizontal: 8,
+      paddingVertical: 2,
       justifyContent: 'center',
       borderRadius: radii.capsule,
     },

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gutters } from '../theme/layout';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface SheetHeaderProps {
   title: string;
@@ -17,25 +19,33 @@ export function SheetHeader({
   actions,
   onClose,
 }: SheetHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.header}>
-      <View style={styles.labels}>
-        <Text
-          variant={subtitle ? 'heading' : 'title'}
-          role="heading"
-          numberOfLines={2}
-        >
-          {title}
-        </Text>
-        {subtitle && (
-          <Text variant="caption" color="textMetadata" numberOfLines={1}>
-            {subtitle}
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      {' '}
+      <View style={styles.header}>
+        <View style={styles.labels}>
+          <Text
+            variant={subtitle ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={isLargeText ? 3 : 2}
+          >
+            {title}
           </Text>
-        )}
+          {subtitle && (
+            <Text
+              variant="caption"
+              color="textMetadata"
+              numberOfLines={isLargeText ? 2 : 1}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+        <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      {actions}
-      <IconButton icon="close" label="Close" onPress={onClose} />
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

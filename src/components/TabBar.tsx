@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { gutters, radii, TAB_BAR_HEIGHT } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
-import { fonts } from '../theme/typography';
+import { fonts, MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { CountBadge } from './Badge';
 import { ButtonGroup } from './ButtonGroup';
 import { Icon, type IconName } from './Icon';
@@ -64,7 +64,7 @@ export function TabBar({ tabs }: { tabs: Tab[] }) {
                 <Text
                   variant="caption"
                   color={isSelected ? 'text' : 'textMetadata'}
-                  maxFontSizeMultiplier={1.15}
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                   numberOfLines={1}
                   style={isSelected && styles.selectedLabel}
                 >

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -5,7 +6,13 @@ import {
 } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { type TextVariant, typography } from '../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '../theme/typography';
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,9 +28,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -1,6 +1,6 @@
 import {
-  useBottomSheetInternal,
   BottomSheetTextInput,
+  useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import {
@@ -14,9 +14,10 @@ import { countCodePoints } from '#content/text';
 import { radii } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles, useTheme } from '../theme/ThemeProvider';
-import { typography } from '../theme/typography';
+import { MAX_FONT_SCALE, typography } from '../theme/typography';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 /** False while a sheet slides in: focusing an input that is still off screen scrolls the page. */
 export const CanFocusContext = createContext(true);
@@ -38,6 +39,7 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<Pick<TextInput, 'focus'>>(null);
   const shouldFocus = useContext(CanFocusContext) && autoFocus;
@@ -49,6 +51,11 @@ export function TextField({
   const isInNativeSheet =
     useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
   const Input = isInNativeSheet ? BottomSheetTextInput : TextInput;
+  const counter = lengthLimit !== undefined && (
+    <Text variant="caption" color="textMetadata" style={styles.counter}>
+      {countCodePoints(props.value ?? '')}/{lengthLimit}
+    </Text>
+  );
   return (
     <View style={styles.field}>
       <Text variant="label" color="textSubtle" aria-hidden style={styles.label}>
@@ -69,7 +76,7 @@ export function TextField({
           placeholderTextColor={colors.textMetadata}
           selectionColor={colors.document}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.input}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
@@ -78,12 +85,9 @@ export function TextField({
           }}
           {...props}
         />
-        {lengthLimit !== undefined && (
-          <Text variant="caption" color="textMetadata" style={styles.counter}>
-            {countCodePoints(props.value ?? '')}/{lengthLimit}
-          </Text>
-        )}
+        {!isLargeText && counter}
       </View>
+      {isLargeText && counter}
       {error && <Notice tone="error" message={error} />}
     </View>
   );
@@ -116,8 +120,9 @@ function createStyles({ colors }: Theme) {
       minWidth: 0,
       minHeight: 52,
       paddingHorizontal: 14,
+      paddingVertical: 8,
       color: colors.text,
     },
-    counter: { paddingRight: 14 },
+    counter: { paddingRight: 14, textAlign: 'right' },
   });
 }

@@ -10,6 +10,7 @@ import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
 import { fonts } from '../theme/typography';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useTabBarClearance } from './useBottomInset';
 
 const VISIBILITY_MS = 4000;
@@ -50,8 +51,9 @@ export function ToastHost() {
 
 function ToastCapsule({ message, action }: ToastContent) {
   const styles = useStyles(createStyles);
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" style={styles.capsule}>
+    <View role="alert" style={styles.capsule}>
       <Text variant="secondary" color="textOnAction" style={styles.message}>
         {message}
       </Text>
@@ -60,7 +62,7 @@ function ToastCapsule({ message, action }: ToastContent) {
           role="button"
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         >

@@ -1,5 +1,11 @@
 import { Platform, type TextStyle } from 'react-native';
 
+export const MAX_FONT_SCALE = 2;
+/** A header stays on screen, so it grows less than the content that scrolls under it. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
+/** For tab labels and counts, whose boxes cannot grow. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
+
 export const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
