@@ -102,7 +102,9 @@ export const taskSchema = z
     status: z.enum(TASK_STATUSES),
     text: z
       .string()
-      .describe('The current text of the comment, message or block.'),
+      .describe(
+        'The current text of the comment or message, or what the author wrote in the block.',
+      ),
     authorId: z.string(),
     authorName: z.string().nullable(),
     itemId: z.string().nullable(),

@@ -2,6 +2,7 @@ import {
   bigint,
   boolean,
   index,
+  jsonb,
   pgTable,
   text,
   uuid,
@@ -80,6 +81,12 @@ export const agentTasks = pgTable(
     commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
     messageId: uuid().references(() => messages.id, { onDelete: 'cascade' }),
     blockId: text(),
+    /** What the author wrote in the block. A comment or message needs no copy, because only its author can edit it. */
+    blockText: text().notNull().default(''),
+    /** The Yjs client ids of the author's edits, which tell their words from those of others. */
+    authorClientIds: jsonb().$type<number[]>().notNull().default([]),
+    /** Set once someone else has changed the block; `blockText` then follows no further edit. */
+    isTextFinal: boolean().notNull().default(false),
     createdAt: createInsertTimeColumn(),
     closedAt: createTimestampColumn(),
   },
@@ -93,3 +100,4 @@ export const agentTasks = pgTable(
 );
 
 export type Agent = typeof agents.$inferSelect;
+export type TaskRow = typeof agentTasks.$inferSelect;

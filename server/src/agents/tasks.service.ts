@@ -6,7 +6,7 @@ import { messages } from '../chat/chat.tables.ts';
 import { MessagesService } from '../chat/messages.service.ts';
 import { CommentsService } from '../comments/comments.service.ts';
 import { comments } from '../comments/comments.tables.ts';
-import { listMentionedIds } from '../content/mentions.ts';
+import { formatMention } from '../content/mentions.ts';
 import { Database } from '../database/database.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import {
@@ -17,10 +17,7 @@ import {
   PAGE_SIZE,
 } from '../http/pagination.ts';
 import { items } from '../items/items.tables.ts';
-import { diffMentionsTask } from '../notifications/listeners/document-mentions.task.ts';
-import { ContentService } from '../sync/content.service.ts';
 import { users } from '../users/users.tables.ts';
-import { WorkerPool } from '../workers/worker-pool.ts';
 import type {
   AgentTask,
   ListTasksQuery,
@@ -31,6 +28,8 @@ import { agentTasks } from './agents.tables.ts';
 import { MentionTasksService } from './mention-tasks.service.ts';
 import { TaskWaiters } from './task-waiters.ts';
 
+const SOURCE_TEXT = sql<string>`coalesce(${comments.body}, ${messages.body}, ${agentTasks.blockText})`;
+
 /** An agent's own feed. */
 @Injectable()
 export class TasksService {
@@ -38,11 +37,10 @@ export class TasksService {
     private readonly database: Database,
     private readonly agents: AgentsService,
     private readonly commentsService: CommentsService,
-    private readonly content: ContentService,
+
     private readonly mentionTasks: MentionTasksService,
     private readonly messagesService: MessagesService,
     private readonly waiters: TaskWaiters,
-    private readonly workers: WorkerPool,
   ) {}
 
   /** Newest first. Waits up to `waitSeconds` while the list is empty. */
@@ -127,14 +125,11 @@ export class TasksService {
       agent,
       and(
         eq(agentTasks.status, status),
+        buildMentionCondition(agent),
         buildTimeCursorCondition(agentTasks.createdAt, agentTasks.id, cursor),
       ),
     );
-    const { data, nextCursor } = createPage(tasks, task =>
-      formatTimeCursor(task.createdAt, task.id),
-    );
-    // The author has withdrawn a task whose mention is gone.
-    return { data: data.filter(task => task.text !== ''), nextCursor };
+    return createPage(tasks, task => formatTimeCursor(task.createdAt, task.id));
   }
 
   /** Leaves out the tasks of items that have left the agent's scope. `text` is empty once it no longer mentions the agent. */
@@ -148,7 +143,7 @@ export class TasksService {
         authorName: users.displayName,
         threadId: comments.threadId,
         roomId: messages.roomId,
-        text: sql<string>`coalesce(${comments.body}, ${messages.body}, '')`,
+        text: sql<string>`case when ${buildMentionCondition(agent)} then ${SOURCE_TEXT} else '' end`,
       })
       .from(agentTasks)
       .leftJoin(users, eq(users.id, agentTasks.authorId))
@@ -164,32 +159,13 @@ export class TasksService {
       )
       .orderBy(desc(agentTasks.createdAt), desc(agentTasks.id))
       .limit(PAGE_SIZE + 1);
-    const tasks = rows.flatMap(({ task: { status, ...task }, ...source }) =>
+    return rows.flatMap(({ task: { status, ...task }, ...source }) =>
       status === 'out_of_scope' ? [] : { ...task, ...source, status },
     );
-    await this.fillBlockTexts(tasks);
-    return tasks.map(task =>
-      listMentionedIds(task.text).includes(agent.id)
-        ? task
-        : { ...task, text: '' },
-    );
   }
+}
 
-  /** Reads the text now, because the author was often still typing when the task was created. */
-  private async fillBlockTexts(tasks: AgentTask[]): Promise<void> {
-    const blockTasks = tasks.filter(task => task.blockId);
-    for (const itemId of new Set(
-      blockTasks.flatMap(task => task.itemId ?? []),
-    )) {
-      const itemTasks = blockTasks.filter(task => task.itemId === itemId);
-      const { blockTexts } = await this.workers.runTask(diffMentionsTask, {
-        previousState: await this.content.readState(itemId),
-        updates: [],
-        textBlockIds: itemTasks.flatMap(task => task.blockId ?? []),
-      });
-      for (const task of itemTasks) {
-        task.text = blockTexts.get(task.blockId ?? '') ?? '';
-      }
-    }
-  }
+/** False once the mention is removed, which withdraws the task. */
+function buildMentionCondition(agent: AgentActor): SQL {
+  return sql`strpos(lower(${SOURCE_TEXT}), ${formatMention(agent.id)}) > 0`;
 }

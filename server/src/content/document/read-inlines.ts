@@ -14,22 +14,34 @@ export function isUuid(value: unknown): value is string {
   return typeof value === 'string' && UUID.test(value);
 }
 
-export function readInlines(element: Y.XmlElement): Inline[] {
+/** With `snapshot`, only the text and inline nodes that it contains. */
+export function readInlines(
+  element: Y.XmlElement,
+  snapshot?: Y.Snapshot,
+): Inline[] {
   const inlines: Inline[] = [];
+  const snapshotChildren =
+    snapshot && Y.typeListToArraySnapshot(element, snapshot);
   for (const child of element.toArray()) {
     if (child instanceof Y.XmlText) {
-      for (const run of readTextRuns(child)) {
+      for (const run of readTextRuns(child, snapshot)) {
         appendInline(inlines, { ...run, text: sanitizeText(run.text) });
       }
-    } else if (child instanceof Y.XmlElement) {
+    } else if (
+      child instanceof Y.XmlElement &&
+      (!snapshotChildren || snapshotChildren.includes(child))
+    ) {
       inlines.push(...readInlineElement(child));
     }
   }
   return inlines;
 }
 
-export function readTextRuns(text: Y.XmlText): TextInline[] {
-  const delta: DeltaOperation[] = text.toDelta();
+export function readTextRuns(
+  text: Y.XmlText,
+  snapshot?: Y.Snapshot,
+): TextInline[] {
+  const delta: DeltaOperation[] = text.toDelta(snapshot);
   return delta.flatMap(({ insert, attributes = {} }) =>
     typeof insert === 'string'
       ? [

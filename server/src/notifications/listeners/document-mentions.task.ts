@@ -117,6 +117,6 @@ function readBlockTexts(doc: Y.Doc, blockIds: string[]): Map<string, string> {
 }
 
 /** An item's title is left out, because the reader of the text may have no access to it. */
-function formatInlineMention({ kind, targetId }: MentionInline): string {
+export function formatInlineMention({ kind, targetId }: MentionInline): string {
   return kind === 'item' ? '(linked item)' : formatMention(targetId);
 }
