@@ -8,6 +8,7 @@ import { createTestItem } from '../support/testData';
 const DECK = createTestItem({ type: 'deck' });
 const ROUTES = {
   [`GET /items/${DECK.id}`]: DECK,
+  'GET /imports/deleted': createErrorResponse(404, 'not_found'),
   'GET /guest/revoked': createErrorResponse(404, 'not_found'),
 };
 
@@ -15,6 +16,7 @@ it.each([
   ['passkeys', 'No passkeys yet'],
   ['workspace/agents/00000000-0000-4000-8000-000000000200', 'No activity yet'],
   [`items/${DECK.id}/present`, 'No slides yet'],
+  ['imports/deleted', 'No access'],
   ['guest/revoked', 'This link no longer works'],
 ])('the screen at %s says "%s"', async (path, expectedText) => {
   Linking.getInitialURL.mockResolvedValue(null);

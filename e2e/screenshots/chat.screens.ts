@@ -1,7 +1,13 @@
 import { findGeneralRoom, postMessage } from '../../dev/seed/chatRequests';
 import { getMessageRow, sendFromComposer } from '../support/chat';
 import { createItem, expect, test } from '../support/fixtures';
+import { clickButton } from '../support/home';
 import { captureScreen } from '../support/screenshots';
+import {
+  captureWithText,
+  chooseMenuAction,
+  closeSheet,
+} from '../support/states';
 
 test('chat with content', async ({ demo, openApp }) => {
   const page = await openApp(demo.maya, 'chat');
@@ -12,8 +18,14 @@ test('chat with content', async ({ demo, openApp }) => {
   await page.getByRole('button', { name: 'Browse', exact: true }).click();
   await expect(page.getByRole('button', { name: /returns/ })).toBeInViewport();
   await captureScreen(page, 'chat-browse-rooms');
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await closeSheet(page);
+  await chooseMenuAction(page, 'New conversation', 'New message');
+  await captureWithText(page, 'Sam Okafor', 'chat-new-message');
+  await closeSheet(page);
+  await clickButton(page, 'Browse');
+  await clickButton(page, /returns/);
+  await captureWithText(page, 'Join room', 'chat-room-preview');
+  await clickButton(page, 'Back');
 
   await roomRow.click();
   await expect(
@@ -33,10 +45,10 @@ test('chat with content', async ({ demo, openApp }) => {
     page.getByRole('button', { name: 'grinning face', exact: true }),
   ).toBeInViewport();
   await captureScreen(page, 'chat-emoji');
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await closeSheet(page);
 
-  await page.getByRole('button', { name: 'Attach an item' }).click();
+  await clickButton(page, 'Attach an item');
+  await captureWithText(page, 'Find by title', 'chat-attach');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /Returns checklist/ })
@@ -57,6 +69,11 @@ test('chat when empty, offline and refused', async ({ team, openApp }) => {
   const page = await openApp(team.maya, 'chat');
   await expect(page.getByText('Start a conversation')).toBeVisible();
   await captureScreen(page, 'chat-list-empty');
+  await clickButton(page, 'New room');
+  await page.getByLabel('Room name').fill('general');
+  await clickButton(page, 'Create room');
+  await captureWithText(page, 'already a room', 'chat-new-room-error');
+  await closeSheet(page);
 
   await page.getByRole('button', { name: /^general/ }).click();
   await expect(page.getByText('Say hello')).toBeVisible();
@@ -92,4 +109,6 @@ test('chat when empty, offline and refused', async ({ team, openApp }) => {
   await page.goto(`rooms/${restrictedItem.id}`);
   await expect(page.getByText('isn’t shared with you')).toBeVisible();
   await captureScreen(page, 'chat-room-no-access');
+  await page.goto('chat');
+  await captureWithText(page, 'Not sent', 'chat-list-unsent');
 });

@@ -3,12 +3,14 @@ import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { getDocumentText, typeAtEnd } from '../support/editor';
 import { createItem, expect, test } from '../support/fixtures';
 import { editBlocks } from '../support/history';
+import { clickButton } from '../support/home';
 import {
   blockServer,
   enterAirplaneMode,
   leaveAirplaneMode,
 } from '../support/offline';
 import { captureScreen } from '../support/screenshots';
+import { captureWithText, closeSheet } from '../support/states';
 
 async function runSql({ databaseUrl }, statement: string, userId: string) {
   const client = new pg.Client(databaseUrl);
@@ -48,6 +50,11 @@ test('working offline', async ({ team, openApp }) => {
   await captureScreen(page, 'offline-document');
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'offline-home');
+  await page.getByRole('tab', { name: 'Workspace' }).click();
+  await clickButton(page, 'Sign out');
+  await captureWithText(page, 'will be lost', 'offline-sign-out');
+  await closeSheet(page);
+  await page.getByRole('tab', { name: 'Home' }).click();
   await openRow('Carrier contracts');
   await captureProblem(page, 'Not available offline', 'offline-not-cached');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -110,4 +117,18 @@ test('the four causes', async ({ team, openApp, backend }) => {
   await blockServer(page);
   await page.context().setOffline(true);
   await captureProblem(page, 'No network', 'connection-no-network');
+});
+
+test('an app that is too old', async ({ team, openApp }) => {
+  const page = await openApp(team.maya);
+  await page.routeWebSocket(/socket\.io/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(message =>
+      server.send(
+        String(message).replace(/"schemaVersion":\d+/, '"schemaVersion":0'),
+      ),
+    );
+  });
+  await page.reload();
+  await captureProblem(page, 'Update Sheaf', 'connection-update-required');
 });

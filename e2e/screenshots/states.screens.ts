@@ -1,114 +1,158 @@
-import { findGeneralRoom, postMessage } from '../../dev/seed/chatRequests';
-import {
-  MAX_NAME_LENGTH,
-  MAX_TITLE_LENGTH,
-} from '../../server/src/content/limits.ts';
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { findGeneralRoom } from '../../dev/seed/chatRequests';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
-import { getDocumentText } from '../support/editor';
 import { createItem, expect, test } from '../support/fixtures';
+import { clickButton } from '../support/home';
 import { captureScreen } from '../support/screenshots';
+import { getWorkspaceRow, signInThroughScreens } from '../support/signIn';
+import { captureWithText, SERVER_ERROR } from '../support/states';
+import { waitForSavedWorkspace } from '../support/storage';
 
-const PATHS_BY_SCREEN = {
-  trash: 'trash',
-  'plan-members': 'workspace/members',
-  passkeys: 'passkeys',
-  agents: 'workspace/agents',
-  inbox: 'inbox',
+/** The screens that load their content when they open. */
+async function listQueryScreens({ maya, workspaceId }) {
+  const room = await findGeneralRoom(maya, workspaceId);
+  return Object.entries({
+    home: '',
+    folder: `folders/${randomUUID()}`,
+    trash: 'trash',
+    'chat-list': 'chat',
+    'chat-room': `rooms/${room.id}`,
+    inbox: 'inbox',
+    'plan-members': 'workspace/members',
+    passkeys: 'passkeys',
+    agents: 'workspace/agents',
+    'agents-activity': `workspace/agents/${randomUUID()}`,
+    'import-job': `imports/${randomUUID()}`,
+  });
+}
+
+/** Every API request but those of the session and the workspace list. */
+function isDataRequest({ pathname }: URL) {
+  return !/^\/(app\/|auth\/|health$|users\/me$|workspaces$)/.test(pathname);
+}
+
+const REQUEST_STATES = {
+  loading: {
+    handleRoute: () => undefined,
+    getIndicator: (page: Page) =>
+      page.getByRole('progressbar', { name: 'Loading' }),
+  },
+  error: {
+    handleRoute: route => route.fulfill(SERVER_ERROR),
+    getIndicator: (page: Page) =>
+      page.getByRole('button', { name: 'Try again' }),
+  },
 };
 
-/** Every API request but those that keep the session going. */
-function isDataRequest({ pathname }: URL) {
-  return !/^\/(app\/|health$|users\/me$|workspaces$)/.test(pathname);
+for (const [state, { handleRoute, getIndicator }] of Object.entries(
+  REQUEST_STATES,
+)) {
+  test(`the ${state} states`, async ({ page, backend, team }) => {
+    async function captureState(screenName: string) {
+      await expect(getIndicator(page).last()).toBeVisible();
+      await captureScreen(page, `${screenName}-${state}`);
+    }
+    // The routes precede the sign-in, so that no screen has cached content.
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await page.route(isDataRequest, handleRoute);
+    await page.route('/workspaces', handleRoute);
+    await signInThroughScreens(page, backend, team.maya.user.email);
+    await captureState('workspace-picker');
+    await page.unroute('/workspaces');
+    await page.reload();
+    await getWorkspaceRow(page).click();
+    await waitForSavedWorkspace(page);
+
+    for (const [screenName, path] of await listQueryScreens(team)) {
+      await page.goto(path);
+      await captureState(screenName);
+    }
+    await page.goto('search');
+    await page.getByRole('searchbox').fill('freight');
+    await captureState('search');
+  });
 }
 
-function createLongText(length: number) {
-  return 'Quarterly Warehousing Donaudampfschifffahrtsgesellschaft '
-    .repeat(4)
-    .slice(0, length)
-    .trim();
-}
+test('sections that fail to load', async ({ page, backend, team }) => {
+  await createItem(team.sam, team.workspaceId);
+  await page.route(
+    ({ pathname }) =>
+      /^\/(favorites|imports|items\/recent|.*\/invites)$/.test(pathname),
+    route => route.fulfill(SERVER_ERROR),
+  );
+  await signInThroughScreens(page, backend, team.maya.user.email);
+  await getWorkspaceRow(page).click();
+  await waitForSavedWorkspace(page);
+  await captureWithText(page, 'Couldn’t load recent', 'home-section-error');
+  await page.goto('workspace/members');
+  await captureWithText(page, 'Couldn’t load', 'plan-members-section-error');
+  await page.goto('imports');
+  await captureWithText(page, 'Couldn’t load', 'import-section-error');
+});
 
-test('loading', async ({ team, openApp }) => {
+test('offline', async ({ team, openApp }) => {
+  const { maya, workspaceId } = team;
+  const folder = await unwrapResponse(
+    maya.api.POST('/folders', { body: { workspaceId, name: 'Suppliers' } }),
+  );
+  await createItem(maya, workspaceId, { folderId: folder.id });
+  const page = await openApp(maya);
+  const pathsByScreen = {
+    folder: `folders/${folder.id}`,
+    trash: 'trash',
+    'chat-list': 'chat',
+    inbox: 'inbox',
+    'plan-members': 'workspace/members',
+    passkeys: 'passkeys',
+    profile: 'profile',
+    agents: 'workspace/agents',
+    import: 'imports',
+    workspace: 'workspace',
+  };
+  for (const [screenName, path] of Object.entries(pathsByScreen)) {
+    await page.context().setOffline(false);
+    await page.goto(path, { waitUntil: 'networkidle' });
+    await page.context().setOffline(true);
+    await captureWithText(
+      page,
+      'Offline – changes will sync',
+      `${screenName}-offline`,
+    );
+  }
+
+  await clickButton(page, /^Agents/);
+  await captureWithText(page, 'You’re offline', 'agents-offline-not-cached');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Switch');
+  await captureWithText(page, 'Your workspaces', 'workspace-picker-offline');
+  await clickButton(page, 'Create workspace');
+  await page.getByLabel('Workspace name').fill('Spring Pop-up');
+  await page.keyboard.press('Enter');
+  await captureWithText(page, 'You’re offline', 'workspace-create-offline');
+});
+
+test('screens that a member cannot use', async ({ team, openApp }) => {
+  const page = await openApp(team.sam, 'workspace');
+  await captureWithText(page, 'Free plan', 'workspace-member');
+  for (const [name, path, text] of [
+    ['plan-members-member', 'workspace/members', 'Only for admins'],
+    ['agents-member', 'workspace/agents', 'Only for admins'],
+    ['import-member', 'imports', 'Only for admins'],
+    ['import-job-no-access', `imports/${randomUUID()}`, 'No access'],
+    ['folder-deleted', `folders/${randomUUID()}`, 'This folder was deleted'],
+  ]) {
+    await page.goto(path);
+    await captureWithText(page, text, name);
+  }
+});
+
+test('an item that is loading its history', async ({ team, openApp }) => {
   const item = await createItem(team.sam, team.workspaceId);
   const page = await openApp(team.maya);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.route(isDataRequest, () => undefined);
-
-  for (const [name, path] of Object.entries({
-    ...PATHS_BY_SCREEN,
-    history: `items/${item.id}/history`,
-  })) {
-    await page.goto(path);
-    await expect(page.getByRole('progressbar').first()).toBeVisible();
-    await captureScreen(page, `${name}-loading`);
-  }
-});
-
-test('offline', async ({ team, openApp }) => {
-  const page = await openApp(team.maya);
-
-  for (const [name, path] of Object.entries({
-    ...PATHS_BY_SCREEN,
-    'chat-list': 'chat',
-    workspace: 'workspace',
-  })) {
-    await page.goto(path, { waitUntil: 'networkidle' });
-    await page.context().setOffline(true);
-    await expect(
-      page.getByText('Offline – changes will sync').last(),
-    ).toBeVisible();
-    await captureScreen(page, `${name}-offline`);
-    await page.context().setOffline(false);
-  }
-});
-
-test('the longest names and text', async ({
-  team: { maya, sam, workspaceId },
-  openApp,
-}) => {
-  const [name, title] = [
-    createLongText(MAX_NAME_LENGTH),
-    createLongText(MAX_TITLE_LENGTH),
-  ];
-  await unwrapResponse(
-    sam.api.PATCH('/users/me', { body: { displayName: name } }),
-  );
-  await unwrapResponse(
-    maya.api.PATCH('/workspaces/{id}', {
-      params: { path: { id: workspaceId } },
-      body: { name },
-    }),
-  );
-  await unwrapResponse(
-    maya.api.POST('/folders', { body: { workspaceId, name: title } }),
-  );
-  const item = await createItem(sam, workspaceId, { title });
-  await unwrapResponse(
-    maya.api.PUT('/favorites/{itemId}', {
-      params: { path: { itemId: item.id } },
-    }),
-  );
-  const room = await findGeneralRoom(sam, workspaceId);
-  await postMessage(
-    sam,
-    room.id,
-    `<@${maya.user.id}> ${title} ${'x'.repeat(80)}`,
-    item.id,
-  );
-  const page = await openApp(maya);
-
-  const pathsByScreen = {
-    home: '',
-    workspace: 'workspace',
-    'plan-members': 'workspace/members',
-    inbox: 'inbox',
-    'chat-room': `rooms/${room.id}`,
-  };
-  for (const [screenName, path] of Object.entries(pathsByScreen)) {
-    await page.goto(path, { waitUntil: 'networkidle' });
-    await captureScreen(page, `${screenName}-long-text`);
-  }
-  await page.goto(`items/${item.id}`);
-  await expect(getDocumentText(page)).toBeVisible();
-  await captureScreen(page, 'document-long-text');
+  await page.goto(`items/${item.id}/history`);
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen(page, 'history-loading');
 });

@@ -25,7 +25,7 @@ export function useUpdateDisplayName() {
   });
 }
 
-export function useChooseAvatar() {
+export function usePickAvatar() {
   const { imagePicker } = useServices();
   const uploadFile = useUploadFile<User>();
   return useMutation({

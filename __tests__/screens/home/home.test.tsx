@@ -48,7 +48,7 @@ describe('Home', () => {
     expect(screen.getByText('Rota 4')).toBeOnTheScreen();
   });
 
-  it('takes back a favorite that the server refuses', async () => {
+  it('reverts a favorite that the server refuses', async () => {
     await renderSignedInApp({
       routes: {
         'GET /items': createPage([ITEM]),
@@ -61,6 +61,24 @@ describe('Home', () => {
     await screen.findByText('That’s no longer available.');
     expect(
       await screen.findByText('Star anything to keep it here.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers another try when the favorites fail to load', async () => {
+    const { backend } = await renderSignedInApp({
+      routes: {
+        'GET /items': createPage([ITEM]),
+        'GET /favorites': createErrorResponse(500, 'internal_error'),
+      },
+    });
+    await screen.findByText('All items');
+    await screen.findByText('Couldn’t load your favorites');
+    backend.routes['GET /favorites'] = createPage([ITEM]);
+
+    await pressButton(/Couldn’t load your favorites/);
+
+    expect(
+      await screen.findByLabelText('Move plan, favorite doc'),
     ).toBeOnTheScreen();
   });
 
@@ -114,6 +132,23 @@ describe('Home', () => {
         expect.objectContaining({ body: { itemIds: [budget.id, ITEM.id] } }),
       ),
     );
+  });
+});
+
+describe('a folder', () => {
+  it('lists its own items', async () => {
+    const contract = createTestItem({ title: 'Contract', folderId: FOLDER.id });
+    await renderSignedInApp({
+      routes: {
+        'GET /folders': createPage([FOLDER]),
+        'GET /items': ({ query }) =>
+          createPage(query.folderId === FOLDER.id ? [contract] : []),
+      },
+    });
+
+    await pressButton(/Suppliers/);
+
+    expect(await screen.findByText('Contract')).toBeOnTheScreen();
   });
 });
 

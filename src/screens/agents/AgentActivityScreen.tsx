@@ -15,7 +15,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
 import { useBottomInset } from '../../components/useBottomInset';
@@ -23,7 +22,7 @@ import { formatClockTime, formatDay } from '../../formatting/formatTime';
 import { useGoBack } from '../../hooks/useGoBack';
 import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
-import { QueryLoadError } from '../connection/QueryLoadError';
+import { QueryFallback } from '../connection/QueryFallback';
 import { describeAction, describeRefusal } from './agentLabels';
 
 type ActivityParams = { agentId: string; outcome?: 'refused' };
@@ -71,12 +70,12 @@ function ActivityList({ agentId, outcome }: ActivityParams) {
   const query = useAgentActivity(agentId, outcome);
   const entries = query.data;
   if (!entries) {
-    return query.isError ? (
-      <QueryLoadError subject="the activity" onRetry={query.refetch} />
-    ) : (
-      <View style={styles.skeleton}>
-        <SkeletonList />
-      </View>
+    return (
+      <QueryFallback
+        query={query}
+        subject="the activity"
+        sectionTitle="Today"
+      />
     );
   }
   if (entries.length === 0) {
@@ -157,6 +156,5 @@ function ActivityRow({ entry }: { entry: AgentActivity }) {
 
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: gutters.list, paddingTop: 4 },
-  skeleton: { padding: gutters.list },
   trailing: { alignItems: 'flex-end', gap: 4 },
 });

@@ -14,6 +14,7 @@ import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useGoBack } from '../../hooks/useGoBack';
 import { CARD_GAP, gutters } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
+import { AdminOnlyState } from '../settings/AdminOnlyState';
 import { AddAgentSheet } from './AddAgentSheet';
 import { AgentCard } from './AgentCard';
 import { AgentTokenView } from './AgentTokenView';
@@ -36,11 +37,7 @@ export function AgentsScreen() {
   return (
     <Screen header={<ScreenHeader title="Agents" onBack={goBack} />}>
       {isMember ? (
-        <EmptyState
-          icon="lock-closed"
-          title="Only for admins"
-          message="Ask the workspace’s owner to connect an agent."
-        />
+        <AdminOnlyState task="connect an agent" />
       ) : (
         <AgentList onAddAgent={() => setIsAdding(true)} />
       )}

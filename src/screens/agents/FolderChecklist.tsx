@@ -1,10 +1,10 @@
 import { getFolderPath } from '#content/folder-tree';
 import { type Folder, useFolders } from '../../api/folders';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/Skeleton';
+import { LoadErrorRow } from '../connection/LoadErrorRow';
 
 /** A chosen folder includes its subfolders, so they are not listed. */
 export function FolderChecklist({
@@ -17,11 +17,9 @@ export function FolderChecklist({
   const { data: folders, isError, refetch } = useFolders();
   if (!folders) {
     return isError ? (
-      <Button
-        label="Couldn’t load folders. Try again"
-        variant="tonal"
-        onPress={refetch}
-      />
+      <Card>
+        <LoadErrorRow subject="your folders" onRetry={refetch} />
+      </Card>
     ) : (
       <SkeletonList rowCount={2} />
     );

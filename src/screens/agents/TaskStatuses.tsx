@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { describeOutOfScope } from './agentLabels';
 
-/** Under the user's own message or comment: how its mentions of agents stand. */
+/** Under the user's own message or comment: the status of each agent that it mentions. */
 export function TaskStatuses({
   targetId,
   body,

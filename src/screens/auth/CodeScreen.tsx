@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { SIGN_IN_CODE_LENGTH } from '#content/limits';
 import { useRequestCode, useVerifyCode } from '../../api/auth';
-import { hasErrorCode } from '../../api/errors';
+import { hasErrorCode, isTransientError } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
@@ -20,7 +20,7 @@ import { CodeInput } from './CodeInput';
 import { describeSignInError } from './describeSignInError';
 import { useCountdown } from './useCountdown';
 
-const RESEND_DELAY_SECONDS = 30;
+const RESEND_DELAY_MS = 30_000;
 
 export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
   const { email } = route.params;
@@ -29,11 +29,29 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
   const { triggerHaptic } = useServices();
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode();
-  const { remainingSeconds, restartCountdown } =
-    useCountdown(RESEND_DELAY_SECONDS);
+  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const remainingSeconds = useCountdown(sentAtMs + RESEND_DELAY_MS);
   const [code, setCode] = useState('');
   const [requestId] = useState(() => generateUuid());
   const error = requestCode.error ?? verifyCode.error;
+  const canResubmit = verifyCode.isError && isTransientError(verifyCode.error);
+  const returnToSignIn = () =>
+    navigation.navigate('SignIn', undefined, { pop: true });
+
+  function submitCode(completeCode: string) {
+    verifyCode.mutate(
+      { email, code: completeCode, requestId },
+      {
+        onSuccess: session => dispatch(signedIn(session)),
+        onError: verifyError => {
+          triggerHaptic('notificationError');
+          if (hasErrorCode(verifyError, 'forbidden')) {
+            returnToSignIn();
+          }
+        },
+      },
+    );
+  }
 
   function changeCode(digits: string) {
     if (verifyCode.isPending) {
@@ -50,18 +68,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
     requestCode.reset();
     verifyCode.reset();
     if (nextCode.length === SIGN_IN_CODE_LENGTH) {
-      verifyCode.mutate(
-        { email, code: nextCode, requestId },
-        {
-          onSuccess: session => dispatch(signedIn(session)),
-          onError: verifyError => {
-            triggerHaptic('notificationError');
-            if (hasErrorCode(verifyError, 'forbidden')) {
-              navigation.navigate('SignIn', undefined, { pop: true });
-            }
-          },
-        },
-      );
+      submitCode(nextCode);
     }
   }
 
@@ -69,7 +76,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
     requestCode.mutate(email, {
       onSuccess: () => {
         changeCode('');
-        restartCountdown();
+        setSentAtMs(Date.now());
         showToast('We sent you a new code.');
       },
     });
@@ -84,15 +91,18 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
           <Text variant="button">{email}</Text>
         </>
       }
-      onBack={() => navigation.navigate('SignIn', undefined, { pop: true })}
+      onBack={returnToSignIn}
     >
       <CodeInput
         value={code}
-        isInvalid={verifyCode.isError}
+        isInvalid={verifyCode.isError && !canResubmit}
         onChange={changeCode}
       />
       {error && <Notice tone="error" message={describeSignInError(error)} />}
-      {error || remainingSeconds === 0 ? (
+      {canResubmit && (
+        <Button label="Try again" onPress={() => submitCode(code)} />
+      )}
+      {error || (remainingSeconds === 0 && !verifyCode.isPending) ? (
         <Button
           label="Send a new code"
           variant="outline"

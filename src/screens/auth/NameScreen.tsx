@@ -8,12 +8,14 @@ import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { useSingleFieldForm } from '../../components/useSingleFieldForm';
 import { useServices } from '../../services/ServicesContext';
+import { useSignOut } from '../../session/useSignOut';
 import { PasskeyOffer } from './PasskeyOffer';
 
 /** The steps after a first sign-in. Saving the name ends them, so it happens after the passkey offer. */
 export function NameScreen() {
   const { passkeys } = useServices();
   const { mutateAsync: saveName } = useUpdateDisplayName();
+  const { mutate: signOut } = useSignOut();
   const [offerStatus, setOfferStatus] = useState<'pending' | 'open' | 'done'>(
     passkeys.isSupported() ? 'pending' : 'done',
   );
@@ -26,12 +28,19 @@ export function NameScreen() {
         : saveName(name).finally(() => setOfferStatus('done')),
   });
   if (offerStatus === 'open') {
-    return <PasskeyOffer isCompleting={isSubmitting} onComplete={submitForm} />;
+    return (
+      <PasskeyOffer
+        isCompleting={isSubmitting}
+        onComplete={submitForm}
+        onBack={() => setOfferStatus('pending')}
+      />
+    );
   }
   return (
     <FormScreen
       title="What should your team call you?"
       description="Teammates see this name beside your edits and messages."
+      onBack={signOut}
       footer={
         <Button
           label="Continue"

@@ -5,7 +5,9 @@ import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useDismissHandler } from '../../components/useDismissHandler';
 import { gutters } from '../../theme/layout';
 import { AddPasskeyButton } from './AddPasskeyButton';
 
@@ -13,11 +15,17 @@ interface PasskeyOfferProps {
   isCompleting: boolean;
   /** Called after the user has added a passkey or declined. */
   onComplete(): void;
+  onBack(): void;
 }
 
-export function PasskeyOffer({ isCompleting, onComplete }: PasskeyOfferProps) {
+export function PasskeyOffer({
+  isCompleting,
+  onComplete,
+  onBack,
+}: PasskeyOfferProps) {
+  useDismissHandler(onBack);
   return (
-    <Screen>
+    <Screen header={<ScreenHeader onBack={onBack} />}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Illustration icon="finger-print" tone="document" />

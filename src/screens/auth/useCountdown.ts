@@ -1,16 +1,20 @@
 import { useEffect, useState } from 'react';
 
-export function useCountdown(durationSeconds: number) {
-  const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
+const TICK_INTERVAL_MS = 1000;
+
+/** The whole seconds until `endTimeMs`. It reads the clock, because a phone suspends timers in the background. */
+export function useCountdown(endTimeMs: number): number {
+  const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(
-      () => setRemainingSeconds(seconds => Math.max(0, seconds - 1)),
-      1000,
-    );
+    const updateTime = () => setNowMs(Date.now());
+    const timer = setInterval(() => {
+      updateTime();
+      if (Date.now() >= endTimeMs) {
+        clearInterval(timer);
+      }
+    }, TICK_INTERVAL_MS);
+    updateTime();
     return () => clearInterval(timer);
-  }, []);
-  return {
-    remainingSeconds,
-    restartCountdown: () => setRemainingSeconds(durationSeconds),
-  };
+  }, [endTimeMs]);
+  return Math.max(0, Math.round((endTimeMs - nowMs) / 1000));
 }

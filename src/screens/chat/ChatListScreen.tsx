@@ -8,10 +8,9 @@ import { MenuButton } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/Skeleton';
 import { useCurrentUser } from '../../store/hooks';
 import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
-import { QueryLoadError } from '../connection/QueryLoadError';
+import { QueryFallback } from '../connection/QueryFallback';
 import { RoomRow } from './RoomRow';
 import {
   BrowseRoomsSheet,
@@ -78,15 +77,15 @@ export function ChatListScreen() {
 
 function RoomList({ onOpenSheet }: { onOpenSheet(name: SheetName): void }) {
   const user = useCurrentUser();
-  const { data: rooms, isError, refetch } = useRooms();
+  const query = useRooms();
+  const rooms = query.data;
   if (!rooms) {
-    return isError ? (
-      <QueryLoadError subject="your chats" onRetry={refetch} />
-    ) : (
-      <View style={styles.gutter}>
-        <SectionHeader title={SECTION_TITLES.team} />
-        <SkeletonList />
-      </View>
+    return (
+      <QueryFallback
+        query={query}
+        subject="your chats"
+        sectionTitle={SECTION_TITLES.team}
+      />
     );
   }
   const joinedRooms = SECTION_ORDER.flatMap(kind =>

@@ -1,13 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useStore } from 'react-redux';
 import { useApi } from '../../api/client';
 import {
   cacheMessageChange,
   cacheNewMessage,
   prefetchLatestPages,
 } from '../../api/messages';
-import { type Message } from '../../api/messageWindow';
+import type { Message } from '../../api/messageWindow';
 import {
   cacheLastMessage,
   findCachedRoom,
@@ -15,12 +14,11 @@ import {
   useRooms,
 } from '../../api/rooms';
 import type { Schemas } from '../../api/types';
-import { useCurrentUser, useWorkspaceId } from '../../store/hooks';
-import type { RootState } from '../../store/store';
-import { OutboxSender } from './OutboxSender';
+import { useAppStore, useCurrentUser, useWorkspaceId } from '../../store/hooks';
 import { emitRequest } from '../../sync/socket';
 import { useSyncClient } from '../../sync/SyncClient';
 import { useSocketEvent } from '../../sync/useSocketEvent';
+import { OutboxSender } from './OutboxSender';
 
 /** Sends the outbox and keeps the chat caches current, whichever screen is open. Mount once in a workspace. */
 export function ChatSession() {
@@ -31,7 +29,7 @@ export function ChatSession() {
 }
 
 function useOutboxSender() {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const queryClient = useQueryClient();
   const { socket } = useSyncClient();
   useEffect(() => {

@@ -1,5 +1,4 @@
-import { ApiError } from '../../api/errors';
-import type { ErrorBody } from '../../api/types';
+import { isTransientError } from '../../api/errors';
 import {
   messageDequeued,
   messageRefused,
@@ -10,13 +9,6 @@ import { selectIsAwaitingCreation } from '../../store/pendingItemsSlice';
 import type { AppStore } from '../../store/store';
 
 export const OUTBOX_RETRY_DELAY_MS = 3000;
-
-const PERMANENT_ERROR_CODES: ErrorBody['code'][] = [
-  'validation_failed',
-  'forbidden',
-  'not_found',
-  'payload_too_large',
-];
 
 /** Sends the pending entries one at a time, in order. The server drops a repeated `clientId`. */
 export class OutboxSender {
@@ -52,7 +44,7 @@ export class OutboxSender {
     const action = await this.sendEntry(entry).then(
       () => messageDequeued(entry.clientId),
       error =>
-        isPermanentError(error) ? messageRefused(entry.clientId) : undefined,
+        isTransientError(error) ? undefined : messageRefused(entry.clientId),
     );
     this.isSending = false;
     if (action) {
@@ -79,10 +71,4 @@ export class OutboxSender {
         !state.pendingItems[itemId]?.isOverLimit,
     );
   }
-}
-
-function isPermanentError(error: unknown): boolean {
-  return (
-    error instanceof ApiError && PERMANENT_ERROR_CODES.includes(error.body.code)
-  );
 }

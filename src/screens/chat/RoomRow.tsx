@@ -101,7 +101,7 @@ export function RoomRow({
           anchor={anchor}
           actions={actions}
           preview={
-            <View style={[styles.pressable, styles.lifted]}>
+            <View style={[styles.pressable, styles.menuPreview]}>
               {renderContent(false)}
             </View>
           }
@@ -140,7 +140,7 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     container: { paddingHorizontal: 8 },
     pressable: { paddingHorizontal: 12, borderRadius: radii.card },
-    lifted: { backgroundColor: colors.surfaceElevated },
+    menuPreview: { backgroundColor: colors.surfaceElevated },
     row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     body: {
       flex: 1,

@@ -6,7 +6,6 @@ import { getNewestSequence, type Message } from '../../api/messageWindow';
 import { isRoomJoined, useRoom, useSetRoomMembership } from '../../api/rooms';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { SkeletonPage } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useAppSelector, useCurrentUser } from '../../store/hooks';
 import { selectOutboxEntries } from '../../store/outboxSlice';
@@ -14,6 +13,7 @@ import { gutters } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { MessageList } from './MessageList';
 import { buildMessageRows } from './messageRows';
+import { MessageSkeletons } from './MessageSkeletons';
 import { RoomComposer } from './RoomComposer';
 import { useReadMarker } from './useReadMarker';
 import { useTyping } from './useTyping';
@@ -104,7 +104,7 @@ export function RoomView({
     return error ? (
       <QueryLoadError subject="this chat" onRetry={refetch} />
     ) : (
-      <SkeletonPage />
+      <MessageSkeletons />
     );
   }
 

@@ -6,11 +6,13 @@ import { isRoomJoined, useCreateRoom, useRooms } from '../../api/rooms';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { TextPromptSheet } from '../../components/TextPromptSheet';
 import { formatCount } from '../../formatting/formatCount';
+import { useIsAdmin } from '../../hooks/useIsAdmin';
 import { useCurrentUser, useWorkspaceId } from '../../store/hooks';
 import { TeamRoomTile } from './TeamRoomTile';
 import { useOpenDirectMessage } from './useOpenDirectMessage';
@@ -45,6 +47,8 @@ export function NewRoomSheet({ onClose }: StartChatSheetProps) {
 }
 
 export function NewMessageSheet({ onClose }: StartChatSheetProps) {
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const user = useCurrentUser();
   const { participants } = useParticipants();
   const openDirectMessage = useOpenDirectMessage();
@@ -58,7 +62,18 @@ export function NewMessageSheet({ onClose }: StartChatSheetProps) {
           icon="people-outline"
           title="No teammates yet"
           message="Invite people from Plan & members."
-        />
+        >
+          {isAdmin && (
+            <Button
+              label="Invite people"
+              icon="person-add-outline"
+              onPress={() => {
+                onClose();
+                navigation.navigate('PlanMembers');
+              }}
+            />
+          )}
+        </EmptyState>
       ) : (
         <Card>
           {teammates.map(teammate => (

@@ -14,7 +14,7 @@ export function useTyping(roomId: string, isRoomLoaded: boolean) {
   const { socket } = useSyncClient();
   const user = useCurrentUser();
   const { getParticipant } = useParticipants();
-  const [typists, setTypists] = useState<
+  const [typingUsers, setTypingUsers] = useState<
     { userId: string; expiresAtMs: number }[]
   >([]);
   const lastAnnouncementMsRef = useRef(0);
@@ -38,34 +38,36 @@ export function useTyping(roomId: string, isRoomLoaded: boolean) {
 
   useSocketEvent('chat:typing', (event: Schemas['TypingEvent']) => {
     if (event.roomId === roomId && event.userId !== user.id) {
-      const typist = {
+      const typingUser = {
         userId: event.userId,
         expiresAtMs: Date.now() + TYPING_TTL_MS,
       };
-      setTypists(current => [
+      setTypingUsers(current => [
         ...current.filter(({ userId }) => userId !== event.userId),
-        typist,
+        typingUser,
       ]);
     }
   });
   useSocketEvent('chat:new', (message: Message) => {
     if (message.roomId === roomId) {
-      setTypists(current =>
+      setTypingUsers(current =>
         current.filter(({ userId }) => userId !== message.authorId),
       );
     }
   });
   useEffect(() => {
-    if (typists.length === 0) {
+    if (typingUsers.length === 0) {
       return undefined;
     }
     const timer = setTimeout(
       () =>
-        setTypists(current => current.filter(typist => typist !== typists[0])),
-      typists[0].expiresAtMs - Date.now(),
+        setTypingUsers(current =>
+          current.filter(typingUser => typingUser !== typingUsers[0]),
+        ),
+      typingUsers[0].expiresAtMs - Date.now(),
     );
     return () => clearTimeout(timer);
-  }, [typists]);
+  }, [typingUsers]);
 
   function announceTyping() {
     if (
@@ -79,7 +81,9 @@ export function useTyping(roomId: string, isRoomLoaded: boolean) {
 
   return {
     typingLabel: formatTypingLabel(
-      typists.map(({ userId }) => getShortName(getParticipant(userId))).sort(),
+      typingUsers
+        .map(({ userId }) => getShortName(getParticipant(userId)))
+        .sort(),
     ),
     announceTyping,
   };

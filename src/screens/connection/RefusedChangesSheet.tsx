@@ -57,7 +57,7 @@ export function RefusedChangesSheet({ replica }: { replica: Replica }) {
         workspaceId,
         type: item?.type ?? 'doc',
         title: getCopyTitle(item),
-        // Content that its owners have withdrawn must not reach the whole workspace through a copy.
+        // Content to which access was revoked must not reach the whole workspace through a copy.
         visibility: refusal === 'unavailable' ? 'restricted' : item?.visibility,
       },
       {

@@ -14,7 +14,7 @@ function listImageElements(doc: Y.Doc): Y.XmlElement[] {
   ].filter(node => node instanceof Y.XmlElement);
 }
 
-/** Gives an item that was created from another item's content its own hold on that content's images. */
+/** Attaches the images of `sourceItemId` to an item that was created from its content. */
 export function useCopyDocumentImages(sourceItemId: string) {
   const syncClient = useSyncClient();
   const copyImage = useCopyImage(sourceItemId);

@@ -52,7 +52,7 @@ export function MessageActionsSheet({
   const [view, setView] = useState<
     'actions' | 'emojis' | 'reactors' | 'delete'
   >('actions');
-  const reactorCount = new Set(reactions.flatMap(group => group.userIds)).size;
+  const reactorCount = listReactorIds(reactions).length;
 
   function closeAndRun(action: () => void) {
     onClose();
@@ -149,14 +149,16 @@ export function MessageActionsSheet({
   );
 }
 
+function listReactorIds(reactions: ReactionGroup[]): string[] {
+  return [...new Set(reactions.flatMap(group => group.userIds))];
+}
+
 function ReactorsSheet({
   reactions,
   onClose,
 }: Pick<MessageActionsSheetProps, 'reactions' | 'onClose'>) {
   const { getParticipant } = useParticipants();
-  const reactors = [...new Set(reactions.flatMap(group => group.userIds))].map(
-    getParticipant,
-  );
+  const reactors = listReactorIds(reactions).map(getParticipant);
   return (
     <BottomSheet title="Reactions" onClose={onClose}>
       <Card>

@@ -4,7 +4,7 @@ import { Avatar, type AvatarSubject } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 
-const AVATAR_SIZE = 36;
+export const MESSAGE_AVATAR_SIZE = 36;
 
 interface MessageLayoutProps {
   author: AvatarSubject;
@@ -26,7 +26,9 @@ export function MessageLayout({
   return (
     <View style={styles.row}>
       <View style={styles.avatar}>
-        {!isContinuation && <Avatar subject={author} size={AVATAR_SIZE} />}
+        {!isContinuation && (
+          <Avatar subject={author} size={MESSAGE_AVATAR_SIZE} />
+        )}
       </View>
       <View style={styles.content}>
         {!isContinuation && (
@@ -49,7 +51,7 @@ export function MessageLayout({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
-  avatar: { width: AVATAR_SIZE },
+  avatar: { width: MESSAGE_AVATAR_SIZE },
   content: { flex: 1 },
   header: {
     flexDirection: 'row',

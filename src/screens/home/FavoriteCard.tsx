@@ -45,7 +45,7 @@ export function FavoriteCard({ item, ...handlers }: FavoriteCardProps) {
   const { label, tone } = ITEM_TYPE_APPEARANCES[item.type];
   const { color, fill } = TONES[tone];
   const { accent, detail } = THUMBNAIL_PATHS[item.type];
-  const paint = {
+  const pathProps = {
     fill: colors[color],
     stroke: colors[color],
     strokeWidth: 3,
@@ -67,8 +67,8 @@ export function FavoriteCard({ item, ...handlers }: FavoriteCardProps) {
             rx={10}
             fill={colors.surface}
           />
-          <Path d={accent} {...paint} />
-          <Path d={detail} opacity={0.25} {...paint} />
+          <Path d={accent} {...pathProps} />
+          <Path d={detail} opacity={0.25} {...pathProps} />
         </Svg>
       </View>
       <Text variant="rowTitle" numberOfLines={2} style={styles.title}>

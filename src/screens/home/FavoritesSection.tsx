@@ -7,6 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { gutters, radii } from '../../theme/layout';
+import { LoadErrorRow } from '../connection/LoadErrorRow';
 import { FAVORITE_CARD_SIZE, FavoriteCard } from './FavoriteCard';
 import { ReorderFavoritesSheet } from './ReorderFavoritesSheet';
 import type { RowHandlers } from './useRowHandlers';
@@ -16,7 +17,12 @@ export function FavoritesSection({
 }: {
   rowHandlers: RowHandlers;
 }) {
-  const { data: items = [], isPending } = useFavorites();
+  const {
+    data: items = [],
+    isPending,
+    isLoadingError,
+    refetch,
+  } = useFavorites();
   const [isReordering, setIsReordering] = useState(false);
   const skeletons = [0, 1, 2].map(index => (
     <Skeleton
@@ -37,7 +43,12 @@ export function FavoritesSection({
               : undefined
           }
         />
-        {!isPending && items.length === 0 && (
+        {isLoadingError && (
+          <Card>
+            <LoadErrorRow subject="your favorites" onRetry={refetch} />
+          </Card>
+        )}
+        {!isPending && !isLoadingError && items.length === 0 && (
           <Card>
             <ListRow
               icon="star-outline"

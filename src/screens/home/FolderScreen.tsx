@@ -1,16 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { type Folder, useFolders } from '../../api/folders';
 import { CreateButton } from '../../components/CreateButton';
 import { EmptyState } from '../../components/EmptyState';
 import { MenuButton } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonList } from '../../components/Skeleton';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useGoBack } from '../../hooks/useGoBack';
-import { gutters } from '../../theme/layout';
-import { QueryLoadError } from '../connection/QueryLoadError';
+import { QueryFallback } from '../connection/QueryFallback';
 import { ContentList } from './ContentList';
 import { listContentCounts } from './FolderRow';
 import { useCreateActions } from './useCreateActions';
@@ -26,7 +23,7 @@ export function FolderScreen({
   const bottomOffset = useBottomInset();
   const { data: folders } = useFolders();
   const folder = folders?.find(({ id }) => id === folderId);
-  const { content, isEmpty, isError, refetch, fetchNextPage } =
+  const { content, isEmpty, fetchNextPage, ...query } =
     useFolderContent(folderId);
   const { actions, sheets } = useCreateActions(folderId);
   const { rowHandlers, rowMenu } = useRowHandlers();
@@ -42,13 +39,7 @@ export function FolderScreen({
       );
     }
     if (!content) {
-      return isError ? (
-        <QueryLoadError subject="this folder" onRetry={refetch} />
-      ) : (
-        <View style={styles.skeleton}>
-          <SkeletonList />
-        </View>
-      );
+      return <QueryFallback query={query} subject="this folder" />;
     }
     return isEmpty ? (
       <EmptyState
@@ -100,7 +91,3 @@ function FolderMenuButton({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: gutters.list },
-});

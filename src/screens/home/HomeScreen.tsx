@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { useTabBarClearance } from '../../components/useBottomInset';
+import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { useIsAdmin } from '../../hooks/useIsAdmin';
 import { gutters } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
@@ -19,7 +20,6 @@ import { RecentSection } from './RecentSection';
 import { useCreateActions } from './useCreateActions';
 import { useFolderContent } from './useFolderContent';
 import { type RowHandlers, useRowHandlers } from './useRowHandlers';
-import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 
 export function HomeScreen() {
   const { actions, sheets, createAndOpenItem } = useCreateActions(null);
@@ -37,11 +37,6 @@ export function HomeScreen() {
   );
 }
 
-interface HomeContentProps {
-  rowHandlers: RowHandlers;
-  onCreateDocument(): void;
-}
-
 /** The sidebar already shows the logo. */
 function HomeHeader() {
   return useResponsiveLayout().hasSidebar ? (
@@ -53,10 +48,15 @@ function HomeHeader() {
   );
 }
 
+interface HomeContentProps {
+  rowHandlers: RowHandlers;
+  onCreateDocument(): void;
+}
+
 function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const { content, isEmpty, isError, refetch, fetchNextPage } =
+  const { content, isEmpty, error, refetch, fetchNextPage } =
     useFolderContent(null);
   const sections = (
     <>
@@ -65,7 +65,7 @@ function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
     </>
   );
   if (!content) {
-    return isError ? (
+    return error ? (
       <QueryLoadError subject="your workspace" onRetry={refetch} />
     ) : (
       <View>

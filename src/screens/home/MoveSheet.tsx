@@ -46,7 +46,7 @@ export function MoveSheet({
     folders?.filter(
       ({ id, parentId }) => parentId === destinationId && id !== movedFolderId,
     ) ?? [];
-  const move = useMutation({
+  const moveMutation = useMutation({
     meta: { handlesErrors: true },
     mutationFn: () => onMove(destinationId),
     onSuccess: () => {
@@ -112,14 +112,17 @@ export function MoveSheet({
         )}
       />
       <ScreenFooter>
-        {move.error && (
-          <Notice tone="error" message={describeFolderError(move.error)} />
+        {moveMutation.error && (
+          <Notice
+            tone="error"
+            message={describeFolderError(moveMutation.error)}
+          />
         )}
         <Button
           label="Move here"
           isDisabled={destinationId === currentFolderId}
-          isPending={move.isPending}
-          onPress={move.mutate}
+          isPending={moveMutation.isPending}
+          onPress={moveMutation.mutate}
         />
       </ScreenFooter>
     </BottomSheet>

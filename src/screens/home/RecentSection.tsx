@@ -8,15 +8,21 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { gutters } from '../../theme/layout';
+import { LoadErrorRow } from '../connection/LoadErrorRow';
 import { ItemRow } from './ItemRow';
 import type { RowHandlers } from './useRowHandlers';
 
 const COLLAPSED_ROW_COUNT = 3;
 
 export function RecentSection({ rowHandlers }: { rowHandlers: RowHandlers }) {
-  const { data: items = [], isPending } = useRecentItems();
+  const {
+    data: items = [],
+    isPending,
+    isLoadingError,
+    refetch,
+  } = useRecentItems();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!isPending && items.length === 0) {
+  if (!isPending && !isLoadingError && items.length === 0) {
     return null;
   }
   return (
@@ -26,6 +32,9 @@ export function RecentSection({ rowHandlers }: { rowHandlers: RowHandlers }) {
         <SkeletonList rowCount={COLLAPSED_ROW_COUNT} />
       ) : (
         <Card>
+          {isLoadingError && (
+            <LoadErrorRow subject="recent items" onRetry={refetch} />
+          )}
           {items
             .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
             .map(item => (
@@ -42,7 +51,7 @@ export function RecentSection({ rowHandlers }: { rowHandlers: RowHandlers }) {
                   {isExpanded ? 'Show fewer' : `Show all ${items.length}`}
                 </Text>
               }
-              leading={<View style={styles.tileSpace} />}
+              leading={<View style={styles.tileSpacer} />}
               trailing={
                 <Icon
                   name={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -63,5 +72,5 @@ export function RecentSection({ rowHandlers }: { rowHandlers: RowHandlers }) {
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: gutters.list },
-  tileSpace: { width: 40 },
+  tileSpacer: { width: 40 },
 });

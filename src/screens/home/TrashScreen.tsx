@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TRASH_RETENTION_DAYS } from '#content/limits';
 import { loadNextPage } from '../../api/loadNextPage';
 import { useRestoreItem, useTrashedItems } from '../../api/trash';
@@ -11,7 +11,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { ItemTile } from '../../components/Tile';
 import { showToast } from '../../components/Toast';
@@ -19,7 +18,7 @@ import { formatCount } from '../../formatting/formatCount';
 import { useGoBack } from '../../hooks/useGoBack';
 import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
-import { QueryLoadError } from '../connection/QueryLoadError';
+import { QueryFallback } from '../connection/QueryFallback';
 import { quoteTitle } from './useItemActions';
 import { useItemsRefreshControl } from './useItemsRefreshControl';
 
@@ -35,11 +34,11 @@ function TrashList() {
   const navigation = useNavigation();
   const refreshControl = useItemsRefreshControl();
   const query = useTrashedItems();
-  const { data: items, isError, refetch } = query;
-  const restore = useRestoreItem();
+  const items = query.data;
+  const restoreMutation = useRestoreItem();
 
   function restoreItem({ id: itemId, title }: Item) {
-    restore.mutate(itemId, {
+    restoreMutation.mutate(itemId, {
       onSuccess: () =>
         showToast(`Restored ${quoteTitle(title)}`, {
           label: 'Open',
@@ -49,13 +48,7 @@ function TrashList() {
   }
 
   if (!items) {
-    return isError ? (
-      <QueryLoadError subject="Trash" onRetry={refetch} />
-    ) : (
-      <View style={styles.content}>
-        <SkeletonList />
-      </View>
-    );
+    return <QueryFallback query={query} subject="Trash" />;
   }
   if (items.length === 0) {
     return (
@@ -91,7 +84,10 @@ function TrashList() {
                 accessibilityLabel={`Restore ${item.title}`}
                 variant="tonal"
                 isSmall
-                isPending={restore.isPending && restore.variables === item.id}
+                isPending={
+                  restoreMutation.isPending &&
+                  restoreMutation.variables === item.id
+                }
                 onPress={() => restoreItem(item)}
               />
             }

@@ -22,7 +22,7 @@ export function useFolderContent(folderId: string | null) {
   return {
     content,
     isEmpty: content?.folders.length === 0 && content.items.length === 0,
-    isError: foldersQuery.isError || itemsQuery.isError,
+    error: foldersQuery.error ?? itemsQuery.error,
     refetch: () => Promise.all([foldersQuery.refetch(), itemsQuery.refetch()]),
     fetchNextPage: () => loadNextPage(itemsQuery),
   };

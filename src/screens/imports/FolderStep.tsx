@@ -46,7 +46,7 @@ export function FolderStep({
       onBack={onBack}
     />
   );
-  const areAllChosen = folderIds.length === folders.length;
+  const areAllSelected = folderIds.length === folders.length;
 
   function toggleFolder(id: string) {
     setFolderIds(
@@ -80,8 +80,8 @@ export function FolderStep({
         <SectionHeader
           title="Folders"
           action={{
-            label: areAllChosen ? 'Select none' : 'Select all',
-            onPress: () => setFolderIds(areAllChosen ? [] : allFolderIds),
+            label: areAllSelected ? 'Select none' : 'Select all',
+            onPress: () => setFolderIds(areAllSelected ? [] : allFolderIds),
           }}
         />
         <Card>

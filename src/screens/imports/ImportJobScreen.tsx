@@ -2,24 +2,22 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { View } from 'react-native';
 import { isJobActive, useImportJob } from '../../api/imports';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonList } from '../../components/Skeleton';
 import { useGoBack } from '../../hooks/useGoBack';
-import { QueryLoadError } from '../connection/QueryLoadError';
+import { QueryFallback } from '../connection/QueryFallback';
 import { formatSourceName } from './describeImport';
 import { ImportProgress } from './ImportProgress';
 import { ImportReport } from './ImportReport';
-import { importStyles } from './importStyles';
 
 export function ImportJobScreen({
   route,
 }: StaticScreenProps<{ jobId: string }>) {
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { data: job, isError, refetch } = useImportJob(route.params.jobId);
+  const query = useImportJob(route.params.jobId);
+  const job = query.data;
   const openHome = () =>
     navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   if (job && !isJobActive(job)) {
@@ -39,14 +37,10 @@ export function ImportJobScreen({
   }
   return (
     <Screen header={<ScreenHeader title="Import" onBack={goBack} />}>
-      {job && <ImportProgress job={job} onOpenHome={openHome} />}
-      {!job && isError && (
-        <QueryLoadError subject="this import" onRetry={refetch} />
-      )}
-      {!job && !isError && (
-        <View style={importStyles.content}>
-          <SkeletonList />
-        </View>
+      {job ? (
+        <ImportProgress job={job} onOpenHome={openHome} />
+      ) : (
+        <QueryFallback query={query} subject="this import" />
       )}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { Text } from '../../components/Text';
 import {
-  countHandledEntries,
+  countProcessedEntries,
   formatJobProgress,
   formatSourceName,
 } from './describeImport';
@@ -30,7 +30,7 @@ export function ImportProgress({
     <>
       <ScrollView contentContainerStyle={importStyles.content}>
         <ProgressRing
-          fraction={job.total ? countHandledEntries(job) / job.total : 0}
+          fraction={job.total ? countProcessedEntries(job) / job.total : 0}
           caption={formatJobProgress(job) ?? 'Getting ready'}
           title="Importing your work"
           sourceName={formatSourceName(job)}
@@ -38,10 +38,7 @@ export function ImportProgress({
         <View style={importStyles.stack}>
           <JobCounts job={job} />
           {job.waitingUntil && (
-            <RateLimitNotice
-              key={job.waitingUntil}
-              waitingUntil={job.waitingUntil}
-            />
+            <RateLimitNotice waitingUntil={job.waitingUntil} />
           )}
           {!job.waitingUntil && job.current && (
             <Card>

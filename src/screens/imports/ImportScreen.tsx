@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -15,6 +14,7 @@ import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { PickedFile } from '../../services/FilePicker';
 import { useServices } from '../../services/ServicesContext';
+import { AdminOnlyState } from '../settings/AdminOnlyState';
 import { importStyles } from './importStyles';
 import { JobSections } from './JobSections';
 import { UploadStep } from './UploadStep';
@@ -26,7 +26,7 @@ export function ImportScreen() {
   const { filePicker } = useServices();
   const [file, setFile] = useState<PickedFile>();
 
-  function chooseFile() {
+  function pickFile() {
     filePicker.pickFile().then(
       pickedFile => pickedFile && setFile(pickedFile),
       () => showToast('Couldn’t open that file. Try another one.'),
@@ -38,7 +38,7 @@ export function ImportScreen() {
       <UploadStep
         key={file.uri}
         file={file}
-        onChooseFile={chooseFile}
+        onPickFile={pickFile}
         onBack={() => setFile(undefined)}
         onStarted={jobId => {
           navigation.navigate('ImportJob', { jobId });
@@ -50,19 +50,15 @@ export function ImportScreen() {
   return (
     <Screen header={<ScreenHeader title="Import" onBack={goBack} />}>
       {workspace?.role === 'member' ? (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="Only admins can import"
-          message={`Ask the owner of ${workspace.name} to bring your work over.`}
-        />
+        <AdminOnlyState task="bring your work over" />
       ) : (
-        <Sources onChooseFile={chooseFile} />
+        <Sources onPickFile={pickFile} />
       )}
     </Screen>
   );
 }
 
-function Sources({ onChooseFile }: { onChooseFile(): void }) {
+function Sources({ onPickFile }: { onPickFile(): void }) {
   const navigation = useNavigation();
   const paddingBottom = useBottomInset();
   return (
@@ -86,7 +82,7 @@ function Sources({ onChooseFile }: { onChooseFile(): void }) {
           leading={<IconTile icon="archive-outline" />}
           minHeight={76}
           hasChevron
-          onPress={onChooseFile}
+          onPress={onPickFile}
         />
         <ListRow
           title="Connect your account"

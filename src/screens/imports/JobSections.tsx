@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { IconTile } from '../../components/Tile';
 import { formatDay } from '../../formatting/formatTime';
 import type { Tone } from '../../theme/colors';
+import { LoadErrorRow } from '../connection/LoadErrorRow';
 import { formatJobProgress, formatSourceName } from './describeImport';
 
 const STATUS_TILES: Record<
@@ -30,10 +31,12 @@ export function JobSections() {
   if (!jobs) {
     return (
       isError && (
-        <SectionHeader
-          title="Couldn’t load past imports"
-          action={{ label: 'Try again', onPress: refetch }}
-        />
+        <>
+          <SectionHeader title="Past imports" />
+          <Card>
+            <LoadErrorRow subject="past imports" onRetry={refetch} />
+          </Card>
+        </>
       )
     );
   }

@@ -26,14 +26,14 @@ import { VisibilityQuestion } from './VisibilityQuestion';
 
 interface UploadStepProps {
   file: PickedFile;
-  onChooseFile(): void;
+  onPickFile(): void;
   onBack(): void;
   onStarted(jobId: string): void;
 }
 
 export function UploadStep({
   file,
-  onChooseFile,
+  onPickFile,
   onBack,
   onStarted,
 }: UploadStepProps) {
@@ -53,7 +53,7 @@ export function UploadStep({
       <Screen header={header}>
         <ScrollView contentContainerStyle={importStyles.fill}>
           <EmptyState icon="alert-circle-outline" tone="error" {...problem}>
-            <Button label="Choose another file" onPress={onChooseFile} />
+            <Button label="Choose another file" onPress={onPickFile} />
           </EmptyState>
         </ScrollView>
       </Screen>
@@ -98,7 +98,7 @@ export function UploadStep({
                 label="Change"
                 variant="tonal"
                 isSmall
-                onPress={onChooseFile}
+                onPress={onPickFile}
               />
             }
             minHeight={76}

@@ -22,12 +22,12 @@ export interface FileProblem {
 
 const UNREADABLE_TITLE = 'We couldn’t read that file';
 const TOO_LARGE_TITLE = 'That file is too large';
-const SPLIT_ADVICE =
+const SPLIT_INSTRUCTIONS =
   'Split it into smaller ones, and import them one at a time.';
 
 export const OVERSIZED_UPLOAD: FileProblem = {
   title: TOO_LARGE_TITLE,
-  message: `A file can be up to ${formatByteCount(MAX_IMPORT_UPLOAD_BYTES)}. ${SPLIT_ADVICE}`,
+  message: `A file can be up to ${formatByteCount(MAX_IMPORT_UPLOAD_BYTES)}. ${SPLIT_INSTRUCTIONS}`,
 };
 
 const FILE_PROBLEMS: Record<string, FileProblem | undefined> = {
@@ -54,11 +54,11 @@ const FILE_PROBLEMS: Record<string, FileProblem | undefined> = {
   upload_too_large: OVERSIZED_UPLOAD,
   archive_too_large: {
     title: TOO_LARGE_TITLE,
-    message: `A .zip file can hold up to ${formatByteCount(MAX_IMPORT_UNPACKED_BYTES)}. ${SPLIT_ADVICE}`,
+    message: `A .zip file can hold up to ${formatByteCount(MAX_IMPORT_UNPACKED_BYTES)}. ${SPLIT_INSTRUCTIONS}`,
   },
   too_many_entries: {
     title: TOO_LARGE_TITLE,
-    message: `A .zip file can hold up to ${MAX_IMPORT_ENTRY_COUNT.toLocaleString('en-US')} files. ${SPLIT_ADVICE}`,
+    message: `A .zip file can hold up to ${MAX_IMPORT_ENTRY_COUNT.toLocaleString('en-US')} files. ${SPLIT_INSTRUCTIONS}`,
   },
 };
 
@@ -82,7 +82,7 @@ export function describeAccountError(error: unknown): string {
   }
 }
 
-export function countHandledEntries({
+export function countProcessedEntries({
   imported,
   skipped,
   failed,
@@ -93,7 +93,7 @@ export function countHandledEntries({
 /** "18 of 30", or undefined while the source is being listed. */
 export function formatJobProgress(job: ImportJobSummary): string | undefined {
   return job.total
-    ? `${countHandledEntries(job).toLocaleString('en-US')} of ${job.total.toLocaleString('en-US')}`
+    ? `${countProcessedEntries(job).toLocaleString('en-US')} of ${job.total.toLocaleString('en-US')}`
     : undefined;
 }
 

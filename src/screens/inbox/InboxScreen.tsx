@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   type Notification,
   useMarkNotificationsRead,
   useNotifications,
   useUnreadNotificationCount,
 } from '../../api/inbox';
+import { loadNextPage } from '../../api/loadNextPage';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/Skeleton';
 import { RecyclingList } from '../../lists/RecyclingList';
 import {
   isPermissionTrigger,
@@ -20,17 +20,13 @@ import {
 } from '../../notifications/usePushRegistration';
 import { useWorkspaceId } from '../../store/hooks';
 import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
-import { QueryLoadError } from '../connection/QueryLoadError';
+import { QueryFallback } from '../connection/QueryFallback';
 import { NotificationRow } from './NotificationRow';
 
 export function InboxScreen() {
   const workspaceId = useWorkspaceId();
-  const {
-    data: notifications,
-    isError,
-    refetch,
-    fetchNextPage,
-  } = useNotifications();
+  const query = useNotifications();
+  const notifications = query.data;
   const { mutate: markRead } = useMarkNotificationsRead();
   const { requestPermission } = usePushRegistration();
 
@@ -56,15 +52,10 @@ export function InboxScreen() {
       {notifications ? (
         <NotificationList
           notifications={notifications}
-          onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+          onEndReached={() => loadNextPage(query)}
         />
-      ) : isError ? (
-        <QueryLoadError subject="your inbox" onRetry={refetch} />
       ) : (
-        <View style={styles.content}>
-          <SectionHeader title="New" />
-          <SkeletonList />
-        </View>
+        <QueryFallback query={query} subject="your inbox" sectionTitle="New" />
       )}
     </Screen>
   );

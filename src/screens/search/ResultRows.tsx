@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useOpenDirectMessage } from '../chat/useOpenDirectMessage';
 import { getShortName, useParticipants } from '../../api/participants';
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
@@ -8,8 +7,9 @@ import { Text } from '../../components/Text';
 import { ITEM_TYPE_APPEARANCES, ItemTile } from '../../components/Tile';
 import { formatRelativeTime } from '../../formatting/formatTime';
 import { useCurrentUser } from '../../store/hooks';
-import { Highlights } from './Highlights';
 import { formatActivityTime, useMessageAuthor } from '../chat/roomLabels';
+import { useOpenDirectMessage } from '../chat/useOpenDirectMessage';
+import { Highlights } from './Highlights';
 
 export function DocResultRow({ result }: { result: Schemas['DocResult'] }) {
   const navigation = useNavigation();

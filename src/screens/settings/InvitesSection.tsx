@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MAX_MEMBER_COUNT } from '#content/limits';
 import {
   useCreateInvite,
@@ -17,10 +17,11 @@ import { IconTile } from '../../components/Tile';
 import { showToast } from '../../components/Toast';
 import { useServices } from '../../services/ServicesContext';
 import { CARD_GAP } from '../../theme/layout';
+import { LoadErrorRow } from '../connection/LoadErrorRow';
 import { settingsStyles } from './settingsStyles';
 
 export function InvitesSection({ workspace }: { workspace: Workspace }) {
-  const { data: invites = [] } = useInvites();
+  const { data: invites = [], isLoadingError, refetch } = useInvites();
   const createInvite = useCreateInvite();
   return (
     <>
@@ -33,6 +34,9 @@ export function InvitesSection({ workspace }: { workspace: Workspace }) {
           />
         )}
         <Card>
+          {isLoadingError && (
+            <LoadErrorRow subject="the codes" onRetry={refetch} />
+          )}
           {invites.map(invite => (
             <InviteRow
               key={invite.id}
@@ -43,6 +47,11 @@ export function InvitesSection({ workspace }: { workspace: Workspace }) {
           <ListRow
             title="New invite code"
             leading={<IconTile icon="add" />}
+            trailing={
+              createInvite.isPending && (
+                <ActivityIndicator aria-label="Creating" />
+              )
+            }
             minHeight={64}
             onPress={() => !createInvite.isPending && createInvite.mutate()}
           />
@@ -69,11 +78,10 @@ function InviteRow({
   }
 
   async function shareCode() {
-    if (
-      (await shareText(
-        `Join ${workspaceName} in Sheaf with the invite code ${code}: ${serverUrl}/app/join/${code}`,
-      )) === 'copied'
-    ) {
+    const outcome = await shareText(
+      `Join ${workspaceName} in Sheaf with the invite code ${code}: ${serverUrl}/app/join/${code}`,
+    );
+    if (outcome === 'copied') {
       showToast('Invitation copied');
     }
   }

@@ -20,7 +20,7 @@ export function PlanCard({
   const styles = useStyles(createStyles);
   const itemCount = useUsage().data?.itemCount;
   const hasStore = Boolean(usePlanOffers().data?.length);
-  const restoration = usePurchase();
+  const purchase = usePurchase();
   return (
     <Card>
       <View style={styles.content}>
@@ -54,8 +54,8 @@ export function PlanCard({
               label="Restore purchase"
               variant="plain"
               isSmall
-              isPending={restoration.isPending}
-              onPress={() => restoration.mutate('restore')}
+              isPending={purchase.isPending}
+              onPress={() => purchase.mutate('restore')}
               style={styles.restoreButton}
             />
           )}

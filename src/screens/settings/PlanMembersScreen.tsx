@@ -3,7 +3,6 @@ import { MAX_MEMBER_COUNT } from '#content/limits';
 import { useMembers } from '../../api/members';
 import type { Workspace } from '../../api/types';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -12,6 +11,7 @@ import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useGoBack } from '../../hooks/useGoBack';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { AdminControlsSection } from './AdminControlsSection';
+import { AdminOnlyState } from './AdminOnlyState';
 import { InvitesSection } from './InvitesSection';
 import { MemberRow } from './MemberRow';
 import { PlanCard } from './PlanCard';
@@ -35,11 +35,7 @@ export function PlanMembersScreen() {
         </View>
       )}
       {workspace?.role === 'member' && (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="For admins only"
-          message="Ask the owner or an admin to change the plan or invite people."
-        />
+        <AdminOnlyState task="change the plan or invite people" />
       )}
       {workspace && workspace.role !== 'member' && (
         <AdminContent workspace={workspace} />

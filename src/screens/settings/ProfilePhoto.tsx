@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { describeImageError } from '../../api/images';
-import { useChooseAvatar, useDeleteAvatar } from '../../api/users';
+import { usePickAvatar, useDeleteAvatar } from '../../api/users';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toast';
@@ -8,7 +8,7 @@ import { useCurrentUser } from '../../store/hooks';
 
 export function ProfilePhoto() {
   const user = useCurrentUser();
-  const chooseAvatar = useChooseAvatar();
+  const pickAvatar = usePickAvatar();
   const deleteAvatar = useDeleteAvatar();
   return (
     <View style={styles.container}>
@@ -18,9 +18,9 @@ export function ProfilePhoto() {
           label={user.avatarUrl ? 'Change photo' : 'Add a photo'}
           variant="outline"
           isSmall
-          isPending={chooseAvatar.isPending}
+          isPending={pickAvatar.isPending}
           onPress={() =>
-            chooseAvatar.mutate(undefined, {
+            pickAvatar.mutate(undefined, {
               onError: error => showToast(describeImageError(error)),
             })
           }

@@ -7,13 +7,13 @@ import type { Workspace } from '../../api/types';
 import type { UpgradeReason } from '../../billing/showUpgradeSheet';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { LoadError } from '../../components/LoadError';
 import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import type { PaidPlan, PlanOffer } from '../../services/Billing';
 import { useServices } from '../../services/ServicesContext';
+import { QueryLoadError } from '../connection/QueryLoadError';
 import { PLAN_NAMES } from './planNames';
 import { PlanOption } from './PlanOption';
 import { usePurchase } from './usePurchase';
@@ -65,13 +65,17 @@ export function UpgradeSheet({
     showToast('Workspace ID copied');
   }
 
-  function renderAdvice(advice: string, action?: ReactNode) {
+  function renderInstructions(instructions: string, action?: ReactNode) {
     return (
       <>
         {plans.map(plan => (
           <PlanOption key={plan} plan={plan} />
         ))}
-        <Notice tone="document" icon="information-circle" message={advice} />
+        <Notice
+          tone="document"
+          icon="information-circle"
+          message={instructions}
+        />
         <Button label="Got it" onPress={onClose} />
         {action}
       </>
@@ -80,19 +84,19 @@ export function UpgradeSheet({
 
   function renderChoices() {
     if (workspace.role === 'member') {
-      return renderAdvice(
+      return renderInstructions(
         `Ask ${getParticipant(workspace.ownerId).displayName} to upgrade.`,
       );
     }
     if (!offers) {
       return isError ? (
-        <LoadError subject="the plans" onRetry={refetch} />
+        <QueryLoadError subject="the plans" onRetry={refetch} />
       ) : (
         <SkeletonList rowCount={plans.length} />
       );
     }
     return offers.length === 0 ? (
-      renderAdvice(
+      renderInstructions(
         `Plans are set by whoever runs your Sheaf server. Ask them to upgrade ${workspace.name}.`,
         <Button
           label="Copy workspace ID"

@@ -12,7 +12,7 @@ import { workspaceSelected } from '../../store/preferencesSlice';
 import { ChatSession } from '../chat/ChatSession';
 import { UpgradeSheet } from './UpgradeSheet';
 
-/** What belongs to the current workspace as a whole and to none of its screens. */
+/** Mounts the chat session and the upgrade sheet, which outlive the workspace's screens. */
 export function WorkspaceHost() {
   const workspaceId = useAppSelector(
     ({ auth, preferences }) => auth.session && preferences.workspaceId,
@@ -26,7 +26,7 @@ function CurrentWorkspaceHost({ workspaceId }: { workspaceId: string }) {
   const workspace = useCurrentWorkspace();
   const [upgradeReason, setUpgradeReason] = useState<UpgradeReason>();
   useEffect(() => addUpgradeRequestListener(setUpgradeReason), []);
-  useExitLostWorkspace(workspaceId);
+  useExitUnavailableWorkspace(workspaceId);
   return (
     <>
       <ChatSession />
@@ -42,21 +42,21 @@ function CurrentWorkspaceHost({ workspaceId }: { workspaceId: string }) {
 }
 
 /** Returns to the picker when the user was removed from the workspace or it was deleted. */
-function useExitLostWorkspace(workspaceId: string): void {
+function useExitUnavailableWorkspace(workspaceId: string): void {
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
   const { data: workspaces, isSuccess, isFetching } = useWorkspaces();
-  const isLost =
+  const isUnavailable =
     isSuccess &&
     !isFetching &&
     !workspaces.some(({ id }) => id === workspaceId);
   useEffect(() => {
-    if (isLost) {
+    if (isUnavailable) {
       dispatch(workspaceSelected(null));
       queryClient.removeQueries({
         predicate: ({ queryKey }) => queryKey.includes(workspaceId),
       });
       showToast('You’re no longer in that workspace.');
     }
-  }, [isLost, workspaceId, dispatch, queryClient]);
+  }, [isUnavailable, workspaceId, dispatch, queryClient]);
 }

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../api/errors';
+import { EmptyState } from '../../components/EmptyState';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/Skeleton';
+import { gutters } from '../../theme/layout';
+import { QueryLoadError } from './QueryLoadError';
+
+interface QueryFallbackProps {
+  query: { error: unknown; refetch(): void };
+  /** Completes "Couldn’t load …". */
+  subject: string;
+  /** The header above the skeleton. */
+  sectionTitle?: string;
+}
+
+/** The content of a list screen whose query has no data: a skeleton, or the reason. */
+export function QueryFallback({
+  query: { error, refetch },
+  subject,
+  sectionTitle,
+}: QueryFallbackProps) {
+  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden')) {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        title="No access"
+        message="This was deleted, or isn’t shared with you."
+      />
+    );
+  }
+  if (error) {
+    return <QueryLoadError subject={subject} onRetry={refetch} />;
+  }
+  return (
+    <View style={[styles.skeleton, !sectionTitle && styles.untitledSkeleton]}>
+      {sectionTitle && <SectionHeader title={sectionTitle} />}
+      <SkeletonList />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: gutters.list },
+  untitledSkeleton: { paddingTop: 4 },
+});
