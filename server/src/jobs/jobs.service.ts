@@ -65,14 +65,14 @@ export class JobsService
     );
   }
 
-  /** Call from `onModuleInit`. `cronPattern` is in UTC. */
+  /** Call from `onModuleInit`. `cronPattern` is in UTC. The runs that an outage missed in the last day happen at the next start. */
   registerSchedule(
     name: string,
     cronPattern: string,
     handler: () => Promise<void>,
   ): void {
     this.registerTask(name, handler);
-    this.crontabLines.push(`${cronPattern} ${name}`);
+    this.crontabLines.push(`${cronPattern} ${name} ?fill=1d`);
   }
 
   /** When `executor` is a transaction, the job exists only if it commits. */

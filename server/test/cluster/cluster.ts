@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
@@ -6,7 +5,8 @@ import { createTemporaryDatabase } from '../../dev/databases.ts';
 import { startMailServer } from '../../dev/mail-server.ts';
 import { findFreePort, ServerProcess } from '../../dev/server-process.ts';
 import { SCHEMA_VERSION } from '../../src/content/protocol.ts';
-import { createTestClient, createTestItem } from '../support/factories.ts';
+import { createTestItem } from '../support/factories.ts';
+import { signInWithCode } from '../support/sign-in.ts';
 import { closeTestSockets } from '../support/test-socket.ts';
 
 /** Two built server processes on one database, both running before each test. */
@@ -49,15 +49,6 @@ export async function runQuery({ database }, text: string) {
   const client = new pg.Client(database.url);
   await client.connect();
   return (await client.query(text).finally(() => client.end())).rows;
-}
-
-async function signInWithCode(server, mail) {
-  const email = `${randomUUID()}@example.com`;
-  await createTestClient(server).post('/auth/code', { email }).expect(204);
-  const { body } = await createTestClient(server)
-    .post('/auth/verify', { email, code: mail.codes.get(email) })
-    .expect(200);
-  return { ...body.user, ...createTestClient(server, body.token) };
 }
 
 /** The owner uses the first process and the member the second. */
