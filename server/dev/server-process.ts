@@ -39,12 +39,13 @@ export class ServerProcess {
     return this.child?.exitCode === null && this.child.signalCode === null;
   }
 
-  async start(): Promise<void> {
+  /** `output` is a file descriptor for the server's log, which otherwise joins that of this process. */
+async start(output: number | 'inherit' = 'inherit'): Promise<void> {
     this.child = spawn(
       process.execPath,
       [path.join(SERVER_DIRECTORY, this.entryFile)],
       {
-        stdio: ['ignore', 'inherit', 'inherit'],
+        stdio: ['ignore', output, output],
         env: {
           PORT: String(this.port),
           HOST: '127.0.0.1',
