@@ -40,7 +40,7 @@ export class ServerProcess {
   }
 
   /** `output` is a file descriptor for the server's log, which otherwise joins that of this process. */
-async start(output: number | 'inherit' = 'inherit'): Promise<void> {
+  async start(output: number | 'inherit' = 'inherit'): Promise<void> {
     this.child = spawn(
       process.execPath,
       [path.join(SERVER_DIRECTORY, this.entryFile)],

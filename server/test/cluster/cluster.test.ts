@@ -21,10 +21,22 @@ const cluster = useTestCluster();
 
 /** Resolves once the server has accepted the token. The wait is longer than the test's timeout. */
 async function startLongPoll(server, agent, token) {
-await runQuery(cluster, `update agents set last_used_at = null where id = '${agent.id}'`);
-const response = createTestClient(server, token).get('/agent-tasks?waitSeconds=50').then();
-await expect.poll(() => runQuery(cluster, `select from agents where id = '${agent.id}' and last_used_at is null`)).toEqual([]);
-return { response };
+  await runQuery(
+    cluster,
+    `update agents set last_used_at = null where id = '${agent.id}'`,
+  );
+  const response = createTestClient(server, token)
+    .get('/agent-tasks?waitSeconds=50')
+    .then();
+  await expect
+    .poll(() =>
+      runQuery(
+        cluster,
+        `select from agents where id = '${agent.id}' and last_used_at is null`,
+      ),
+    )
+    .toEqual([]);
+  return { response };
 }
 
 describe('two processes', () => {
@@ -85,22 +97,33 @@ describe('two processes', () => {
   });
 
   it('end an agent’s long polls on both with one task', async () => {
-const { owner, member, workspace, item } = await createSplitTeam(cluster);
-const { body: { agent, token } } = await owner.post('/agents', { workspaceId: workspace.id, name: 'Ledger', scope: 'workspace', access: 'read' }).expect(201);
-// Either process can announce the task, so one of the two polls is woken by the other process.
-const polls = [
-await startLongPoll(cluster.servers[0], agent, token),
-await startLongPoll(cluster.servers[1], agent, token),
-];
+    const { owner, member, workspace, item } = await createSplitTeam(cluster);
+    const {
+      body: { agent, token },
+    } = await owner
+      .post('/agents', {
+        workspaceId: workspace.id,
+        name: 'Ledger',
+        scope: 'workspace',
+        access: 'read',
+      })
+      .expect(201);
+    // Either process can announce the task, so one of the two polls is woken by the other process.
+    const polls = [
+      await startLongPoll(cluster.servers[0], agent, token),
+      await startLongPoll(cluster.servers[1], agent, token),
+    ];
 
-await member.post(`/items/${item.id}/threads`, { body: `<@${agent.id}> check this` }).expect(201);
+    await member
+      .post(`/items/${item.id}/threads`, { body: `<@${agent.id}> check this` })
+      .expect(201);
 
-for (const { response } of polls) {
-expect((await response).body.data).toMatchObject([{ itemId: item.id }]);
-}
-});
+    for (const { response } of polls) {
+      expect((await response).body.data).toMatchObject([{ itemId: item.id }]);
+    }
+  });
 
-it('run each job once', async () => {
+  it('run each job once', async () => {
     // A statement trigger counts the runs of a job, which deletes from this table once.
     await runQuery(
       cluster,
@@ -120,12 +143,18 @@ it('run each job once', async () => {
       )
       .toEqual([]);
 
-    expect(await runQuery(cluster, 'select from job_runs')).toHaveLength(20); });
+    expect(await runQuery(cluster, 'select from job_runs')).toHaveLength(20);
+  });
 
-it('run each schedule once for each of its times', { timeout: 90_000 }, async () => {
-await Promise.all(cluster.servers.map(server => server.stop()));
-// After a day's outage every schedule is due, and both processes find that out as they start.
-await runQuery(cluster, `
+  it(
+    'run each schedule once for each of its times',
+    { timeout: 90_000 },
+    async () => {
+      await Promise.all(cluster.servers.map(server => server.stop()));
+      // After a day's outage every schedule is due, and both processes find that out as they start.
+      await runQuery(
+        cluster,
+        `
         update graphile_worker._private_known_crontabs set last_execution = now() - interval '1 day';
         create table schedule_runs (name text, due_at text);
         create function record_schedule_run() returns trigger language plpgsql as $$ begin
@@ -133,16 +162,32 @@ await runQuery(cluster, `
           from graphile_worker._private_tasks where id = old.task_id;
           return null; end $$;
         create trigger record_schedule_run after delete on graphile_worker._private_jobs
-          for each row when (old.payload -> '_cron' is not null) execute function record_schedule_run()`);
+          for each row when (old.payload -> '_cron' is not null) execute function record_schedule_run()`,
+      );
 
-await Promise.all(cluster.servers.map(server => server.start()));
+      await Promise.all(cluster.servers.map(server => server.start()));
 
-await expect.poll(() => runQuery(cluster, `
+      await expect
+        .poll(
+          () =>
+            runQuery(
+              cluster,
+              `
             select identifier from graphile_worker._private_known_crontabs
             where identifier not in (select name from schedule_runs)
-            union all select 'pending' from graphile_worker._private_jobs where payload -> '_cron' is not null`), { timeout: 45_000 }).toEqual([]);
-expect(await runQuery(cluster, 'select distinct count(*)::int as run_count from schedule_runs group by name, due_at')).toEqual([{ run_count: 1 }]);
-});
+            union all select 'pending' from graphile_worker._private_jobs where payload -> '_cron' is not null`,
+            ),
+          { timeout: 45_000 },
+        )
+        .toEqual([]);
+      expect(
+        await runQuery(
+          cluster,
+          'select distinct count(*)::int as run_count from schedule_runs group by name, due_at',
+        ),
+      ).toEqual([{ run_count: 1 }]);
+    },
+  );
 });
 
 const STEP_COUNT = 40;
@@ -160,21 +205,22 @@ function terminateDatabaseConnections() {
 }
 
 function requestCode(email = `${randomUUID()}@example.com`) {
-return createTestClient(cluster.servers[0]).post('/auth/code', { email });
+  return createTestClient(cluster.servers[0]).post('/auth/code', { email });
 }
 
 async function requestCodeWithoutMailServer(email?: string) {
-await cluster.mail.stop();
-const response = await requestCode(email);
-cluster.mail = await startMailServer(Number(new URL(cluster.mail.url).port));
-return response;
+  await cluster.mail.stop();
+  const response = await requestCode(email);
+  cluster.mail = await startMailServer(Number(new URL(cluster.mail.url).port));
+  return response;
 }
 
 describe('under typing and chat', { timeout: 90_000 }, () => {
   it.each([
     ['SIGKILL', () => restartFirstServer('SIGKILL')],
     ['SIGTERM', () => restartFirstServer('SIGTERM')],
-    ['cut database connections', terminateDatabaseConnections], ['a mail outage', requestCodeWithoutMailServer],
+    ['cut database connections', terminateDatabaseConnections],
+    ['a mail outage', requestCodeWithoutMailServer],
   ])(
     'nothing acknowledged is lost or duplicated by %s',
     async (_faultName, causeFault) => {
@@ -248,8 +294,10 @@ describe('after their database connections were cut', () => {
 
 describe('while the mail server is down', () => {
   it('a code request fails clearly, and works again afterwards', async () => {
-    const failedResponse = await requestCodeWithoutMailServer('maya@example.com');
+    const failedResponse =
+      await requestCodeWithoutMailServer('maya@example.com');
 
-expect(failedResponse.body.reason).toBe('mail_failed'); expect((await requestCode('maya@example.com')).status).toBe(204);
+    expect(failedResponse.body.reason).toBe('mail_failed');
+    expect((await requestCode('maya@example.com')).status).toBe(204);
   });
 });

@@ -1,5 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { connectMcpClient } from '../../dev/mcp-client.ts';
 import { SessionsService } from '../../src/auth/sessions.service.ts';
+import { createTestAgent } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { createPopulatedWorkspace } from './populated-workspace.ts';
 import {
@@ -7,8 +9,10 @@ import {
   createExampleRequest,
   getComponentSchema,
   listMutations,
+  listTools,
   operations,
   sendRequest,
+  SOCKET_EVENTS,
 } from './requests.ts';
 
 const BAD_VALUES = [
@@ -23,15 +27,6 @@ const BAD_VALUES = [
   [[]],
   { $gt: '' },
 ];
-
-const SOCKET_EVENTS = {
-  join: 'JoinRequest',
-  leave: 'JoinRequest',
-  'crdt:update': 'UpdateRequest',
-  presence: 'PresenceRequest',
-  'chat:send': 'SendMessageRequest',
-  'chat:typing': 'TypingRequest',
-};
 
 const server = useTestServer();
 let target;
@@ -104,6 +99,37 @@ describe('a wrong type, U+0000, a lone surrogate or an oversized value', () => {
           (_payload, index) => replies[index].error?.code === 'internal_error',
         ),
       ).toEqual([]);
+    },
+  );
+
+  it(
+    'never fails an MCP tool with a server error',
+    { timeout: 90_000 },
+    async () => {
+      const failedCalls = [];
+
+      for (const { name, inputSchema } of await listTools(
+        server.url,
+        target.agent.token,
+      )) {
+        const agent = await createTestAgent(server, target.workspace);
+        const client = await connectMcpClient(server.url, agent.token);
+        const example = createExample(inputSchema, target.getToolValues(name));
+        for (const input of BAD_VALUES.flatMap(badValue =>
+          listMutations(example, badValue),
+        )) {
+          const { structuredContent } = await client.callTool({
+            name,
+            arguments: input,
+          });
+          if (structuredContent.code === 'internal_error') {
+            failedCalls.push({ name, input });
+          }
+        }
+        await client.close();
+      }
+
+      expect(failedCalls).toEqual([]);
     },
   );
 });

@@ -98,11 +98,23 @@ export async function createPopulatedWorkspace(server) {
         : item;
     return { values, idsByResource: { ...idsByResource, items: typedItem.id } };
   }
+  function getToolValues(toolName: string) {
+    return {
+      ...values,
+      itemId: toolName.endsWith('cells') ? sheet.id : item.id,
+      threadId: undefined,
+      query: PRIVATE_TEXT,
+      waitSeconds: 0,
+    };
+  }
+
   return {
     owner,
     agent,
+    workspace,
     values,
     getExampleValues,
+    getToolValues,
     ids: [sheet.id, deck.id, ...Object.values(idsByResource)],
   };
 }

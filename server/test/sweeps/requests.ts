@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import supertest from 'supertest';
+import { connectMcpClient } from '../../dev/mcp-client.ts';
 
 const openApi = JSON.parse(
   readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
@@ -15,6 +16,23 @@ export const operations = Object.entries(openApi.paths).flatMap(
       name: `${method.toUpperCase()} ${path}`,
     })),
 );
+
+/** The events that a client sends, with the component that describes each payload. */
+export const SOCKET_EVENTS = {
+  join: 'JoinRequest',
+  leave: 'JoinRequest',
+  'crdt:update': 'UpdateRequest',
+  presence: 'PresenceRequest',
+  'chat:send': 'SendMessageRequest',
+  'chat:typing': 'TypingRequest',
+};
+
+export async function listTools(serverUrl: string, token: string) {
+  const client = await connectMcpClient(serverUrl, token);
+  const { tools } = await client.listTools();
+  await client.close();
+  return tools;
+}
 
 export function getComponentSchema(name: string) {
   return openApi.components.schemas[name];

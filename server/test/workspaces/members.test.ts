@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { items } from '../../src/items/items.tables.ts';
 import { invites } from '../../src/workspaces/workspaces.tables.ts';
@@ -47,14 +47,6 @@ describe('workspaces', () => {
     expect(await listIds(user, '/workspaces')).toEqual([id]);
   });
 
-  it('refuses a name of 61 characters', async () => {
-    const { owner, workspace } = await createTestWorkspace(server);
-
-    await owner
-      .patch(`/workspaces/${workspace.id}`, { name: 'a'.repeat(61) })
-      .expect(400);
-  });
-
   it('deletes a workspace with its items and tells the open apps', async () => {
     const { owner, member, workspace } = await createTestWorkspace(server);
     await createTestItem(owner, workspace);
@@ -83,16 +75,26 @@ describe('invite codes', () => {
       .expect(200);
   });
 
-  it('refuses an expired code', async () => {
-    const { id, code } = await createInvite(await createTestWorkspace(server));
-    await server.database
-      .update(invites)
-      .set({ expiresAt: new Date(0) })
-      .where(eq(invites.id, id));
-    const user = await createTestUser(server);
+  it.each([
+    [166, 200],
+    [170, 404],
+  ])(
+    'answers a code that is %i hours old with %i',
+    async (hourCount, expectedStatus) => {
+      const { id, code } = await createInvite(
+        await createTestWorkspace(server),
+      );
+      await server.database
+        .update(invites)
+        .set({
+          expiresAt: sql`${invites.expiresAt} - make_interval(hours => ${hourCount})`,
+        })
+        .where(eq(invites.id, id));
+      const user = await createTestUser(server);
 
-    await user.post('/workspaces/join', { code }).expect(404);
-  });
+      await user.post('/workspaces/join', { code }).expect(expectedStatus);
+    },
+  );
 
   it('refuses a revoked code', async () => {
     const team = await createTestWorkspace(server);

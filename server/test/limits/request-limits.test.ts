@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
+import { IP_ADDRESS_LIMIT } from '../../src/auth/sign-in-codes.service.ts';
 import {
   MAX_JSON_BODY_BYTES,
   MAX_REQUESTS_PER_MINUTE,
@@ -8,7 +10,8 @@ import {
 import { AttemptsService } from '../../src/rate-limits/attempts.service.ts';
 import { createTestUser } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
-import { IP_ADDRESS_LIMIT } from '../../src/auth/sign-in-codes.service.ts';
+
+const CONNECTION_COUNT = 10;
 
 const server = useTestServer({ settings: { TRUSTED_PROXY_COUNT: '1' } });
 
@@ -54,13 +57,18 @@ describe('rate limits', () => {
         await createTestUser(server),
         await createTestUser(server),
       ];
-      for (
-        let requestCount = 0;
-        requestCount < MAX_REQUESTS_PER_MINUTE;
-        requestCount++
-      ) {
-        await user.get('/items/invalid-id').expect(400);
-      }
+      // In parallel, so that a slow machine also sends them all within the minute.
+      await Promise.all(
+        Array.from({ length: CONNECTION_COUNT }, async () => {
+          for (
+            let count = 0;
+            count < MAX_REQUESTS_PER_MINUTE / CONNECTION_COUNT;
+            count++
+          ) {
+            await user.get('/items/invalid-id').expect(400);
+          }
+        }),
+      );
 
       expect((await user.get('/users/me')).body.code).toBe('rate_limited');
       expect((await otherUser.get('/users/me')).status).toBe(200);
@@ -89,6 +97,10 @@ describe('rate limits', () => {
     expect((await requestCode('127.0.0.2', 'second@example.com')).status).toBe(
       429,
     );
+    // The proxy appends the true address to whatever the client sent.
+    expect(
+      (await requestCode('127.0.0.4, 127.0.0.2', 'second@example.com')).status,
+    ).toBe(429);
     expect((await requestCode('127.0.0.3', 'third@example.com')).status).toBe(
       204,
     );
@@ -98,13 +110,15 @@ describe('rate limits', () => {
     const socket = await (await createTestUser(server)).connectSocket();
     for (
       let eventCount = 0;
-      eventCount < MAX_SOCKET_EVENTS_PER_MINUTE;
+      eventCount < MAX_SOCKET_EVENTS_PER_MINUTE - 1;
       eventCount++
     ) {
       socket.emit('unknown-event');
     }
 
-    expect((await socket.emitWithAck('leave', {})).error.code).toBe(
+    const request = { roomId: randomUUID() };
+    expect(await socket.emitWithAck('leave', request)).toEqual({});
+    expect((await socket.emitWithAck('leave', request)).error.code).toBe(
       'rate_limited',
     );
   });
