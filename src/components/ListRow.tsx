@@ -75,7 +75,7 @@ export function ListRow({
             </Text>
           )}
           {trailing}
-        </View>{' '}
+        </View>
         {hasChevron && (
           <Icon name="chevron-forward" size={20} color="controlBorder" />
         )}

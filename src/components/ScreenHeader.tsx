@@ -26,7 +26,6 @@ export function ScreenHeader({
   const titleLineCount = useIsLargeText() && onBack ? 2 : 1;
   return (
     <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
-      {' '}
       <View style={styles.header}>
         {onBack && (
           <IconButton

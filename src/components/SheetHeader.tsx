@@ -22,7 +22,6 @@ export function SheetHeader({
   const isLargeText = useIsLargeText();
   return (
     <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
-      {' '}
       <View style={styles.header}>
         <View style={styles.labels}>
           <Text
