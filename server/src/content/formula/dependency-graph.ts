@@ -16,7 +16,7 @@ import {
 const MAX_TREE_RANGE_COLUMN_COUNT = 32;
 
 export function addEdges(cell: Cell): void {
-  for (const getPrecedent of cell.formula?.precedents ?? []) {
+  cell.formula?.precedents.forEach(getPrecedent => {
     const precedent = getPrecedent(cell.rowIndex);
     if (isWide(precedent)) {
       const { wideRanges } = precedent.tab;
@@ -24,18 +24,27 @@ export function addEdges(cell: Cell): void {
     } else {
       visitCoveringNodes(precedent, cell, addEdge);
     }
-  }
+  });
 }
 
 export function removeEdges(cell: Cell): void {
-  for (const getPrecedent of cell.formula?.precedents ?? []) {
+  cell.formula?.precedents.forEach(getPrecedent => {
     const precedent = getPrecedent(cell.rowIndex);
     if (isWide(precedent)) {
       precedent.tab.wideRanges.delete(cell);
     } else {
       visitCoveringNodes(precedent, cell, removeEdge);
     }
-  }
+  });
+}
+
+/** False when no formula reads `cell` or any range of its column. */
+export function mayHaveDependents({ dependents, column }: Cell): boolean {
+  return (
+    dependents.length > 0 ||
+    column.blocks.size > 0 ||
+    column.tab.wideRanges.size > 0
+  );
 }
 
 /**
@@ -146,6 +155,10 @@ function visitCoveringNodes(
     columnIndex++
   ) {
     const column = tab.getColumn(columnIndex);
+    if (range.startRowIndex === range.endRowIndex) {
+      visit(column.getCell(range.startRowIndex), dependent);
+      continue;
+    }
     let startIndex = TREE_LEAF_COUNT + range.startRowIndex;
     let endIndex = TREE_LEAF_COUNT + range.endRowIndex + 1;
     while (startIndex < endIndex) {

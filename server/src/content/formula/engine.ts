@@ -11,7 +11,12 @@ import {
   Tab,
 } from './cell-store.ts';
 import { compileFormula, type CompilerOutput } from './compiler.ts';
-import { addEdges, removeEdges, sortDependents } from './dependency-graph.ts';
+import {
+  addEdges,
+  mayHaveDependents,
+  removeEdges,
+  sortDependents,
+} from './dependency-graph.ts';
 import { isFormula, parseConstant } from './input.ts';
 import { RangeMatrix } from './matrix.ts';
 import {
@@ -140,7 +145,9 @@ export class FormulaEngine {
     }
     column.setValue(cell, value);
     column.updateRowCount(address.rowIndex);
-    this.editedCells.push(cell);
+    if (formula || mayHaveDependents(cell)) {
+      this.editedCells.push(cell);
+    }
   }
 
   /** Reuses the column's latest formula when `text` is that formula filled into another row. */

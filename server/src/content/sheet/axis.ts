@@ -68,6 +68,11 @@ export class Axis {
 
   /** The indexes of the outermost lines that remain between two ids, in the order of the ids. */
   findSpan(firstId: string, secondId: string): [number, number] | null {
+    const firstIndex = this.findIndex(firstId);
+    const secondIndex = this.findIndex(secondId);
+    if (firstIndex !== null && secondIndex !== null) {
+      return [firstIndex, secondIndex];
+    }
     const firstKey = parseLineId(firstId);
     const secondKey = parseLineId(secondId);
     if (!firstKey || !secondKey) {
@@ -76,7 +81,7 @@ export class Axis {
     const isReversed = compareSortKeys(firstKey, secondKey) > 0;
     const startIndex = this.countLinesBefore(isReversed ? secondKey : firstKey);
     const endIndex =
-      this.findIndex(isReversed ? firstId : secondId) ??
+      (isReversed ? firstIndex : secondIndex) ??
       Math.min(
         this.lineCount,
         this.countLinesBefore(isReversed ? firstKey : secondKey),

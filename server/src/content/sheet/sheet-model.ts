@@ -171,16 +171,19 @@ export class SheetModel {
 
   /** Null when the key is malformed or its row, column or tab was deleted. */
   findCell(key: string): CellAddress | null {
-    const ids = key.split(':');
-    const axes = this.getStructure().axes.get(ids[0]);
-    if (!axes || ids.length !== 3) {
+    // Opening a sheet reads every key, and without a JIT `split` is slower than these slices.
+    const rowStart = key.indexOf(':') + 1;
+    const columnStart = key.indexOf(':', rowStart) + 1;
+    const tabId = key.slice(0, rowStart - 1);
+    const axes = this.getStructure().axes.get(tabId);
+    if (!axes || columnStart === 0) {
       return null;
     }
-    const rowIndex = axes.row.findIndex(ids[1]);
-    const columnIndex = axes.column.findIndex(ids[2]);
+    const rowIndex = axes.row.findIndex(key.slice(rowStart, columnStart - 1));
+    const columnIndex = axes.column.findIndex(key.slice(columnStart));
     return rowIndex === null || columnIndex === null
       ? null
-      : { tabId: ids[0], rowIndex, columnIndex };
+      : { tabId, rowIndex, columnIndex };
   }
 
   /** The keys that `map`, one of `cellMaps`, holds within `range`. */

@@ -59,12 +59,21 @@ export function decodeRaw(
   if (!isFormula(stored)) {
     return stored;
   }
-  const parts = stored.split(DELIMITER);
-  for (let index = 1; index < parts.length; index += 2) {
-    parts[index] =
-      decodeReference(model, tabId, parts[index]) ?? BROKEN_REFERENCE;
+  // Opening a sheet decodes every formula, and without a JIT `split` is slower than this scan.
+  let raw = '';
+  let copiedLength = 0;
+  for (;;) {
+    const start = stored.indexOf(DELIMITER, copiedLength);
+    const end = stored.indexOf(DELIMITER, start + 1);
+    if (start < 0 || end < 0) {
+      return raw + stored.slice(copiedLength);
+    }
+    raw +=
+      stored.slice(copiedLength, start) +
+      (decodeReference(model, tabId, stored.slice(start + 1, end)) ??
+        BROKEN_REFERENCE);
+    copiedLength = end + 1;
   }
-  return parts.join('');
 }
 
 function encodeCoordinates(
@@ -85,20 +94,21 @@ function decodeReference(
   ownTabId: string,
   encoded: string,
 ): string | null {
-  const fields = encoded.split('|');
-  const tabName = fields[0] === '' ? null : model.findTab(fields[0])?.name;
-  if (fields.length !== 3 || tabName === undefined) {
+  const rowStart = encoded.indexOf('|') + 1;
+  const columnStart = encoded.indexOf('|', rowStart) + 1;
+  const tabId = rowStart > 1 ? encoded.slice(0, rowStart - 1) : ownTabId;
+  const tabName = rowStart > 1 ? model.findTab(tabId)?.name : null;
+  if (columnStart === 0 || tabName === undefined) {
     return null;
   }
-  const tabId = fields[0] || ownTabId;
   const rows = decodeLabels(
     model.getAxis(tabId, 'row'),
-    fields[1],
+    encoded.slice(rowStart, columnStart - 1),
     formatRowLabel,
   );
   const columns = decodeLabels(
     model.getAxis(tabId, 'column'),
-    fields[2],
+    encoded.slice(columnStart),
     formatColumnLabel,
   );
   if (!rows || !columns || rows.length + columns.length === 0) {
