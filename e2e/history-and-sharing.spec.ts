@@ -1,6 +1,10 @@
+import { unwrapResponse } from '../src/api/unwrapResponse';
+import { listBlocks } from './support/documents';
 import { getDocumentText, typeAtEnd } from './support/editor';
 import { createItem, expect, test } from './support/fixtures';
-import { duplicateItem, editBlocks } from './support/history';
+import { duplicateItem, editBlocks, listVersions } from './support/history';
+import { clickButton } from './support/home';
+import { chooseImportFile, startImportForEveryone } from './support/imports';
 
 test('a restore reaches a member who is typing', async ({ team, openApp }) => {
   const source = await createItem(team.maya, team.workspaceId);
@@ -25,6 +29,47 @@ test('a restore reaches a member who is typing', async ({ team, openApp }) => {
   await mayaPage.getByRole('button', { name: 'Version history' }).click();
   await mayaPage.getByRole('button', { name: /Sam Okafor/ }).click();
   await expect(mayaPage.getByLabel('Added: Mistake')).toBeVisible();
+});
+
+test('opening an imported document changes nothing, also from a week-old cache', async ({
+  team,
+  openApp,
+}) => {
+  const { maya, sam, workspaceId } = team;
+  const mayaPage = await openApp(maya);
+  await clickButton(mayaPage, 'Import');
+  await chooseImportFile(
+    mayaPage,
+    'Rota.md',
+    '## Monday\n\n- [ ] Open at **nine**\n\n| Door |\n| --- |\n| Front |',
+  );
+  await startImportForEveryone(mayaPage);
+  await expect(mayaPage.getByRole('group', { name: '1 imported' })).toBeVisible(
+    { timeout: 30_000 },
+  );
+  const {
+    data: [{ id }],
+  } = await unwrapResponse(
+    maya.api.GET('/items', { params: { query: { workspaceId } } }),
+  );
+  const fetchItemState = () =>
+    Promise.all([
+      unwrapResponse(maya.api.GET('/items/{id}', { params: { path: { id } } })),
+      listBlocks(maya, id),
+      listVersions(maya, id),
+    ]);
+  const expectedState = await fetchItemState();
+  const samPage = await openApp(sam);
+
+  for (const dayCount of [0, 7]) {
+    await samPage.clock.setSystemTime(Date.now() + dayCount * 86_400_000);
+    await samPage.goto(`items/${id}`);
+    await expect(getDocumentText(samPage)).toContainText('Open at nine');
+    await expect(samPage.getByText('Saved', { exact: true })).toBeVisible();
+    await clickButton(samPage, 'Back');
+  }
+
+  expect(await fetchItemState()).toEqual(expectedState);
 });
 
 test('a guest link shows markup as text until it is revoked', async ({

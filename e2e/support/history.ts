@@ -17,6 +17,13 @@ export function duplicateItem({ api }: ApiSession, itemId: string) {
   );
 }
 
+export async function listVersions({ api }: ApiSession, itemId: string) {
+  const { data } = await unwrapResponse(
+    api.GET('/items/{id}/versions', { params: { path: { id: itemId } } }),
+  );
+  return data;
+}
+
 export async function createGuestLink({ api }: ApiSession, itemId: string) {
   const { url } = await unwrapResponse(
     api.PUT('/items/{id}/guest-link', { params: { path: { id: itemId } } }),

@@ -29,6 +29,13 @@ export function formatDay(timestamp: string): string {
   return time.format(time.isSame(now, 'year') ? 'MMM D' : 'MMM D, YYYY');
 }
 
+/** As `formatDay`, with "today" and "yesterday" in lower case. */
+export function formatDayInSentence(timestamp: string): string {
+  return formatDay(timestamp).replace(/^(Today|Yesterday)/, day =>
+    day.toLowerCase(),
+  );
+}
+
 export function formatClockTime(timestamp: string): string {
   return dayjs(timestamp).format('H:mm');
 }

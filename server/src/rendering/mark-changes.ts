@@ -1,20 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { splitWords } from '../content/document/align.ts';
-import { type DiffEntry, diffSequences } from '../content/diff-sequences.ts';
+import { diffSequences } from '../content/diff-sequences.ts';
 import type {
   RenderedBlock,
   RenderedSpan,
   RenderedTableCell,
 } from '../content/document/rendered-blocks.ts';
+import { getDiffSides } from './diff-sides.ts';
+import { markSpans } from './mark-spans.ts';
 import type { ChangeCounts } from './rendering.schemas.ts';
 
-/** Such as $9,600.50 or 9:30, which is unreadable when its digit groups are marked one by one. */
-const FIGURE = /(?<![\p{L}\d])(\p{Sc}?\d+(?:[.,:]\d+)*)/u;
-
-type Change = NonNullable<RenderedSpan['change']>;
 type TableRow = RenderedTableCell[];
 
-/** Returns `blocks` with their insertions marked, and with what they lack of `previousBlocks` put back as deletions. */
+/** Returns `blocks` with their insertions and changes of formatting marked, and with what they lack of `previousBlocks` put back as deletions. */
 export function markChanges(
   previousBlocks: RenderedBlock[],
   blocks: RenderedBlock[],
@@ -24,20 +21,54 @@ export function markChanges(
     blocks,
     block => `${block.type}:${block.id}`,
   ).flatMap((entry): RenderedBlock[] => {
-    const [previous, next] = getSides(entry);
+    const [previous, next] = getDiffSides(entry);
     const block = entry.change === 'deleted' ? entry.previous : entry.next;
-    const change = entry.change === 'unchanged' ? undefined : entry.change;
+    const modification = previous && next && getModification(previous, next);
     if (block.type === 'text') {
       const spans = markSpans(listSpans(previous), listSpans(next));
-      return change === 'deleted' && spans.length === 0
+      return entry.change === 'deleted' && spans.length === 0
         ? []
-        : [{ ...block, spans }];
+        : [{ ...block, spans, change: modification }];
     }
     if (block.type === 'table' && block.sheetTitle === undefined) {
-      return [{ ...block, rows: markRows(listRows(previous), listRows(next)) }];
+      const rows = markRows(listRows(previous), listRows(next));
+      return [{ ...block, rows, change: modification }];
     }
-    return [{ ...block, change }];
+    return [
+      {
+        ...block,
+        change: entry.change === 'unchanged' ? modification : entry.change,
+      },
+    ];
   });
+}
+
+/** How a block that both versions have differs, apart from its text. */
+function getModification(
+  previous: RenderedBlock,
+  next: RenderedBlock,
+): RenderedBlock['change'] {
+  if (
+    previous.marker?.type === 'checkbox' &&
+    next.marker?.type === 'checkbox' &&
+    previous.marker.isChecked !== next.marker.isChecked
+  ) {
+    return next.marker.isChecked ? 'checked' : 'unchecked';
+  }
+  return isDeepStrictEqual(getFormat(previous), getFormat(next))
+    ? undefined
+    : 'formatted';
+}
+
+/** Without the number of a list item, which an insertion above it changes. */
+function getFormat(block: RenderedBlock) {
+  const { listDepth, isQuoted, marker } = block;
+  return [
+    block.type === 'text' && block.style,
+    listDepth,
+    isQuoted,
+    marker?.type,
+  ];
 }
 
 /** Counts each marked block and each run of marked spans once. */
@@ -56,19 +87,13 @@ export function countChanges(blocks: RenderedBlock[]): ChangeCounts {
         .filter((change, index) => change !== spans[index - 1]?.change),
     ),
   ];
+  const countMatches = (...kinds: RenderedBlock['change'][]) =>
+    changes.filter(change => kinds.includes(change)).length;
   return {
-    insertionCount: changes.filter(change => change === 'inserted').length,
-    deletionCount: changes.filter(change => change === 'deleted').length,
+    insertionCount: countMatches('inserted'),
+    deletionCount: countMatches('deleted'),
+    modificationCount: countMatches('formatted', 'checked', 'unchecked'),
   };
-}
-
-function getSides<Value>(
-  entry: DiffEntry<Value>,
-): [previous: Value | undefined, next: Value | undefined] {
-  return [
-    entry.change === 'inserted' ? undefined : entry.previous,
-    entry.change === 'deleted' ? undefined : entry.next,
-  ];
 }
 
 function listSpans(block: RenderedBlock | undefined): RenderedSpan[] {
@@ -87,85 +112,13 @@ function markRows(previousRows: TableRow[], rows: TableRow[]): TableRow[] {
   const getRowKey = (row: TableRow) =>
     (row.find(({ id }) => previousIds.has(id) && nextIds.has(id)) ?? row[0]).id;
   return diffSequences(previousRows, rows, getRowKey).map(rowEntry => {
-    const [previousRow = [], row = []] = getSides(rowEntry);
+    const [previousRow = [], row = []] = getDiffSides(rowEntry);
     return diffSequences(previousRow, row, cell => cell.id).map(entry => {
-      const [previous, next] = getSides(entry);
+      const [previous, next] = getDiffSides(entry);
       return {
         ...(entry.change === 'deleted' ? entry.previous : entry.next),
         spans: markSpans(previous?.spans ?? [], next?.spans ?? []),
       };
     });
   });
-}
-
-function markSpans(
-  previousSpans: RenderedSpan[],
-  spans: RenderedSpan[],
-): RenderedSpan[] {
-  if (isDeepStrictEqual(previousSpans, spans)) {
-    return spans;
-  }
-  const entries = diffSequences(
-    splitSpans(previousSpans),
-    splitSpans(spans),
-    word => word.text,
-  );
-  const isChanged = (index: number) =>
-    index in entries && entries[index].change !== 'unchanged';
-  const groups: MarkedWord[][] = [];
-  let deletedWords: MarkedWord[] = [];
-  let insertedWords: MarkedWord[] = [];
-  for (const [index, entry] of entries.entries()) {
-    const [previous, next] = getSides(entry);
-    // A space between two changed words joins them, so that a rewritten phrase reads as one change.
-    const isJoiningSpace =
-      next?.text === ' ' && isChanged(index - 1) && isChanged(index + 1);
-    if (entry.change === 'unchanged' && !isJoiningSpace) {
-      groups.push(deletedWords, insertedWords, [entry.next]);
-      [deletedWords, insertedWords] = [[], []];
-      continue;
-    }
-    if (previous) {
-      deletedWords.push({ ...previous, change: 'deleted' });
-    }
-    if (next) {
-      insertedWords.push({ ...next, change: 'inserted' });
-    }
-  }
-  return joinWords([...groups, deletedWords, insertedWords].flat());
-}
-
-interface MarkedWord {
-  text: string;
-  span: RenderedSpan;
-  change?: Change;
-}
-
-function splitSpans(spans: RenderedSpan[]): MarkedWord[] {
-  return spans.flatMap(span =>
-    (span.isMention ? [span.text] : splitWordsAndFigures(span.text)).map(
-      text => ({
-        text,
-        span,
-      }),
-    ),
-  );
-}
-
-function splitWordsAndFigures(text: string): string[] {
-  return text
-    .split(FIGURE)
-    .flatMap((part, index) => (index % 2 === 1 ? [part] : splitWords(part)));
-}
-
-function joinWords(words: MarkedWord[]): RenderedSpan[] {
-  const spans: RenderedSpan[] = [];
-  for (const [index, { text, span, change }] of words.entries()) {
-    if (words[index - 1]?.span === span && words[index - 1].change === change) {
-      spans[spans.length - 1].text += text;
-    } else {
-      spans.push({ ...span, text, change });
-    }
-  }
-  return spans;
 }

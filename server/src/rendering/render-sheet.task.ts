@@ -30,14 +30,19 @@ export function renderSheet({
 }: RenderedStates): Rendering {
   const sheet = calculateSheet(state);
   const cells = readFilledCells(sheet);
-  const counts = { insertionCount: 0, deletionCount: 0 };
+  const counts = { insertionCount: 0, deletionCount: 0, modificationCount: 0 };
   if (previousState) {
     const previousCells = readFilledCells(calculateSheet(previousState));
     for (const key of new Set([...cells.keys(), ...previousCells.keys()])) {
-      const previousText = previousCells.get(key)?.text ?? '';
-      const text = cells.get(key)?.text ?? '';
+      const [previousCell, cell] = [previousCells.get(key), cells.get(key)];
+      const previousText = previousCell?.text ?? '';
+      const text = cell?.text ?? '';
       const address = sheet.model.findCell(key);
       if (text === previousText) {
+        if (cell && cell.bold !== previousCell?.bold) {
+          cell.isFormatChanged = true;
+          counts.modificationCount += 1;
+        }
         continue;
       }
       counts.insertionCount += text ? 1 : 0;
@@ -45,8 +50,8 @@ export function renderSheet({
       if (address) {
         cells.set(key, {
           align: 'left',
-          ...previousCells.get(key),
-          ...cells.get(key),
+          ...previousCell,
+          ...cell,
           ...address,
           text,
           previousText,

@@ -46,5 +46,6 @@ export function markSlideChanges(
     content: { type: 'deck', slides },
     insertionCount: slides.filter(({ change }) => change === 'inserted').length,
     deletionCount: slides.filter(({ change }) => change === 'deleted').length,
+    modificationCount: 0,
   };
 }

@@ -18,6 +18,9 @@ const sheetCellSchema = z
       .string()
       .optional()
       .describe('Set for a cell that changed since the previous version.'),
+    isFormatChanged: flagSchema.describe(
+      'Set for a cell whose text is the same as in the previous version and whose format is not.',
+    ),
   })
   .meta({ id: 'RenderedSheetCell' });
 
@@ -79,6 +82,8 @@ export type RenderedContent = z.input<typeof renderedContentSchema>;
 export interface ChangeCounts {
   insertionCount: number;
   deletionCount: number;
+  /** Changes of formatting and of checkboxes. */
+  modificationCount: number;
 }
 
 export interface Rendering extends ChangeCounts {

@@ -41,6 +41,9 @@ export const versionPreviewSchema = z
       .describe('`createdAt` of the version since which changes are marked.'),
     insertionCount: z.number(),
     deletionCount: z.number(),
+    modificationCount: z
+      .number()
+      .describe('Changes of formatting and of checkboxes.'),
     agentRun: z
       .object({ editCount: z.number(), undoneAt: timestampSchema.nullable() })
       .optional()

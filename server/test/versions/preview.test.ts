@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getDocumentBody } from '../../src/content/document/body.ts';
-import { setCells } from '../../src/content/sheet/cell-edits.ts';
+import { createRange } from '../../src/content/formula/address.ts';
+import { formatRange, setCells } from '../../src/content/sheet/cell-edits.ts';
 import { insertLines } from '../../src/content/sheet/line-edits.ts';
 import {
   FIRST_TAB_ID,
@@ -41,7 +42,7 @@ async function previewReplacement(markdown, replacement) {
 }
 
 function formatSpans({ spans }) {
-  const brackets = { inserted: '[+$&]', deleted: '[-$&]' };
+  const brackets = { inserted: '[+$&]', deleted: '[-$&]', formatted: '[~$&]' };
   return spans
     .map(({ text, change }) =>
       change ? text.replace(/.+/, brackets[change]) : text,
@@ -82,6 +83,53 @@ describe('the preview of a document version', () => {
     expect(preview.content.blocks.map(formatSpans)).toEqual([
       'Ship from [-Pier Nine][+the warehouse] on Monday',
     ]);
+  });
+
+  it.each([
+    ['Ship on Monday morning', 'Ship on **Monday morning**'],
+    ['Ship on *Monday morning*', 'Ship on Monday morning'],
+    [
+      'Ship on [Monday morning](https://example.com/a)',
+      'Ship on [Monday morning](https://example.com/b)',
+    ],
+  ])(
+    'marks the reformatted words when %s becomes %s',
+    async (markdown, replacement) => {
+      const preview = await previewReplacement(markdown, replacement);
+
+      expect(preview.content.blocks.map(formatSpans)).toEqual([
+        'Ship on [~Monday morning]',
+      ]);
+      expect(preview).toMatchObject({
+        insertionCount: 0,
+        deletionCount: 0,
+        modificationCount: 1,
+      });
+    },
+  );
+
+  it.each([
+    ['- [ ] Book trucks', '- [x] Book trucks', 'checked'],
+    ['- [x] Book trucks', '- [ ] Book trucks', 'unchecked'],
+    ['## Book trucks', '### Book trucks', 'formatted'],
+    ['Book trucks', '## Book trucks', 'formatted'],
+  ])(
+    'marks the block when %s becomes %s',
+    async (markdown, replacement, change) => {
+      const preview = await previewReplacement(markdown, replacement);
+
+      expect(preview.content.blocks).toMatchObject([{ change }]);
+      expect(preview.modificationCount).toBe(1);
+    },
+  );
+
+  it('does not mark list items that were only renumbered', async () => {
+    const preview = await previewReplacement(
+      '1. Freight',
+      '1. Racking\n2. Freight',
+    );
+
+    expect(preview).toMatchObject({ insertionCount: 1, modificationCount: 0 });
   });
 
   it('marks changed cells and new rows of a table', async () => {
@@ -162,5 +210,25 @@ describe('the preview of a sheet version', () => {
         ],
       },
     ]);
+  });
+
+  it('marks a cell that was only made bold', async () => {
+    const context = await createOpenItem(server, { type: 'sheet' });
+    const model = getSheetModel(context.doc);
+    const position = { rowIndex: 0, columnIndex: 0 };
+    await context.editDoc(() =>
+      setCells(model, FIRST_TAB_ID, [{ ...position, raw: 'Total' }]),
+    );
+    await saveVersion(server, context.owner, context.item);
+    await context.editDoc(() =>
+      formatRange(model, FIRST_TAB_ID, createRange(position), { isBold: true }),
+    );
+
+    const preview = await previewLatestVersion(context);
+
+    expect(preview.content.tabs[0].rows[0].cells).toMatchObject([
+      { text: 'Total', isFormatChanged: true },
+    ]);
+    expect(preview.modificationCount).toBe(1);
   });
 });

@@ -70,10 +70,11 @@ describe('automatic versions', () => {
       ]);
   });
 
-  it('saves no version when a member only opens the item and resends its state', async () => {
+  it('changes nothing when a member only opens the item and resends its state', async () => {
     const { owner, member, item, editDoc } = await createOpenItem(server);
     await editDoc(doc => appendParagraph(doc, 'One'));
-    await saveVersion(server, owner, item);
+    const version = await saveVersion(server, owner, item);
+    const { body: expectedItem } = await owner.get(`/items/${item.id}`);
 
     const socket = await member.connectSocket();
     await sendUpdate(
@@ -83,7 +84,9 @@ describe('automatic versions', () => {
     );
     await saveVersion(server, owner, item);
 
-    expect(await listVersions(owner, item)).toHaveLength(1);
+    expect(await listVersions(owner, item)).toEqual([version]);
+    expect((await owner.get(`/items/${item.id}`)).body).toEqual(expectedItem);
+    expect(listBlockTexts(await fetchDoc(socket, item.id))).toEqual(['One']);
   });
 
   it('saves the initial content of a duplicate', async () => {

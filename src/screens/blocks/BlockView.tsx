@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -11,6 +10,7 @@ import { useStyles } from '../../theme/ThemeProvider';
 import { fonts, typography } from '../../theme/typography';
 import type { RenderedImage } from './BlockImage';
 import { BlockTable } from './BlockTable';
+import { ChangeBadge } from './ChangeBadge';
 import { Spans } from './Spans';
 
 const MARKER_WIDTH = 36;
@@ -45,11 +45,7 @@ export function BlockView({ block, renderImage }: BlockViewProps) {
       <View style={styles.content}>
         {change && (
           <View style={styles.changeBadge}>
-            {change === 'inserted' ? (
-              <Badge icon="add" tone="spreadsheet" label="Added" />
-            ) : (
-              <Badge icon="remove" tone="error" label="Removed" />
-            )}
+            <ChangeBadge change={change} />
           </View>
         )}
         <BlockContent block={block} renderImage={renderImage} />

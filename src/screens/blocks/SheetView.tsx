@@ -20,7 +20,9 @@ type Tab = Schemas['RenderedTab'];
 type Cell = Schemas['RenderedSheetCell'];
 
 function hasChanges(row: Tab['rows'][number]): boolean {
-  return row.cells.some(cell => cell.previousText !== undefined);
+  return row.cells.some(
+    cell => cell.previousText !== undefined || cell.isFormatChanged,
+  );
 }
 
 /** The filled rows and columns of a sheet, read-only. It opens at the first changed cell's row. */
@@ -154,9 +156,10 @@ function listCellSpans({
   text,
   bold,
   previousText,
+  isFormatChanged,
 }: Cell): Schemas['RenderedSpan'][] {
   if (previousText === undefined) {
-    return [{ text, bold }];
+    return [{ text, bold, change: isFormatChanged ? 'formatted' : undefined }];
   }
   const spans: Schemas['RenderedSpan'][] = [
     { text: previousText, change: 'deleted' },

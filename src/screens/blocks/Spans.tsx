@@ -5,6 +5,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
+import { CHANGE_APPEARANCES } from './ChangeBadge';
 
 /** Styled runs of text, for use inside a Text, whose size and colour they inherit. */
 export function Spans({ spans }: { spans: Schemas['RenderedSpan'][] }) {
@@ -15,9 +16,7 @@ export function Spans({ spans }: { spans: Schemas['RenderedSpan'][] }) {
       {change === 'inserted' && spans[index - 1]?.change === 'deleted' && ' '}
       <NativeText
         role={href ? 'link' : undefined}
-        aria-label={
-          change && `${change === 'inserted' ? 'Added' : 'Removed'}: ${text}`
-        }
+        aria-label={change && `${CHANGE_APPEARANCES[change].label}: ${text}`}
         onPress={href ? () => openLink(href) : undefined}
         style={[
           marks.bold && styles.bold,
@@ -60,6 +59,8 @@ function createStyles({ colors }: Theme) {
       backgroundColor: colors.spreadsheetFill,
       textDecorationLine: 'underline',
     },
+    // No text decoration, which would hide the one that may be the change.
+    formatted: { color: colors.warning, backgroundColor: colors.warningFill },
     deleted: {
       color: colors.error,
       backgroundColor: colors.errorFill,

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
 import type { RenderedImage } from '../blocks/BlockImage';
+import { ChangeBadge } from '../blocks/ChangeBadge';
 import { SlideView } from './slide/SlideView';
 
 interface ReadOnlySlideListProps {
@@ -41,14 +41,10 @@ export function ReadOnlySlideList({
             renderImage={({ image }) => renderImage(image)}
           />
           <View style={styles.caption}>
-            {slide.change === 'deleted' ? (
-              <Badge icon="remove" tone="error" label="Removed" />
-            ) : (
+            {slide.change !== 'deleted' && (
               <Text variant="label">{remainingSlides.indexOf(slide) + 1}</Text>
             )}
-            {slide.change === 'inserted' && (
-              <Badge icon="add" tone="spreadsheet" label="Added" />
-            )}
+            {slide.change && <ChangeBadge change={slide.change} />}
           </View>
         </View>
       )}

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MenuButton } from '../../components/MenuButton';
 import { Text } from '../../components/Text';
-import { formatDay } from '../../formatting/formatTime';
+import { formatDayInSentence } from '../../formatting/formatTime';
 import { gutters, MAX_CONTENT_WIDTH } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
@@ -35,7 +35,7 @@ interface SlideRowProps {
 function describeSources(views: LinkView[]): string {
   const savedAt = views.find(view => view.status === 'removed')?.savedAt;
   if (savedAt) {
-    return `Showing the last copy, from ${formatDay(savedAt).replace(/^(Today|Yesterday)/, day => day.toLowerCase())}`;
+    return `Showing the last copy, from ${formatDayInSentence(savedAt)}`;
   }
   // The body's source says more than the title's.
   return [

@@ -3,51 +3,48 @@ import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../formatting/formatCount';
-import { formatVersionTime } from './describeVersion';
+import {
+  formatClockTime,
+  formatDayInSentence,
+} from '../../formatting/formatTime';
+import { CHANGE_APPEARANCES } from '../blocks/ChangeBadge';
 
-export function ChangeSummary({
-  preview,
-}: {
-  preview: Schemas['VersionPreview'];
-}) {
-  const { insertionCount, deletionCount } = preview;
+type Preview = Schemas['VersionPreview'];
+
+export function ChangeSummary({ preview }: { preview: Preview }) {
+  const totals = [
+    { change: 'inserted', count: preview.insertionCount, verb: 'added' },
+    { change: 'deleted', count: preview.deletionCount, verb: 'removed' },
+    { change: 'formatted', count: preview.modificationCount, verb: 'changed' },
+  ] as const;
+  const visibleTotals = totals.filter(({ count }) => count > 0);
   return (
     <View style={styles.row}>
-      {insertionCount > 0 && (
+      {visibleTotals.map(({ change, count, verb }) => (
         <Badge
-          icon="add"
-          tone="spreadsheet"
-          label={`${insertionCount} added`}
+          key={change}
+          {...CHANGE_APPEARANCES[change]}
+          label={`${count} ${verb}`}
         />
-      )}
-      {deletionCount > 0 && (
-        <Badge icon="remove" tone="error" label={`${deletionCount} removed`} />
-      )}
+      ))}
       <Text variant="caption" color="textMetadata">
-        {describeChanges(preview)}
+        {describePeriod(preview, visibleTotals.length > 0)}
       </Text>
     </View>
   );
 }
 
-function describeChanges({
-  insertionCount,
-  deletionCount,
-  previousCreatedAt,
-  agentRun,
-}: Schemas['VersionPreview']): string {
-  const hasTextChanges = insertionCount + deletionCount > 0;
+function describePeriod(
+  { previousCreatedAt, agentRun }: Preview,
+  hasChanges: boolean,
+): string {
+  const prefix = hasChanges ? '' : 'No visible changes ';
   if (agentRun) {
-    return `${hasTextChanges ? 'in' : 'No text changes in'} ${formatCount(agentRun.editCount, 'edit')}`;
+    return `${prefix}in ${formatCount(agentRun.editCount, 'edit')}`;
   }
-  if (!previousCreatedAt) {
-    return 'The first version';
-  }
-  const time = formatVersionTime(previousCreatedAt).replace(
-    /^(Today|Yesterday)/,
-    day => day.toLowerCase(),
-  );
-  return `${hasTextChanges ? 'since' : 'No text changes since'} ${time}`;
+  return previousCreatedAt
+    ? `${prefix}since ${formatDayInSentence(previousCreatedAt)}, ${formatClockTime(previousCreatedAt)}`
+    : 'The first version';
 }
 
 const styles = StyleSheet.create({

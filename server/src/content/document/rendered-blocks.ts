@@ -4,6 +4,14 @@ export const changeSchema = z
   .enum(['inserted', 'deleted'])
   .optional()
   .describe('Set only in the preview of a version.');
+const spanChangeSchema = z
+  .enum(['inserted', 'deleted', 'formatted'])
+  .optional()
+  .describe('Set only in the preview of a version.');
+const blockChangeSchema = z
+  .enum(['inserted', 'deleted', 'formatted', 'checked', 'unchecked'])
+  .optional()
+  .describe('Set only in the preview of a version.');
 export const alignSchema = z.enum(['left', 'center', 'right']);
 export const flagSchema = z.boolean().optional();
 
@@ -17,7 +25,7 @@ const spanSchema = z
     code: flagSchema,
     href: z.string().optional(),
     isMention: flagSchema,
-    change: changeSchema,
+    change: spanChangeSchema,
   })
   .meta({ id: 'RenderedSpan' });
 
@@ -43,7 +51,7 @@ const blockLayoutSchema = z.object({
   listDepth: z.number(),
   isQuoted: z.boolean(),
   marker: markerSchema.optional(),
-  change: changeSchema,
+  change: blockChangeSchema,
 });
 
 export const blockSchema = z
