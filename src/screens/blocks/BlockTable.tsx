@@ -7,6 +7,7 @@ import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
 import { Spans } from './Spans';
+import { useTextScale } from './useTextScale';
 
 const MIN_COLUMN_WIDTH = 112;
 
@@ -19,6 +20,7 @@ export function BlockTable({ rows, sheetTitle }: BlockTableProps) {
   const styles = useStyles(createStyles);
   const width =
     MIN_COLUMN_WIDTH *
+    useTextScale() *
     rows.reduce((count, row) => Math.max(count, row.length), 0);
   const isNumberColumn = (columnIndex: number) =>
     sheetTitle !== undefined && rows[1]?.[columnIndex]?.align === 'right';

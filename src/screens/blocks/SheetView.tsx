@@ -2,14 +2,15 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatColumnName } from '#content/formula/address';
 import type { Schemas } from '../../api/types';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { RecyclingList } from '../../lists/RecyclingList';
-import { gutters, TAP_TARGET_SIZE } from '../../theme/layout';
+import { TAP_TARGET_SIZE } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { Spans } from './Spans';
+import { TabButtons } from './TabButtons';
+import { useTextScale } from './useTextScale';
 
 const COLUMN_WIDTH = 112;
 const ROW_HEADER_WIDTH = 52;
@@ -27,30 +28,13 @@ function hasChanges(row: Tab['rows'][number]): boolean {
 
 /** The filled rows and columns of a sheet, read-only. It opens at the first changed cell's row. */
 export function SheetView({ tabs }: { tabs: Tab[] }) {
-  const styles = useStyles(createStyles);
   const [tabId, setTabId] = useState(
     () => tabs.find(({ rows }) => rows.some(hasChanges))?.id,
   );
   const tab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
   return (
     <>
-      {tabs.length > 1 && (
-        <ScrollView
-          horizontal
-          style={styles.tabList}
-          contentContainerStyle={styles.tabListContent}
-        >
-          {tabs.map(({ id, name }) => (
-            <Button
-              key={id}
-              label={name}
-              isSmall
-              variant={id === tab.id ? 'primary' : 'tonal'}
-              onPress={() => setTabId(id)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <TabButtons tabs={tabs} selectedTabId={tab.id} onSelect={setTabId} />
       {tab.rows.length > 0 ? (
         <TabGrid key={tab.id} tab={tab} />
       ) : (
@@ -67,6 +51,14 @@ export function SheetView({ tabs }: { tabs: Tab[] }) {
 
 function TabGrid({ tab: { rows } }: { tab: Tab }) {
   const styles = useStyles(createStyles);
+  const textScale = useTextScale();
+  const rowHeaderStyle = [
+    styles.cell,
+    styles.header,
+    styles.rowHeader,
+    { width: ROW_HEADER_WIDTH * textScale },
+  ];
+  const cellStyle = [styles.cell, { width: COLUMN_WIDTH * textScale }];
   const columnIndexes = useMemo(
     () =>
       [
@@ -81,16 +73,18 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
       <View
         role="table"
         style={{
-          width: ROW_HEADER_WIDTH + columnIndexes.length * COLUMN_WIDTH,
+          width:
+            (ROW_HEADER_WIDTH + columnIndexes.length * COLUMN_WIDTH) *
+            textScale,
         }}
       >
         <View role="row" style={styles.row}>
-          <View style={[styles.cell, styles.header, styles.rowHeader]} />
+          <View style={rowHeaderStyle} />
           {columnIndexes.map(columnIndex => (
             <View
               key={columnIndex}
               role="columnheader"
-              style={[styles.cell, styles.header]}
+              style={[cellStyle, styles.header]}
             >
               <Text variant="caption" color="textMetadata" isCentered>
                 {formatColumnName(columnIndex)}
@@ -112,19 +106,15 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
             );
             return (
               <View role="row" style={styles.row}>
-                <View
-                  role="rowheader"
-                  style={[styles.cell, styles.header, styles.rowHeader]}
-                >
+                <View role="rowheader" style={rowHeaderStyle}>
                   <Text variant="caption" color="textMetadata" isCentered>
                     {rowIndex + 1}
                   </Text>
                 </View>
                 {columnIndexes.map(columnIndex => (
-                  <SheetCell
-                    key={columnIndex}
-                    cell={cellsByColumn.get(columnIndex)}
-                  />
+                  <View key={columnIndex} role="cell" style={cellStyle}>
+                    <CellText cell={cellsByColumn.get(columnIndex)} />
+                  </View>
                 ))}
               </View>
             );
@@ -135,20 +125,18 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
   );
 }
 
-function SheetCell({ cell }: { cell: Cell | undefined }) {
+function CellText({ cell }: { cell: Cell | undefined }) {
   const styles = useStyles(createStyles);
   return (
-    <View role="cell" style={styles.cell}>
-      {cell && (
-        <Text
-          variant="secondary"
-          selectable
-          style={[styles.cellText, { textAlign: cell.align }]}
-        >
-          <Spans spans={listCellSpans(cell)} />
-        </Text>
-      )}
-    </View>
+    cell && (
+      <Text
+        variant="secondary"
+        selectable
+        style={[styles.cellText, { textAlign: cell.align }]}
+      >
+        <Spans spans={listCellSpans(cell)} />
+      </Text>
+    )
   );
 }
 
@@ -170,16 +158,9 @@ function listCellSpans({
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    tabList: { flexGrow: 0, flexShrink: 0 },
-    tabListContent: {
-      paddingHorizontal: gutters.document,
-      paddingBottom: 12,
-      gap: 8,
-    },
     grid: { flex: 1, borderTopWidth: 1, borderTopColor: colors.separator },
     row: { flexDirection: 'row' },
     cell: {
-      width: COLUMN_WIDTH,
       minHeight: TAP_TARGET_SIZE,
       paddingHorizontal: 10,
       paddingVertical: 6,
@@ -190,6 +171,6 @@ function createStyles({ colors }: Theme) {
     },
     cellText: { fontVariant: ['tabular-nums'] },
     header: { backgroundColor: colors.controlFill },
-    rowHeader: { width: ROW_HEADER_WIDTH, paddingHorizontal: 0 },
+    rowHeader: { paddingHorizontal: 0 },
   });
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { decodeMentions } from '#content/mentions';
 import type { CommentThread } from '../../api/comments';
 import { getShortName, useParticipants } from '../../api/participants';
@@ -39,19 +39,14 @@ export function ThreadList({
 }: ThreadListProps) {
   if (threads.length === 0) {
     return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.empty}
-      >
-        <EmptyState
-          title="No comments yet"
-          message={
-            isDrafting
-              ? 'Ask a question, or type @ to bring someone in.'
-              : EMPTY_MESSAGES[item.type]
-          }
-        />
-      </ScrollView>
+      <EmptyState
+        title="No comments yet"
+        message={
+          isDrafting
+            ? 'Ask a question, or type @ to bring someone in.'
+            : EMPTY_MESSAGES[item.type]
+        }
+      />
     );
   }
   const resolvedThreads = threads.filter(thread => thread.resolved);
@@ -107,7 +102,6 @@ function ThreadPreview({ thread: { comments } }: { thread: CommentThread }) {
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
   content: { paddingHorizontal: gutters.list },
   cardMargin: { paddingBottom: 10 },
   card: { padding: 14, gap: 10 },

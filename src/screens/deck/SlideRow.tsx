@@ -60,6 +60,7 @@ export function SlideRow({
     <View role="group" aria-label={`Slide ${slide.number}`} style={styles.row}>
       <Pressable
         accessibilityHint="Selects this slide"
+        accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
         style={({ pressed }) => pressed && styles.pressed}
       >

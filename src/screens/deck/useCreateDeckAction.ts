@@ -3,7 +3,7 @@ import * as Y from 'yjs';
 import { groupSourcesByHeading } from '#content/deck/linkable-blocks';
 import { insertSlides } from '#content/deck/slide-edits';
 import { readBlocks } from '#content/document/blocks';
-import { useCreateItem } from '../../api/items';
+import { useCreateItem } from '../../api/itemMutations';
 import type { Item } from '../../api/types';
 import type { MenuAction } from '../../components/ContextMenu';
 import { showToast } from '../../components/Toast';
@@ -25,10 +25,8 @@ export function useCreateDeckAction({
     if (replica.loadStatus.getValue() !== 'ready') {
       await replica.synchronize();
     }
-    const blocks =
-      replica.loadStatus.getValue() === 'ready'
-        ? readBlocks(replica.doc)
-        : undefined;
+    const isReady = replica.loadStatus.getValue() === 'ready';
+    const blocks = isReady ? readBlocks(replica.doc) : undefined;
     syncClient.releaseReplica(documentId);
     return blocks;
   }

@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { LiveSlide } from './live/useDeck';
 
 /** The selected slide. A link's anchor and the open thread's slide are selected and scrolled into view. */
@@ -10,6 +11,7 @@ export function useSlideSelection(
   threadSlideId: string | null | undefined,
 ) {
   const navigation = useNavigation();
+  const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<LiveSlide>>(null);
   const [selectedSlideId, setSelectedSlideId] = useState<string>();
   const [isScrollPending, setIsScrollPending] = useState(false);
@@ -40,16 +42,16 @@ export function useSlideSelection(
     if (isScrollPending && isListLoaded && selectedIndex >= 0) {
       // `scrollToIndex` stops before the footer, which would leave the last slide's buttons under the toolbar.
       if (isLastSelected) {
-        listRef.current?.scrollToEnd({ animated: true });
+        listRef.current?.scrollToEnd({ animated });
       } else {
         listRef.current?.scrollToIndex({
           index: selectedIndex,
-          animated: true,
+          animated,
         });
       }
       setIsScrollPending(false);
     }
-  }, [isScrollPending, isListLoaded, isLastSelected, selectedIndex]);
+  }, [animated, isScrollPending, isListLoaded, isLastSelected, selectedIndex]);
 
   return {
     listProps: { ref: listRef, onLoad: () => setIsListLoaded(true) },

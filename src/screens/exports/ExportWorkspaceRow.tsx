@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { createWorkspaceExport, useSaveExport } from '../../api/exports';
 import type { Workspace } from '../../api/types';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 import { useHasUnsyncedWork } from '../../session/unsyncedHooks';
 import { type ExportOption, ExportOptions } from './ExportOptions';
 
@@ -44,11 +42,12 @@ function ExportWorkspaceSheet({
     request: createWorkspaceExport(workspace),
   };
   return (
-    <BottomSheet title="Export" subtitle={workspace.name} onClose={onClose}>
-      <Text color="textMetadata" style={styles.description}>
-        A copy of everything you can open, with comments and chats. Your private
-        items and direct messages are in it too.
-      </Text>
+    <BottomSheet
+      title="Export"
+      subtitle={workspace.name}
+      message="A copy of everything you can open, with comments and chats. Your private items and direct messages are in it too."
+      onClose={onClose}
+    >
       <ExportOptions
         options={[option]}
         saveExport={saveExport}
@@ -58,7 +57,3 @@ function ExportWorkspaceSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { paddingHorizontal: 4, paddingBottom: 4 },
-});

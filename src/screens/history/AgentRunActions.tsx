@@ -1,6 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { describeError, NetworkError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { useUndoAgentRun } from '../../api/versions';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -11,6 +9,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { formatCount } from '../../formatting/formatCount';
 import { RestoreButton } from './RestoreButton';
+import { showEditError } from './showEditError';
 
 const MAX_LISTED_CONFLICT_COUNT = 5;
 
@@ -43,12 +42,7 @@ export function AgentRunActions({
           openItem();
         }
       },
-      onError: error =>
-        showToast(
-          error instanceof NetworkError
-            ? describeError(error)
-            : 'Couldn’t undo. Nothing was changed.',
-        ),
+      onError: error => showEditError(error, 'undo'),
     });
   }
 
@@ -100,13 +94,13 @@ function ConflictSheet({
   return (
     <BottomSheet
       title={isChanged ? 'Partly undone' : 'Nothing was undone'}
+      message={
+        conflicts.length === 1
+          ? 'Someone has changed this since, so it was left as it is.'
+          : 'Someone has changed these since, so they were left as they are.'
+      }
       onClose={onClose}
     >
-      <Text color="textMetadata" style={styles.message}>
-        {conflicts.length === 1
-          ? 'Someone has changed this since, so it was left as it is.'
-          : 'Someone has changed these since, so they were left as they are.'}
-      </Text>
       <Card>
         {conflicts.slice(0, MAX_LISTED_CONFLICT_COUNT).map((label, index) => (
           <ListRow
@@ -127,5 +121,3 @@ function ConflictSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingHorizontal: 4 } });

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useItem } from '../../api/items';
+import { loadNextPage } from '../../api/loadNextPage';
 import { useVersions } from '../../api/versions';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -43,7 +44,8 @@ export function HistoryScreen({
 function VersionList({ itemId }: { itemId: string }) {
   const navigation = useNavigation();
   const paddingBottom = useBottomInset();
-  const { data: versions, error, refetch, fetchNextPage } = useVersions(itemId);
+  const query = useVersions(itemId);
+  const { data: versions, error, refetch } = query;
 
   if (!versions) {
     return error ? (
@@ -70,7 +72,7 @@ function VersionList({ itemId }: { itemId: string }) {
       keyExtractor={version => version.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: gutters.list, paddingBottom }}
-      onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadNextPage(query)}
       renderItem={({ item: version, index }) => {
         const isFirstOfDay = days[index] !== days[index - 1];
         return (

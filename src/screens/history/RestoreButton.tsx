@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { describeError, NetworkError } from '../../api/errors';
 import { useRestoreVersion } from '../../api/versions';
 import { Button, type ButtonProps } from '../../components/Button';
 import { showToast } from '../../components/Toast';
+import { showEditError } from './showEditError';
 
 interface RestoreButtonProps extends Omit<ButtonProps, 'onPress'> {
   itemId: string;
@@ -23,12 +23,7 @@ export function RestoreButton({
         showToast('Version restored');
         navigation.dispatch(StackActions.popTo('Item', { itemId }));
       },
-      onError: error =>
-        showToast(
-          error instanceof NetworkError
-            ? describeError(error)
-            : 'Couldn’t restore. Nothing was changed.',
-        ),
+      onError: error => showEditError(error, 'restore'),
     });
   }
 

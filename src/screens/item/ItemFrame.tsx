@@ -19,7 +19,6 @@ import { FavoriteButton } from '../home/FavoriteButton';
 import { useItemActions } from '../home/useItemActions';
 import type { CommentAnchor, ItemEditorProps } from './itemEditor';
 import { type HeaderSubtitle, ItemHeaderTitle } from './ItemHeaderTitle';
-import { COLLAPSED_HEIGHT_RATIO } from './ItemPanel';
 import { ItemPresence } from './ItemPresence';
 import {
   HeaderItemToolbar,
@@ -29,6 +28,7 @@ import {
 } from './ItemToolbar';
 import { SaveStatusLabel } from './SaveStatusLabel';
 import type { ItemPanelState } from './useItemPanel';
+import { COLLAPSED_HEIGHT_RATIO } from './usePanelHeight';
 
 interface ItemFrameProps extends ItemEditorProps {
   /** The result of the editor's `useItemPanel` call. */
@@ -47,7 +47,7 @@ interface ItemFrameProps extends ItemEditorProps {
   headerActions?: ReactNode;
   /** Shows the title in the header; a document has it in its page instead. */
   hasHeaderTitle?: boolean;
-  /** Replaces the save status under the title, such as the name of a sheet's tab. */
+  /** Replaces "Saved" under the title, such as the name of a sheet's tab. */
   subtitle?: HeaderSubtitle;
   /** Floats above the toolbar, such as a sheet's summary bar. */
   toolbarAccessory?: ReactNode;
@@ -157,7 +157,7 @@ export function ItemFrame({
         <Screen background={background} isFullWidth header={header}>
           <View style={[styles.fill, { marginBottom }]}>{children}</View>
           {!isEditing && !isSheetVisible && (
-            <ToolbarOverlay>
+            <ToolbarOverlay background={background}>
               {toolbarAccessory}
               {!isToolbarInHeader && <ItemToolbar {...toolbarProps} />}
             </ToolbarOverlay>

@@ -1,9 +1,10 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useSyncClient } from '../../sync/SyncClient';
 import { TAP_TARGET_SIZE } from '../../theme/layout';
 import type { ItemEditorProps } from './itemEditor';
-import { SaveStatusLabel } from './SaveStatusLabel';
+import { SAVE_STATUS_APPEARANCES, useSaveStatus } from './useSaveStatus';
 
 export interface HeaderSubtitle {
   label: string;
@@ -18,39 +19,67 @@ interface ItemHeaderTitleProps extends Pick<
   onRename(): void;
 }
 
+/** The title over the save status or `subtitle`. A press renames the item, runs the subtitle's action or opens the prompt of a refusal. */
 export function ItemHeaderTitle({
   item,
   replica,
   subtitle,
   onRename,
 }: ItemHeaderTitleProps) {
+  const syncClient = useSyncClient();
+  const status = useSaveStatus(replica);
+  const { label, color } = SAVE_STATUS_APPEARANCES[status];
+  const isRefused = status === 'refused';
+  const visibleSubtitle = isRefused ? undefined : subtitle;
+
+  function getAction(): HeaderSubtitle {
+    if (isRefused) {
+      return {
+        label: `${item.title}, ${label}`,
+        onPress: () => syncClient.setRefusalPrompt(replica, true),
+      };
+    }
+    return subtitle
+      ? { ...subtitle, label: `${item.title}, ${subtitle.label}` }
+      : { label: `Rename ${item.title}`, onPress: onRename };
+  }
+  const action = getAction();
   return (
     <Pressable
       role="button"
-      aria-label={
-        subtitle ? `${item.title}, ${subtitle.label}` : `Rename ${item.title}`
-      }
-      onPress={() => (subtitle ? subtitle.onPress() : onRename())}
+      aria-label={action.label}
+      accessibilityHint={isRefused ? undefined : label}
+      onPress={() => action.onPress()}
       style={({ pressed }) => [styles.container, pressed && styles.pressed]}
     >
       <Text variant="heading" numberOfLines={1}>
         {item.title}
       </Text>
-      {subtitle ? (
-        <View style={styles.subtitle}>
+      <View style={styles.subtitle}>
+        {visibleSubtitle && (
+          <>
+            <Text
+              variant="caption"
+              color="textMetadata"
+              numberOfLines={1}
+              style={styles.subtitleLabel}
+            >
+              {visibleSubtitle.label}
+            </Text>
+            <Icon name="chevron-down" size={14} color="textMetadata" />
+          </>
+        )}
+        {(!visibleSubtitle || status === 'waiting') && (
           <Text
             variant="caption"
-            color="textMetadata"
+            color={color}
             numberOfLines={1}
             style={styles.subtitleLabel}
           >
-            {subtitle.label}
+            {label}
           </Text>
-          <Icon name="chevron-down" size={14} color="textMetadata" />
-        </View>
-      ) : (
-        <SaveStatusLabel replica={replica} />
-      )}
+        )}
+      </View>
     </Pressable>
   );
 }
@@ -60,7 +89,7 @@ const styles = StyleSheet.create({
   subtitle: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    gap: 4,
   },
   subtitleLabel: { flexShrink: 1 },
   pressed: { opacity: 0.5 },

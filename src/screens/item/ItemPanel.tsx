@@ -1,13 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetBackground, SheetHandle } from '../../components/BottomSheet';
 import {
@@ -22,13 +18,8 @@ import {
 } from '../../components/useResponsiveLayout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
+import { usePanelHeight } from './usePanelHeight';
 
-/** Fractions of the frame's height. */
-export const COLLAPSED_HEIGHT_RATIO = 0.58;
-const EXPANDED_HEIGHT_RATIO = 0.92;
-const DISMISS_HEIGHT_RATIO = 0.38;
-const VELOCITY_PROJECTION_SECONDS = 0.15;
-const DRAG_THRESHOLD = 8;
 const KEYBOARD_GAP = 8;
 const SIDE_PANEL_WIDTH = 360;
 
@@ -46,7 +37,7 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const { heightStyle, dragGesture, isDragging } = useSheetHeight(
+  const { heightStyle, dragGesture, isDragging } = usePanelHeight(
     isKeyboardVisible,
     headerProps.onClose,
   );
@@ -65,7 +56,11 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
         aria-label={headerProps.title}
         style={[
           styles.sidePanel,
-          { paddingTop: Math.max(insets.top, 4), paddingBottom },
+          {
+            paddingTop: Math.max(insets.top, 4),
+            paddingRight: insets.right,
+            paddingBottom,
+          },
         ]}
       >
         {dismissHandler}
@@ -81,6 +76,7 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
       <Animated.View
         role="complementary"
         aria-label={headerProps.title}
+        onAccessibilityEscape={headerProps.onClose}
         style={[styles.sheet, { paddingBottom }, heightStyle]}
       >
         {dismissHandler}
@@ -100,52 +96,6 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
 function DismissHandler({ onDismiss }: { onDismiss(): void }) {
   useDismissHandler(onDismiss);
   return null;
-}
-
-function useSheetHeight(isKeyboardVisible: boolean, onClose: () => void) {
-  const { height: windowHeight } = useWindowDimensions();
-  const [isDragging, setIsDragging] = useState(false);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const restingRatio =
-    isExpanded || isKeyboardVisible
-      ? EXPANDED_HEIGHT_RATIO
-      : COLLAPSED_HEIGHT_RATIO;
-  const heightRatio = useSharedValue(0);
-  useEffect(
-    () => heightRatio.set(withTiming(restingRatio)),
-    [heightRatio, restingRatio],
-  );
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onBegin(() => setIsDragging(true))
-    .onFinalize(() => setIsDragging(false))
-    .onUpdate(({ translationY }) =>
-      heightRatio.set(
-        Math.min(
-          EXPANDED_HEIGHT_RATIO,
-          restingRatio - translationY / windowHeight,
-        ),
-      ),
-    )
-    .onEnd(({ translationY, velocityY }) => {
-      const projectedRatio =
-        restingRatio -
-        (translationY + velocityY * VELOCITY_PROJECTION_SECONDS) / windowHeight;
-      if (projectedRatio < DISMISS_HEIGHT_RATIO) {
-        onClose();
-        return;
-      }
-      heightRatio.set(withTiming(restingRatio));
-      setIsExpanded(
-        projectedRatio > (COLLAPSED_HEIGHT_RATIO + EXPANDED_HEIGHT_RATIO) / 2,
-      );
-    });
-  const heightStyle = useAnimatedStyle(() => ({
-    height: `${heightRatio.get() * 100}%`,
-  }));
-  return { heightStyle, dragGesture, isDragging };
 }
 
 function createStyles({ colors }: Theme) {

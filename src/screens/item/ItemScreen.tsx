@@ -2,20 +2,11 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
-import { hasErrorCode, hasErrorReason } from '../../api/errors';
+import { useEffect } from 'react';
 import { useItem, useRecordItemView } from '../../api/items';
-import { EmptyState } from '../../components/EmptyState';
-import { LoadError } from '../../components/LoadError';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonPage } from '../../components/Skeleton';
-import { useGoBack } from '../../hooks/useGoBack';
 import { useSwitchToWorkspace } from '../../hooks/useSwitchToWorkspace';
 import { useSuppressConnectionProblem } from '../../session/connectionHooks';
 import { useUserSession } from '../../session/UserSession';
-import { selectIsSyncPaused } from '../../store/connectionSlice';
-import { useAppSelector } from '../../store/hooks';
 import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 import { useSyncClient } from '../../sync/SyncClient';
@@ -24,6 +15,8 @@ import { DeckEditor } from '../deck/DeckEditor';
 import { DocumentEditor } from '../document/DocumentEditor';
 import { SheetEditor } from '../sheet/SheetEditor';
 import type { ItemRouteParams } from './itemEditor';
+import { ItemLoadState } from './ItemLoadState';
+import { ItemStatusScreen } from './ItemStatusScreen';
 
 const EDITORS = { doc: DocumentEditor, sheet: SheetEditor, deck: DeckEditor };
 
@@ -53,8 +46,8 @@ function ItemContent({
 }) {
   const navigation = useNavigation();
   const syncClient = useSyncClient();
-  const isSyncPaused = useAppSelector(selectIsSyncPaused);
-  const { data: item, error, refetch } = useItem(params.itemId);
+  const itemQuery = useItem(params.itemId);
+  const item = itemQuery.data;
   const loadStatus = useObservableValue(replica.loadStatus);
   useSwitchToWorkspace(item?.workspaceId);
   useEffect(
@@ -69,65 +62,13 @@ function ItemContent({
     [syncClient, replica],
   );
 
-  if (
-    loadStatus === 'unavailable' ||
-    (!item && hasErrorCode(error, 'not_found'))
-  ) {
-    return (
-      <ItemStatusScreen>
-        {hasErrorReason(error, 'item_trashed') ? (
-          <EmptyState
-            icon="trash-outline"
-            title="This item was deleted"
-            message="Look for it in Trash."
-          />
-        ) : (
-          <EmptyState
-            icon="lock-closed-outline"
-            title="No access"
-            message="Ask the person who shared this."
-          />
-        )}
-      </ItemStatusScreen>
-    );
-  }
   if (item && loadStatus === 'ready') {
     const Editor = EDITORS[item.type];
     return <Editor item={item} replica={replica} params={params} />;
   }
-  if (isSyncPaused && (error || loadStatus === 'failed')) {
-    return (
-      <ItemStatusScreen>
-        <EmptyState
-          icon="cloud-offline-outline"
-          title="Not available offline"
-          message="Connect once to keep this on your device."
-        />
-      </ItemStatusScreen>
-    );
-  }
   return (
     <ItemStatusScreen>
-      {error || loadStatus === 'failed' ? (
-        <LoadError
-          subject="this item"
-          onRetry={() => Promise.all([refetch(), replica.synchronize()])}
-        />
-      ) : (
-        <SkeletonPage />
-      )}
+      <ItemLoadState replica={replica} itemQuery={itemQuery} />
     </ItemStatusScreen>
-  );
-}
-
-function ItemStatusScreen({ children }: { children: ReactNode }) {
-  const goBack = useGoBack();
-  return (
-    <Screen
-      background="surfaceEditor"
-      header={<ScreenHeader onBack={goBack} />}
-    >
-      {children}
-    </Screen>
   );
 }

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonGroup } from '../../components/ButtonGroup';
 import { IconButton } from '../../components/IconButton';
+import { MaxFontScaleContext } from '../../components/Text';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useResponsiveLayout } from '../../components/useResponsiveLayout';
+import type { ColorName } from '../../theme/colors';
 import { gutters, MAX_FORM_WIDTH } from '../../theme/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import type { PanelContent } from './useItemPanel';
 import { BottomFade } from '../../components/BottomFade';
 
@@ -103,14 +106,24 @@ export function ItemToolbar(props: ItemToolbarProps) {
   );
 }
 
-/** Floats its children over the bottom of the item. */
-export function ToolbarOverlay({ children }: { children: ReactNode }) {
+/** Floats its children over the bottom of the item. Their text scales like a header's, because they cover the content. */
+export function ToolbarOverlay({
+  background,
+  children,
+}: {
+  background: ColorName;
+  children: ReactNode;
+}) {
   const bottom = useBottomInset();
   const { hasSidebar } = useResponsiveLayout();
   return (
     <>
-      {!hasSidebar && <BottomFade color="surfaceEditor" />}
-      <View style={[styles.overlay, { bottom }]}>{children}</View>
+      {!hasSidebar && <BottomFade color={background} />}
+      <View style={[styles.overlay, { bottom }]}>
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+          {children}
+        </MaxFontScaleContext>
+      </View>
     </>
   );
 }

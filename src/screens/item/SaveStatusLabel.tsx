@@ -1,45 +1,34 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
-import { selectIsSyncPaused } from '../../store/connectionSlice';
-import { useAppSelector } from '../../store/hooks';
-import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 import { useSyncClient } from '../../sync/SyncClient';
-import { useHeldCondition } from '../../sync/useHeldCondition';
+import { TAP_TARGET_SIZE } from '../../theme/layout';
+import { SAVE_STATUS_APPEARANCES, useSaveStatus } from './useSaveStatus';
 
-/** Says "Saved" only when the server has the item, its title and every edit. */
+/** The header of an item whose title is in its page. A refusal opens its prompt. */
 export function SaveStatusLabel({ replica }: { replica: Replica }) {
   const syncClient = useSyncClient();
-  const isRefused = useObservableValue(replica.refusal) !== null;
-  const isUnsynced = useHeldCondition(
-    replica.saveStatus,
-    status => status !== 'saved',
-  );
-  const isSyncPaused = useAppSelector(selectIsSyncPaused);
-  const pending = useAppSelector(state => state.pendingItems[replica.itemId]);
-  if (isRefused) {
-    return (
-      <Pressable
-        role="button"
-        hitSlop={15}
-        onPress={() => syncClient.setRefusalPrompt(replica, true)}
-      >
-        <Text variant="caption" color="error" numberOfLines={1}>
-          Couldn’t sync your changes
-        </Text>
-      </Pressable>
-    );
-  }
-  const isSaved = !isUnsynced && !pending;
-  const isWaiting = !isSaved && (isSyncPaused || pending?.isOverLimit);
-  const progressLabel = isSaved ? 'Saved' : 'Saving…';
-  return (
-    <Text
-      variant="caption"
-      color={isWaiting ? 'warning' : 'textMetadata'}
-      numberOfLines={1}
-    >
-      {isWaiting ? 'Not synced yet' : progressLabel}
+  const status = useSaveStatus(replica);
+  const { label, color } = SAVE_STATUS_APPEARANCES[status];
+  const text = (
+    <Text variant="caption" color={color} numberOfLines={2}>
+      {label}
     </Text>
   );
+  return status === 'refused' ? (
+    <Pressable
+      role="button"
+      onPress={() => syncClient.setRefusalPrompt(replica, true)}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
+      {text}
+    </Pressable>
+  ) : (
+    text
+  );
 }
+
+const styles = StyleSheet.create({
+  button: { minHeight: TAP_TARGET_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.5 },
+});

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { IconTile } from '../../components/Tile';
 import { showToast } from '../../components/Toast';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useServices } from '../../services/ServicesContext';
 
@@ -22,7 +23,8 @@ export function GuestLinkSection({
   workspaceName,
   sharing: { guestUrl, canCreateGuestLink },
 }: GuestLinkSectionProps) {
-  const { copyText, shareText } = useServices();
+  const { shareText } = useServices();
+  const copyText = useCopyText();
   const isForAdminsOnly = useCurrentWorkspace()?.guestLinkPolicy === 'admins';
   const {
     mutate: setGuestLink,
@@ -34,11 +36,6 @@ export function GuestLinkSection({
     title: 'Guest link',
     leading: <IconTile icon="globe-outline" />,
   };
-
-  async function copyLink(url: string) {
-    await copyText(url);
-    showToast('Link copied');
-  }
 
   async function shareLink(url: string) {
     if ((await shareText(url)) === 'copied') {
@@ -76,7 +73,7 @@ export function GuestLinkSection({
               variant="tonal"
               isSmall
               style={styles.button}
-              onPress={() => copyLink(guestUrl)}
+              onPress={() => copyText(guestUrl, 'Link copied')}
             />
             <Button
               label="Share link"
@@ -96,10 +93,11 @@ export function GuestLinkSection({
 const styles = StyleSheet.create({
   buttons: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: 8,
     paddingHorizontal: 16,
     paddingTop: 4,
     paddingBottom: 16,
   },
-  button: { flex: 1, paddingHorizontal: 8 },
+  button: { flexGrow: 1, paddingHorizontal: 8 },
 });

@@ -1,4 +1,4 @@
-import { useUpdateItem } from '../../api/items';
+import { useUpdateItem } from '../../api/itemMutations';
 import { getShortName, useParticipants } from '../../api/participants';
 import { useUnshareItem } from '../../api/sharing';
 import type { Item } from '../../api/types';

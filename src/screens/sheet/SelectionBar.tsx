@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import {
-  countRangeCells,
-  formatColumnName,
-  formatRangeName,
-} from '#content/formula/address';
+import { countRangeCells } from '#content/formula/address';
 import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
 import { Badge } from '../../components/Badge';
 import { ButtonGroup } from '../../components/ButtonGroup';
 import { Text } from '../../components/Text';
 import { describeCellProblem } from './displayCell';
+import { formatSelectionName } from './formatSelectionName';
 import type { SheetSelection } from './useSheetSelection';
 
 export const SELECTION_BAR_HEIGHT = 52;
@@ -21,20 +18,6 @@ interface SelectionBarProps {
   children: ReactNode;
   onEdit(): void;
   onDeselect(): void;
-}
-
-export function formatSelectionName({
-  range,
-  axisName,
-}: SheetSelection): string {
-  switch (axisName) {
-    case 'row':
-      return `${range.startRowIndex + 1}:${range.endRowIndex + 1}`;
-    case 'column':
-      return `${formatColumnName(range.startColumnIndex)}:${formatColumnName(range.endColumnIndex)}`;
-    default:
-      return formatRangeName(range);
-  }
 }
 
 /** The selection's name with its sum and average, or the text of its one cell. */

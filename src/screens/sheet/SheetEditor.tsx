@@ -9,13 +9,12 @@ import type { AxisName } from '#content/sheet/axis';
 import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
 import type { MenuAction } from '../../components/ContextMenu';
 import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonPage } from '../../components/Skeleton';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useResponsiveLayout } from '../../components/useResponsiveLayout';
 import { radii } from '../../theme/layout';
 import type { ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
+import { ItemStatusScreen } from '../item/ItemStatusScreen';
 import { useItemToolbarClearance } from '../item/ItemToolbar';
 import { CellActionsSheet } from './actions/CellActionsSheet';
 import { FormulaBar } from './formula/FormulaBar';
@@ -36,16 +35,13 @@ import { useSheetSelection } from './useSheetSelection';
 
 export function SheetEditor(props: ItemEditorProps) {
   const sheet = useCalculatedSheet(props.replica.doc);
-  const goBack = useGoBack();
+
   return sheet ? (
     <CalculatedSheetEditor sheet={sheet} {...props} />
   ) : (
-    <Screen
-      background="surfaceEditor"
-      header={<ScreenHeader onBack={goBack} />}
-    >
+    <ItemStatusScreen>
       <SkeletonPage />
-    </Screen>
+    </ItemStatusScreen>
   );
 }
 
@@ -71,12 +67,14 @@ function CalculatedSheetEditor({
     commentedCellKeys,
     editor,
   });
-  const [openSheet, setOpenSheet] = useState<'actions' | 'tabs'>();
+  const [openDialog, setOpenDialog] = useState<'actions' | 'tabs'>();
   const toolbarClearance = useItemToolbarClearance();
-  // The panel's rounded corners overlap the grid.
-  const overlayHeight = panel.content
-    ? radii.sheet
-    : toolbarClearance + SELECTION_BAR_HEIGHT;
+  const { isWide } = useResponsiveLayout();
+  // On a phone the panel replaces the toolbar, and its rounded corners overlap the grid.
+  const overlayHeight =
+    panel.content && !isWide
+      ? radii.sheet
+      : toolbarClearance + SELECTION_BAR_HEIGHT;
   const scopeId = useId();
   useSharedSelection(replica, model, selection);
   useSheetKeyboard({ ...controls, scopeId, sheet, editor, commands });
@@ -105,12 +103,17 @@ function CalculatedSheetEditor({
       selection?.axisName === axisName &&
       selection.anchor[indexName] === position[indexName]
     ) {
-      setOpenSheet('actions');
+      setOpenDialog('actions');
     } else if (editor.commitEdit()) {
       selectCells({ ...position, tabId: tab.id }, position, axisName);
     }
   }
 
+  const tabsAction: MenuAction = {
+    label: 'Tabs',
+    icon: 'albums-outline',
+    onPress: () => editor.commitEdit() && setOpenDialog('tabs'),
+  };
   const undoAction: MenuAction = {
     label: 'Undo',
     icon: 'arrow-undo-outline',
@@ -138,7 +141,7 @@ function CalculatedSheetEditor({
         icon="options-outline"
         label="Cell actions"
         variant="plain"
-        onPress={() => editor.commitEdit() && setOpenSheet('actions')}
+        onPress={() => editor.commitEdit() && setOpenDialog('actions')}
       />
     </>
   );
@@ -150,7 +153,7 @@ function CalculatedSheetEditor({
       hasHeaderTitle
       subtitle={{
         label: tab.name,
-        onPress: () => editor.commitEdit() && setOpenSheet('tabs'),
+        onPress: tabsAction.onPress,
       }}
       isEditing={isEditing}
       onDone={editor.commitEdit}
@@ -158,6 +161,7 @@ function CalculatedSheetEditor({
       menuActions={[
         ...(undoManager.canUndo() ? [undoAction] : []),
         ...(undoManager.canRedo() ? [redoAction] : []),
+        tabsAction,
       ]}
       toolbarAccessory={
         selection ? (
@@ -205,20 +209,20 @@ function CalculatedSheetEditor({
           onNext={address => editCell(address, true)}
         />
       </View>
-      {openSheet === 'actions' && selection && commands && (
+      {openDialog === 'actions' && selection && commands && (
         <CellActionsSheet
           sheet={sheet}
           selection={selection}
           commands={commands}
-          onClose={() => setOpenSheet(undefined)}
+          onClose={() => setOpenDialog(undefined)}
         />
       )}
-      {openSheet === 'tabs' && (
+      {openDialog === 'tabs' && (
         <TabsSheet
           model={model}
           openTabId={tab.id}
           onSelect={selectTab}
-          onClose={() => setOpenSheet(undefined)}
+          onClose={() => setOpenDialog(undefined)}
         />
       )}
     </ItemFrame>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type * as Y from 'yjs';
 import {
   type CalculatedSheet,
@@ -20,22 +20,22 @@ function isLargeSheet(model: SheetModel): boolean {
 export function useCalculatedSheet(
   doc: Y.Doc | undefined,
 ): CalculatedSheet | undefined {
-  const [calculatedSheet, setCalculatedSheet] = useState<CalculatedSheet>();
-  const isCalculated = doc !== undefined && calculatedSheet?.model.doc === doc;
-  if (doc && !isCalculated && !isLargeSheet(getSheetModel(doc))) {
-    setCalculatedSheet(getCalculatedSheet(doc));
-  }
+  // Decided once, so that a sheet that grows while it is open stays on the screen.
+  const isLarge = useMemo(
+    () => doc !== undefined && isLargeSheet(getSheetModel(doc)),
+    [doc],
+  );
+  const [paintedDoc, setPaintedDoc] = useState<Y.Doc>();
   useEffect(() => {
-    if (!doc || isCalculated) {
+    if (!isLarge) {
       return undefined;
     }
-    const timer = setTimeout(
-      () => setCalculatedSheet(getCalculatedSheet(doc)),
-      PAINT_DELAY_MS,
-    );
+    const timer = setTimeout(() => setPaintedDoc(doc), PAINT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [doc, isCalculated]);
-  return isCalculated ? calculatedSheet : undefined;
+  }, [doc, isLarge]);
+  return doc && (!isLarge || paintedDoc === doc)
+    ? getCalculatedSheet(doc)
+    : undefined;
 }
 
 /** Runs an edit that recalculates the whole sheet. A large sheet shows a message first. */

@@ -2,10 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useItem } from '../../../api/items';
-import type { Item } from '../../../api/types';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { SkeletonPage } from '../../../components/Skeleton';
 import { useDismissHandler } from '../../../components/useDismissHandler';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useSuppressConnectionProblem } from '../../../session/connectionHooks';
@@ -13,9 +11,11 @@ import { useObservableValue } from '../../../sync/ObservableValue';
 import type { Replica } from '../../../sync/Replica';
 import { useReplica } from '../../../sync/useReplica';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { ItemLoadState } from '../../item/ItemLoadState';
 import { useDeck } from '../live/useDeck';
-import { EMPTY_LINK_TEXTS } from '../slide/linkView';
 import { PRESENTATION_ID, SlidePager } from './SlidePager';
+
+const CLOSE_BUTTON_MARGIN = 12;
 
 type PresentParams = {
   itemId: string;
@@ -30,7 +30,7 @@ export function PresentScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const replica = useReplica(params.itemId);
-  const { data: deck } = useItem(params.itemId);
+
   useDismissHandler(goBack);
   useSuppressConnectionProblem();
   return (
@@ -42,7 +42,6 @@ export function PresentScreen({
       {replica && (
         <Presentation
           key={replica.doc.guid}
-          deck={deck}
           replica={replica}
           initialSlideId={params.slideId}
         />
@@ -50,7 +49,10 @@ export function PresentScreen({
       <View
         style={[
           styles.close,
-          { top: insets.top + 12, right: Math.max(insets.right - 36, 12) },
+          {
+            top: insets.top + CLOSE_BUTTON_MARGIN,
+            right: Math.max(insets.right, CLOSE_BUTTON_MARGIN),
+          },
         ]}
       >
         <IconButton icon="close" label="Stop presenting" onPress={goBack} />
@@ -60,27 +62,18 @@ export function PresentScreen({
 }
 
 function Presentation({
-  deck,
   replica,
   initialSlideId,
 }: {
-  deck: Item | undefined;
   replica: Replica;
   initialSlideId?: string;
 }) {
+  const itemQuery = useItem(replica.itemId);
+  const deck = itemQuery.data;
   const loadStatus = useObservableValue(replica.loadStatus);
   const slides = useDeck(replica.itemId, replica.doc);
-  if (loadStatus === 'unavailable' || loadStatus === 'failed') {
-    return (
-      <EmptyState
-        {...EMPTY_LINK_TEXTS[
-          loadStatus === 'failed' ? 'not_cached' : 'no_access'
-        ]}
-      />
-    );
-  }
-  if (!deck || loadStatus === 'loading') {
-    return <SkeletonPage />;
+  if (!deck || loadStatus !== 'ready') {
+    return <ItemLoadState replica={replica} itemQuery={itemQuery} />;
   }
   return slides.length > 0 ? (
     <SlidePager deck={deck} slides={slides} initialSlideId={initialSlideId} />

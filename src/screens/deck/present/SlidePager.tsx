@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Item } from '../../../api/types';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useBottomInset } from '../../../components/useBottomInset';
 import { useServices } from '../../../services/ServicesContext';
 import { darkColors } from '../../../theme/colors';
@@ -13,6 +15,7 @@ import { SLIDE_ASPECT_RATIO } from '../slide/SlideView';
 
 export const PRESENTATION_ID = 'presentation';
 
+const COUNTER_MARGIN = 12;
 const MIN_SWIPE_DISTANCE = 32;
 const OFFSET_BY_KEY: Record<string, number | undefined> = {
   ArrowRight: 1,
@@ -37,6 +40,7 @@ export function SlidePager({ deck, slides, initialSlideId }: SlidePagerProps) {
   const { hardwareKeyboard } = useServices();
   const { width, height } = useWindowDimensions();
   const bottom = useBottomInset();
+  const right = Math.max(useSafeAreaInsets().right, COUNTER_MARGIN);
   // The id keeps the slide on screen while a teammate reorders the deck; the index applies once it is deleted.
   const [position, setPosition] = useState<{ slideId?: string; index: number }>(
     { slideId: initialSlideId ?? slides[0].id, index: 0 },
@@ -45,7 +49,9 @@ export function SlidePager({ deck, slides, initialSlideId }: SlidePagerProps) {
     slides.find(({ id }) => id === position.slideId) ??
     slides[Math.min(position.index, slides.length - 1)];
 
-  function moveBy(offset: number) {
+  useAnnouncement(`Slide ${slide.number} of ${slides.length}`);
+
+  function stepSlide(offset: number) {
     const index = Math.max(
       0,
       Math.min(slides.length - 1, slide.number - 1 + offset),
@@ -56,7 +62,7 @@ export function SlidePager({ deck, slides, initialSlideId }: SlidePagerProps) {
   const handleKey = useEffectEvent((key: string) => {
     const offset = OFFSET_BY_KEY[key];
     if (offset) {
-      moveBy(offset);
+      stepSlide(offset);
     }
     return offset !== undefined;
   });
@@ -75,7 +81,7 @@ export function SlidePager({ deck, slides, initialSlideId }: SlidePagerProps) {
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .onEnd(({ translationX, velocityX }) =>
-      moveBy((translationX || velocityX) < 0 ? 1 : -1),
+      stepSlide((translationX || velocityX) < 0 ? 1 : -1),
     );
 
   return (
@@ -91,21 +97,17 @@ export function SlidePager({ deck, slides, initialSlideId }: SlidePagerProps) {
         <Pressable
           role="button"
           aria-label="Previous slide"
-          onPress={() => moveBy(-1)}
+          onPress={() => stepSlide(-1)}
           style={[styles.tapArea, styles.previous]}
         />
         <Pressable
           role="button"
           aria-label="Next slide"
-          onPress={() => moveBy(1)}
+          onPress={() => stepSlide(1)}
           style={[styles.tapArea, styles.next]}
         />
-        <View style={[styles.counter, { bottom }]}>
-          <Text
-            variant="caption"
-            aria-live="polite"
-            style={styles.counterLabel}
-          >
+        <View style={[styles.counter, { bottom, right }]}>
+          <Text variant="caption" role="status" style={styles.counterLabel}>
             {slide.number} / {slides.length}
           </Text>
         </View>
@@ -128,7 +130,6 @@ const styles = StyleSheet.create({
   next: { right: 0 },
   counter: {
     position: 'absolute',
-    right: 12,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radii.capsule,

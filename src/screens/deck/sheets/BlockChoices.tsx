@@ -8,7 +8,7 @@ import { CardSegment } from '../../../components/Card';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { IconTile, ItemTile } from '../../../components/Tile';
+import { ItemTile } from '../../../components/Tile';
 import { useObservableValue } from '../../../sync/ObservableValue';
 import type { Replica } from '../../../sync/Replica';
 import { useReplica } from '../../../sync/useReplica';
@@ -16,6 +16,7 @@ import { gutters } from '../../../theme/layout';
 import { useDocValue } from '../live/useDocValue';
 import { useLinkViews } from '../live/useLinkViews';
 import { describeLink, EMPTY_LINK_TEXTS } from '../slide/linkView';
+import { LinkTile } from './LinkTile';
 
 const EMPTY_TEXTS = {
   loading: EMPTY_LINK_TEXTS.loading,
@@ -58,10 +59,10 @@ function ChoiceList({
   const { data: item } = useItem(itemId);
   const loadStatus = useObservableValue(replica.loadStatus);
   const blocks = useDocValue(replica.doc, readBlocks);
+  const linkableBlocks =
+    loadStatus === 'ready' ? listLinkableBlocks(itemId, blocks) : [];
   const sources = [
-    ...(loadStatus === 'ready' ? listLinkableBlocks(itemId, blocks) : []).map(
-      ({ source }) => source,
-    ),
+    ...linkableBlocks.map(({ source }) => source),
     ...pickedRanges,
   ];
   const getLinkView = useLinkViews(deckId, sources);
@@ -74,19 +75,14 @@ function ChoiceList({
     index: number;
   }) {
     const view = getLinkView(source);
-    const { icon, title, kind } = describeLink(view);
+    const { title, kind } = describeLink(view);
     return (
       <CardSegment isFirst={false} isLast={index === sources.length - 1}>
         <ChoiceRow
           role={role}
           title={title}
           subtitle={view.rangeName ? `${kind} · ${view.rangeName}` : kind}
-          leading={
-            <IconTile
-              icon={icon}
-              tone={view.rangeName ? 'spreadsheet' : 'neutral'}
-            />
-          }
+          leading={<LinkTile view={view} />}
           isChecked={checkedKeys.includes(getSourceKey(source))}
           onPress={() => onToggle(source)}
         />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getSourceKey, type LinkSource } from '#content/deck/link-source';
 import type { SlideBlockLink } from '#content/deck/slides';
 import type { Item } from '../../../api/types';
@@ -12,8 +12,11 @@ import { RangePickerSheet } from '../../sheet/live/RangePickerSheet';
 import { DeckSlide } from '../DeckSlide';
 import type { LiveSlide } from '../live/useDeck';
 import { useLinkViews } from '../live/useLinkViews';
+import { SLIDE_ASPECT_RATIO } from '../slide/SlideView';
 import { BlockChoices } from './BlockChoices';
 
+/** Of the window's height. The rest is for the choices. */
+const MAX_PREVIEW_HEIGHT_RATIO = 0.25;
 const SOURCE_TYPES: Item['type'][] = ['doc', 'sheet'];
 const EMPTY_TEXTS = {
   title: 'Nothing to link yet',
@@ -35,6 +38,10 @@ interface BlockPickerProps {
 type PickerStep =
   { kind: 'item' } | { kind: 'range'; sheetId: string } | { kind: 'blocks' };
 
+function omitSource(sources: LinkSource[], source: LinkSource): LinkSource[] {
+  return sources.filter(other => getSourceKey(other) !== getSourceKey(source));
+}
+
 /** Chooses a doc and its blocks, or a sheet and a range, under a preview of the slide. */
 export function BlockPicker({
   deck,
@@ -50,12 +57,14 @@ export function BlockPicker({
   });
   const [sources, setSources] = useState<LinkSource[]>([]);
   const [pickedRanges, setPickedRanges] = useState<LinkSource[]>([]);
+  const maxPreviewWidth =
+    useWindowDimensions().height *
+    MAX_PREVIEW_HEIGHT_RATIO *
+    SLIDE_ASPECT_RATIO;
   const getLinkView = useLinkViews(deck.id, sources);
 
   function toggleSource(source: LinkSource) {
-    const otherSources = sources.filter(
-      other => getSourceKey(other) !== getSourceKey(source),
-    );
+    const otherSources = omitSource(sources, source);
     const isAdded = otherSources.length === sources.length;
     setSources(
       replacedLink ? [source] : isAdded ? [...sources, source] : otherSources,
@@ -68,10 +77,7 @@ export function BlockPicker({
   }
 
   function addRange(range: LinkSource) {
-    const addOnce = (list: LinkSource[]) => [
-      ...list.filter(other => getSourceKey(other) !== getSourceKey(range)),
-      range,
-    ];
+    const addOnce = (list: LinkSource[]) => [...omitSource(list, range), range];
     setPickedRanges(addOnce);
     setSources(replacedLink ? [range] : addOnce);
     showBlocks(range.itemId);
@@ -122,7 +128,11 @@ export function BlockPicker({
       onClose={onClose}
     >
       <View role="group" aria-label="Preview" style={styles.preview}>
-        <DeckSlide deck={deck} views={previewViews} />
+        <DeckSlide
+          deck={deck}
+          views={previewViews}
+          style={{ maxWidth: maxPreviewWidth }}
+        />
       </View>
       <BlockChoices
         key={itemId}
@@ -147,6 +157,7 @@ export function BlockPicker({
 
 const styles = StyleSheet.create({
   preview: {
+    alignItems: 'center',
     paddingTop: 1,
     paddingHorizontal: gutters.list,
     paddingBottom: CARD_GAP,

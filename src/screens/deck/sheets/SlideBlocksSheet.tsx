@@ -8,11 +8,11 @@ import { Card } from '../../../components/Card';
 import type { MenuAction } from '../../../components/ContextMenu';
 import { ListRow } from '../../../components/ListRow';
 import { MenuButton } from '../../../components/MenuButton';
-import { IconTile } from '../../../components/Tile';
 import { DeckSlide } from '../DeckSlide';
 import type { LiveSlide } from '../live/useDeck';
 import { describeLink, formatSourceName } from '../slide/linkView';
 import { listMoveActions, type SlideActions } from '../useSlideActions';
+import { LinkTile } from './LinkTile';
 
 interface SlideBlocksSheetProps {
   deck: Item;
@@ -68,7 +68,7 @@ export function SlideBlocksSheet({
       {slide.links.length > 0 && (
         <Card>
           {slide.views.map((view, index) => {
-            const { icon, title, kind } = describeLink(view);
+            const { title, kind } = describeLink(view);
             return (
               <ListRow
                 key={slide.links[index].id}
@@ -78,12 +78,7 @@ export function SlideBlocksSheet({
                     ? 'Source removed'
                     : formatSourceName(view) || kind
                 }
-                leading={
-                  <IconTile
-                    icon={icon}
-                    tone={view.rangeName ? 'spreadsheet' : 'neutral'}
-                  />
-                }
+                leading={<LinkTile view={view} />}
                 trailing={
                   <View style={styles.menu}>
                     <MenuButton

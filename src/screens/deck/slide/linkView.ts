@@ -4,6 +4,7 @@ import type {
 } from '#content/document/rendered-blocks';
 import type { Schemas } from '../../../api/types';
 import type { IconName } from '../../../components/Icon';
+import { UNAVAILABLE_ITEM_TEXTS } from '../../item/unavailableTexts';
 
 /** What a slide shows for one link. */
 export interface LinkView extends Pick<
@@ -32,16 +33,8 @@ export const EMPTY_LINK_TEXTS = {
     title: 'Source removed',
     message: 'There is no copy to show.',
   },
-  no_access: {
-    icon: 'lock-closed-outline',
-    title: 'No access',
-    message: 'Ask the person who shared this.',
-  },
-  not_cached: {
-    icon: 'cloud-offline-outline',
-    title: 'Not available offline',
-    message: 'Connect once to keep this on your device.',
-  },
+  no_access: UNAVAILABLE_ITEM_TEXTS.noAccess,
+  not_cached: UNAVAILABLE_ITEM_TEXTS.notCached,
 } satisfies Record<
   LinkView['status'],
   { icon: IconName; title: string; message: string }

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { radii } from '../../../theme/layout';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/ThemeProvider';
@@ -19,13 +20,18 @@ export function ActionTile({
   onPress,
 }: ActionTileProps) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const color = isDestructive ? 'error' : 'textSubtle';
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.tile,
+        isLargeText && styles.wideTile,
+        pressed && styles.pressed,
+      ]}
     >
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color} isCentered>
@@ -49,6 +55,7 @@ function createStyles({ colors, shadows }: Theme) {
       backgroundColor: colors.surface,
       ...shadows.card,
     },
+    wideTile: { minWidth: '40%', paddingVertical: 10 },
     pressed: { backgroundColor: colors.controlFill },
   });
 }

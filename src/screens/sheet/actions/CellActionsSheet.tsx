@@ -10,8 +10,10 @@ import { ListRow } from '../../../components/ListRow';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { showToast } from '../../../components/Toast';
 import { formatCount } from '../../../formatting/formatCount';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useServices } from '../../../services/ServicesContext';
-import { formatSelectionName } from '../SelectionBar';
+
+import { formatSelectionName } from '../formatSelectionName';
 import { getLineSpan, type SheetCommands } from '../sheetCommands';
 import type { SheetSelection } from '../useSheetSelection';
 import { ActionTile } from './ActionTile';
@@ -72,7 +74,8 @@ export function CellActionsSheet(props: CellActionsSheetProps) {
 }
 
 function EditActions({ selection, commands, onClose }: CellActionsSheetProps) {
-  const { copyText, readClipboardText } = useServices();
+  const { readClipboardText } = useServices();
+  const copyText = useCopyText();
   const axisNames: AxisName[] = selection.axisName
     ? [selection.axisName]
     : ['row', 'column'];
@@ -86,12 +89,9 @@ function EditActions({ selection, commands, onClose }: CellActionsSheetProps) {
   function copyCells(isCut: boolean) {
     const text = commands.copyCells({ isCut });
     if (text !== undefined) {
-      copyText(text).then(
-        () =>
-          showToast(
-            `${isCut ? 'Cut' : 'Copied'} ${formatSelectionName(selection)}`,
-          ),
-        () => showToast('Allow Sheaf to use the clipboard, then try again.'),
+      copyText(
+        text,
+        `${isCut ? 'Cut' : 'Copied'} ${formatSelectionName(selection)}`,
       );
     }
   }
@@ -180,5 +180,5 @@ function EditActions({ selection, commands, onClose }: CellActionsSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 8 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

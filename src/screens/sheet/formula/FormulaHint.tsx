@@ -5,6 +5,7 @@ import {
 } from '#content/formula/typing';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { radii, TAP_TARGET_SIZE } from '../../../theme/layout';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/ThemeProvider';
@@ -23,6 +24,7 @@ export function FormulaHint({
   onSelectFunction,
 }: FormulaHintProps) {
   const styles = useStyles(createStyles);
+  useAnnouncement(problem);
   if (problem) {
     return (
       <View accessible role="alert" style={styles.line}>

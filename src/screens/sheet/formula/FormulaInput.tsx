@@ -10,11 +10,10 @@ import {
 import { TAP_TARGET_SIZE } from '../../../theme/layout';
 import type { Theme } from '../../../theme/theme';
 import { useStyles, useTheme } from '../../../theme/ThemeProvider';
-import { typography } from '../../../theme/typography';
+import { MAX_FONT_SCALE, typography } from '../../../theme/typography';
 import { listColoredReferences } from './referenceColors';
 
 const HORIZONTAL_PADDING = 8;
-const MAX_FONT_SCALE = 2;
 
 /**
  * A text input whose references are coloured by a copy of the text that is drawn over it. The copy

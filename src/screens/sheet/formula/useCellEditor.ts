@@ -8,6 +8,7 @@ import { setCells } from '#content/sheet/cell-edits';
 import type { CellAddress } from '#content/sheet/sheet-model';
 import { decodeRaw, encodeRaw } from '#content/sheet/stored-formulas';
 import { showToast } from '../../../components/Toast';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useServices } from '../../../services/ServicesContext';
 import { runSheetEdit } from '../runSheetEdit';
 import { useSheetVersion } from '../useTabSnapshot';
@@ -41,7 +42,7 @@ interface StartOptions {
   isTextSelected?: boolean;
 }
 
-function withText(edit: CellEdit, draft: FormulaDraft): CellEdit {
+function replaceDraft(edit: CellEdit, draft: FormulaDraft): CellEdit {
   const { sheet, tabId, cellKey } = edit;
   return {
     sheet,
@@ -71,7 +72,8 @@ export type CellEditor = ReturnType<typeof useCellEditor>;
 
 /** The edit in the formula bar, for the sheet editor and for live tables. */
 export function useCellEditor() {
-  const { copyText, triggerHaptic } = useServices();
+  const { triggerHaptic } = useServices();
+  const copyText = useCopyText();
   const [edit, setEdit] = useState<CellEdit>();
   const editedSheet = edit?.sheet;
   useSheetVersion(editedSheet);
@@ -105,7 +107,7 @@ export function useCellEditor() {
       draft,
     };
     setEdit({
-      ...(typedText === undefined ? started : withText(started, draft)),
+      ...(typedText === undefined ? started : replaceDraft(started, draft)),
       requestedSelection: selection,
     });
   }
@@ -143,7 +145,7 @@ export function useCellEditor() {
     setEdit(
       current =>
         current && {
-          ...withText(current, draft),
+          ...replaceDraft(current, draft),
           requestedSelection: draft.selection,
         },
     );
@@ -179,7 +181,7 @@ export function useCellEditor() {
     typeText: (text: string) =>
       setEdit(
         current =>
-          current && withText(current, applyTypedText(current.draft, text)),
+          current && replaceDraft(current, applyTypedText(current.draft, text)),
       ),
     moveCaret: (selection: TextSpan) =>
       setEdit(

@@ -4,10 +4,9 @@ import { type CellPosition, formatCellName } from '#content/formula/address';
 import { Badge } from '../../../components/Badge';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/ThemeProvider';
-import { fonts, typography } from '../../../theme/typography';
+import { fonts, MAX_FONT_SCALE, typography } from '../../../theme/typography';
 import type { DisplayCell } from '../displayCell';
 
-export const MAX_CELL_FONT_SCALE = 2;
 export const CELL_VERTICAL_PADDING = 12;
 const CELL_HORIZONTAL_PADDING = 8;
 /** Mean character widths in Inter, relative to the font size. Measuring each cell would slow scrolling. */
@@ -16,6 +15,7 @@ const LETTER_WIDTH_RATIO = 0.54;
 
 interface GridCellProps extends CellPosition, DisplayCell {
   width: number;
+  textScale: number;
   /** The width of the empty cells to the right that the text runs into. */
   overflowWidth: number;
   /** False where text crosses the cell's right edge. */
@@ -28,6 +28,7 @@ export const GridCell = memo(function GridCellContent({
   rowIndex,
   columnIndex,
   width,
+  textScale,
   overflowWidth,
   hasBorder,
   text,
@@ -65,7 +66,7 @@ export const GridCell = memo(function GridCellContent({
         <View style={[styles.overflow, { width: width + overflowWidth }]}>
           <Text
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles.text, isBold && styles.bold]}
           >
             {text}
@@ -76,7 +77,7 @@ export const GridCell = memo(function GridCellContent({
   }
   const fontSize =
     alignment === 'right'
-      ? getNumberFontSize(text, width)
+      ? getNumberFontSize(text, width / textScale)
       : typography.body.fontSize;
   // One native view for each cell keeps scrolling cheap.
   return (
@@ -84,7 +85,7 @@ export const GridCell = memo(function GridCellContent({
       {...cellProps}
       numberOfLines={1}
       suppressHighlighting
-      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.cell,
         styles.text,

@@ -4,8 +4,8 @@ import { formatColumnName } from '#content/formula/address';
 import type { AxisName } from '#content/sheet/axis';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/ThemeProvider';
-import { fonts, typography } from '../../../theme/typography';
-import { CELL_VERTICAL_PADDING, MAX_CELL_FONT_SCALE } from './GridCell';
+import { fonts, MAX_FONT_SCALE, typography } from '../../../theme/typography';
+import { useTextScale } from '../../blocks/useTextScale';
 
 interface GridHeaderProps {
   axis: AxisName;
@@ -31,8 +31,7 @@ export const GridHeader = memo(function GridHeaderContent({
   const styles = useStyles(createStyles);
   const isRow = axis === 'row';
   const name = isRow ? String(index + 1) : formatColumnName(index);
-  const textScale =
-    (height - 2 * CELL_VERTICAL_PADDING) / typography.body.lineHeight;
+  const textScale = useTextScale();
   const lineHeight = typography.caption.lineHeight * textScale;
   const frame = {
     width,
@@ -46,7 +45,7 @@ export const GridHeader = memo(function GridHeaderContent({
       aria-label={onPress && `${isRow ? 'Row' : 'Column'} ${name}`}
       numberOfLines={1}
       suppressHighlighting
-      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={onPress && (() => onPress(axis, index))}
       style={[styles.header, isSelected && styles.selected, frame]}
     >

@@ -11,6 +11,7 @@ interface GridRowProps {
   tab: TabSnapshot;
   rowIndex: number;
   height: number;
+  textScale: number;
   /** The columns to render, in order and adjacent. */
   columns: GridColumn[];
   onCellPress(position: CellPosition): void;
@@ -20,6 +21,7 @@ export const GridRow = memo(function GridRowContent({
   tab,
   rowIndex,
   height,
+  textScale,
   columns,
   onCellPress,
 }: GridRowProps) {
@@ -32,8 +34,13 @@ export const GridRow = memo(function GridRowContent({
         { top: rowIndex * height, left: columns[0].left, height },
       ]}
     >
-      {layOutCells(tab, rowIndex, columns).map(cell => (
-        <GridCell key={cell.columnIndex} onPress={onCellPress} {...cell} />
+      {layOutCells(tab, rowIndex, columns, textScale).map(cell => (
+        <GridCell
+          key={cell.columnIndex}
+          textScale={textScale}
+          onPress={onCellPress}
+          {...cell}
+        />
       ))}
     </View>
   );
@@ -44,6 +51,7 @@ function layOutCells(
   tab: TabSnapshot,
   rowIndex: number,
   columns: GridColumn[],
+  textScale: number,
 ) {
   const cells = columns.map(({ index, width }) => ({
     ...tab.getDisplayCell(rowIndex, index),
@@ -56,7 +64,7 @@ function layOutCells(
   cells.forEach((cell, index) => {
     const canOverflow = cell.alignment === 'left' && !cell.isImported;
     const missingWidth = canOverflow
-      ? estimateTextWidth(cell.text) - cell.width
+      ? estimateTextWidth(cell.text) * textScale - cell.width
       : 0;
     for (
       let nextIndex = index + 1;

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -51,14 +51,21 @@ export function SpreadsheetGrid({
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const scroll = useGridScroll();
-  const { layout, columns, rowCount, renderedRange, rowHeaderWidth } =
-    useGridWindow(tab, scroll.windowX, scroll.windowY, revealedCell);
+  const {
+    layout,
+    columns,
+    rowCount,
+    renderedRange,
+    rowHeaderWidth,
+    textScale,
+  } = useGridWindow(tab, scroll.windowX, scroll.windowY, revealedCell);
   const { gesture, pressCell } = useCellGestures({
     layout,
     onCellPress,
     onRangeDrag,
   });
-  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  // Not state: a sheet's or the keyboard's animation resizes the grid in every frame.
+  const viewportRef = useRef({ width: 0, height: 0 });
   const { rowHeight } = layout;
 
   const pressHeader = useStableCallback((axis: AxisName, index: number) => {
@@ -69,7 +76,8 @@ export function SpreadsheetGrid({
     });
   });
 
-  const revealCell = useEffectEvent(() => {
+  const revealCell = useStableCallback(() => {
+    const viewport = viewportRef.current;
     if (revealedCell && viewport.height > 0) {
       scroll.revealRectangle(
         layout.getRectangle(createRange(revealedCell)),
@@ -80,7 +88,7 @@ export function SpreadsheetGrid({
   });
   useEffect(
     () => revealCell(),
-    [revealedCell?.rowIndex, revealedCell?.columnIndex, viewport],
+    [revealCell, revealedCell?.rowIndex, revealedCell?.columnIndex],
   );
 
   const { startRowIndex, endRowIndex } = renderedRange;
@@ -88,23 +96,7 @@ export function SpreadsheetGrid({
     { length: endRowIndex - startRowIndex + 1 },
     (_, offset) => startRowIndex + offset,
   );
-  const allMarks = [...marks];
-  if (selectedRange) {
-    allMarks.push({
-      key: 'selection',
-      kind: 'outline',
-      range: selectedRange,
-      color: colors.spreadsheet,
-    });
-  }
-  if (selectedRange && countRangeCells(selectedRange) > 1) {
-    allMarks.push({
-      key: 'selection',
-      kind: 'fill',
-      range: selectedRange,
-      color: colors.spreadsheetFill,
-    });
-  }
+  const allMarks = [...marks, ...listSelectionMarks(selectedRange, colors)];
 
   return (
     <View style={styles.grid}>
@@ -143,7 +135,10 @@ export function SpreadsheetGrid({
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={1}
         onScroll={scroll.onVerticalScroll}
-        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+        onLayout={({ nativeEvent }) => {
+          viewportRef.current = nativeEvent.layout;
+          revealCell();
+        }}
       >
         <View style={[styles.body, { height: rowCount * rowHeight }]}>
           <View style={[styles.rowHeaders, { width: rowHeaderWidth }]}>
@@ -193,6 +188,7 @@ export function SpreadsheetGrid({
                     tab={tab}
                     rowIndex={rowIndex}
                     height={rowHeight}
+                    textScale={textScale}
                     columns={columns}
                     onCellPress={pressCell}
                   />
@@ -221,6 +217,28 @@ export function SpreadsheetGrid({
       </ScrollView>
     </View>
   );
+}
+
+function listSelectionMarks(
+  range: CellRange | undefined,
+  colors: Theme['colors'],
+): GridMark[] {
+  if (!range) {
+    return [];
+  }
+  const outline: GridMark = {
+    key: 'selection-outline',
+    kind: 'outline',
+    range,
+    color: colors.spreadsheet,
+  };
+  const fill: GridMark = {
+    key: 'selection-fill',
+    kind: 'fill',
+    range,
+    color: colors.spreadsheetFill,
+  };
+  return countRangeCells(range) > 1 ? [outline, fill] : [outline];
 }
 
 function isInSpan(index: number, startIndex = -1, endIndex = -1): boolean {

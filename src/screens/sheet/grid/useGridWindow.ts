@@ -3,8 +3,9 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_COLUMN_COUNT } from '#content/limits';
 import type { CellPosition, CellRange } from '#content/formula/address';
 import { typography } from '../../../theme/typography';
+import { useTextScale } from '../../blocks/useTextScale';
 import type { TabSnapshot } from '../useTabSnapshot';
-import { CELL_VERTICAL_PADDING, MAX_CELL_FONT_SCALE } from './GridCell';
+import { CELL_VERTICAL_PADDING } from './GridCell';
 import { GridLayout } from './GridLayout';
 import { WINDOW_STEP } from './useGridScroll';
 
@@ -30,8 +31,8 @@ export function useGridWindow(
   windowY: number,
   focus?: CellPosition,
 ) {
-  const { width, height, fontScale } = useWindowDimensions();
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_CELL_FONT_SCALE);
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
   const rowHeight = Math.round(
     2 * CELL_VERTICAL_PADDING + typography.body.lineHeight * textScale,
   );
@@ -83,5 +84,12 @@ export function useGridWindow(
   const rowHeaderWidth = Math.round(
     Math.max(48, 12 + 9 * String(rowCount).length) * textScale,
   );
-  return { layout, columns, rowCount, renderedRange, rowHeaderWidth };
+  return {
+    layout,
+    columns,
+    rowCount,
+    renderedRange,
+    rowHeaderWidth,
+    textScale,
+  };
 }

@@ -5,7 +5,7 @@ import { MAX_TITLE_LENGTH } from '#content/limits';
 import { FIRST_TAB_ID, getSheetModel } from '#content/sheet/sheet-model';
 import { truncateText } from '#content/text';
 import type { SheetRangeSource } from '../../../../editor/sheetRange/messages';
-import { useCreateItem } from '../../../api/items';
+import { useCreateItem } from '../../../api/itemMutations';
 import type { Item } from '../../../api/types';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Card } from '../../../components/Card';

@@ -36,7 +36,8 @@ function createContent(
     return liveRange;
   }
   if (liveRange.status !== 'ready') {
-    return { status: 'unavailable', ...UNAVAILABLE_TEXTS[liveRange.status] };
+    const { title, message } = UNAVAILABLE_TEXTS[liveRange.status];
+    return { status: 'unavailable', title, message };
   }
   const { title, rows, range } = liveRange;
   const { rowCount, columnCount } = getRangeSize(range);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import {
   type CellPosition,
   type CellRange,
@@ -17,7 +16,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { SkeletonPage } from '../../../components/Skeleton';
-import { gutters } from '../../../theme/layout';
+import { TabButtons } from '../../blocks/TabButtons';
 import { SpreadsheetGrid } from '../grid/SpreadsheetGrid';
 import { useTabSnapshot } from '../useTabSnapshot';
 import { UNAVAILABLE_TEXTS, useOpenSheet } from './useOpenSheet';
@@ -59,10 +58,7 @@ export function RangePickerSheet({
       ) : openSheet.status === 'loading' ? (
         <SkeletonPage />
       ) : (
-        <EmptyState
-          icon="grid-outline"
-          {...UNAVAILABLE_TEXTS[openSheet.status]}
-        />
+        <EmptyState {...UNAVAILABLE_TEXTS[openSheet.status]} />
       )}
     </BottomSheet>
   );
@@ -93,7 +89,7 @@ function RangePicker({ sheet, initialReference, onSelect }: RangePickerProps) {
   const [reference, setReference] = useState(initialReference);
   const [focus, setFocus] = useState<CellPosition>();
   const tab = useTabSnapshot(sheet, reference?.tabId);
-  const tabs = model.listTabs();
+
   const range =
     (reference && model.findRange(reference)) ?? suggestRange(sheet, tab.id);
 
@@ -111,24 +107,11 @@ function RangePicker({ sheet, initialReference, onSelect }: RangePickerProps) {
 
   return (
     <>
-      {tabs.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.tabList}
-          contentContainerStyle={styles.tabs}
-        >
-          {tabs.map(({ id, name }) => (
-            <Button
-              key={id}
-              label={name}
-              isSmall
-              variant={id === tab.id ? 'primary' : 'tonal'}
-              onPress={() => selectTab(id)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <TabButtons
+        tabs={model.listTabs()}
+        selectedTabId={tab.id}
+        onSelect={selectTab}
+      />
       <SpreadsheetGrid
         key={tab.id}
         tab={tab}
@@ -152,8 +135,3 @@ function RangePicker({ sheet, initialReference, onSelect }: RangePickerProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tabList: { flexGrow: 0, flexShrink: 0 },
-  tabs: { gap: 8, paddingHorizontal: gutters.list, paddingBottom: 12 },
-});

@@ -3,29 +3,22 @@ import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
 import { hasErrorCode, hasErrorReason } from '../../../api/errors';
 import { useItem } from '../../../api/items';
 import { useReplica } from '../../../sync/useReplica';
+import { UNAVAILABLE_ITEM_TEXTS } from '../../item/unavailableTexts';
 import { useCalculatedSheet } from '../longCalculations';
 
-export type UnavailableStatus =
-  'noAccess' | 'trashed' | 'notCached' | 'removed';
-
-export const UNAVAILABLE_TEXTS: Record<
-  UnavailableStatus,
-  { title: string; message: string }
-> = {
-  noAccess: { title: 'No access', message: 'Ask the person who shared this.' },
+export const UNAVAILABLE_TEXTS = {
+  ...UNAVAILABLE_ITEM_TEXTS,
   trashed: {
+    ...UNAVAILABLE_ITEM_TEXTS.trashed,
     title: 'This sheet was deleted',
-    message: 'Look for it in Trash.',
-  },
-  notCached: {
-    title: 'Not available offline',
-    message: 'Connect once to keep this on your device.',
   },
   removed: {
     title: 'These cells were deleted',
     message: 'Tap the heading to choose other cells.',
   },
 };
+
+export type UnavailableStatus = keyof typeof UNAVAILABLE_TEXTS;
 
 export type OpenSheet =
   | { status: 'loading' }
