@@ -1,4 +1,8 @@
-import { findGeneralRoom, postMessage } from '../../dev/seed/chatRequests';
+import {
+  createRoom,
+  findGeneralRoom,
+  postMessage,
+} from '../../dev/seed/chatRequests';
 import { getMessageRow, sendFromComposer } from '../support/chat';
 import { createItem, expect, test } from '../support/fixtures';
 import { clickButton } from '../support/home';
@@ -111,4 +115,17 @@ test('chat when empty, offline and refused', async ({ team, openApp }) => {
   await captureScreen(page, 'chat-room-no-access');
   await page.goto('chat');
   await captureWithText(page, 'Not sent', 'chat-list-unsent');
+
+  const { maya, sam, workspaceId } = team;
+  const directRoom = await createRoom(sam, {
+    workspaceId,
+    kind: 'dm',
+    memberIds: [maya.user.id],
+  });
+  await postMessage(sam, directRoom.id, 'Thanks for everything!');
+  await sam.api.DELETE('/workspaces/{id}/members/{userId}', {
+    params: { path: { id: workspaceId, userId: sam.user.id } },
+  });
+  await page.goto(`rooms/${directRoom.id}`);
+  await captureWithText(page, 'has left', 'chat-room-former-member');
 });

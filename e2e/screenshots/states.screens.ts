@@ -91,15 +91,13 @@ test('sections that fail to load', async ({ page, backend, team }) => {
   await captureWithText(page, 'Couldn’t load', 'import-section-error');
 });
 
-test('offline', async ({ team, openApp }) => {
-  const { maya, workspaceId } = team;
-  const folder = await unwrapResponse(
-    maya.api.POST('/folders', { body: { workspaceId, name: 'Suppliers' } }),
+test('offline', async ({ demo: { maya, items }, openApp }) => {
+  const { folderId } = await unwrapResponse(
+    maya.api.GET('/items/{id}', { params: { path: { id: items.plan.id } } }),
   );
-  await createItem(maya, workspaceId, { folderId: folder.id });
   const page = await openApp(maya);
   const pathsByScreen = {
-    folder: `folders/${folder.id}`,
+    folder: `folders/${folderId}`,
     trash: 'trash',
     'chat-list': 'chat',
     inbox: 'inbox',

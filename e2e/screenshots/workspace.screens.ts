@@ -64,11 +64,7 @@ test('the Workspace tab', async ({ demo, openApp }) => {
   await clickButton(page, 'Add a photo');
   await (
     await fileChooser
-  ).setFiles({
-    name: 'photo.png',
-    mimeType: 'image/png',
-    buffer: await page.screenshot(),
-  });
+  ).setFiles('android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png');
   await captureWithText(page, 'Remove photo', 'profile-photo');
   await clickButton(page, 'Delete account');
   await captureWithText(page, 'Got it', 'profile-delete-owner');

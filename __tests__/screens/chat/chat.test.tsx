@@ -58,6 +58,17 @@ describe('the chat list', () => {
 });
 
 describe('a chat room', () => {
+  it('has no composer when the other member of a DM has left', async () => {
+    await openChatList({
+      room: { kind: 'dm', name: null, memberIds: [TEST_USER.id, 'removed'] },
+    });
+
+    await pressButton(/^Former member/);
+
+    await screen.findByText(/has left the workspace/);
+    expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+  });
+
   it('retries a refused message with the same clientId and its typed mention', async () => {
     const sendMessage = jest.fn(acceptMessage).mockReturnValueOnce({
       error: { code: 'not_found', message: 'room not found' },

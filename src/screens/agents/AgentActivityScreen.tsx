@@ -32,13 +32,13 @@ export function AgentActivityScreen({
 }: StaticScreenProps<ActivityParams>) {
   const { agentId, outcome } = route.params;
   const navigation = useNavigation();
-  const { displayName } = useParticipants().getParticipant(agentId);
+  const { displayName, isAgent } = useParticipants().getParticipant(agentId);
   return (
     <Screen
       header={
         <ScreenHeader
           title="Activity"
-          subtitle={displayName}
+          subtitle={isAgent ? displayName : undefined}
           onBack={useGoBack()}
         />
       }

@@ -12,6 +12,7 @@ import { Icon } from '../../components/Icon';
 import { MenuButton } from '../../components/MenuButton';
 import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatCount } from '../../formatting/formatCount';
 import { radii, TAP_TARGET_SIZE } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
@@ -22,6 +23,7 @@ const AVATAR_SIZE = 44;
 
 export function AgentCard({ agent }: { agent: Agent }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const revokeAgent = useRevokeAgent(agent.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -55,7 +57,7 @@ export function AgentCard({ agent }: { agent: Agent }) {
             />
           )}
           <View style={styles.fill}>
-            <Text variant="button" numberOfLines={1}>
+            <Text variant="button" numberOfLines={isLargeText ? 3 : 1}>
               {agent.name}
             </Text>
             <Text variant="secondary" color="textMetadata">
@@ -165,6 +167,7 @@ function createStyles({ colors }: Theme) {
       marginHorizontal: 12,
       marginBottom: 12,
       paddingHorizontal: 12,
+      paddingVertical: 8,
       borderRadius: radii.tile,
       borderCurve: 'continuous',
       backgroundColor: colors.errorFill,

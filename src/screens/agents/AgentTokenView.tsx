@@ -13,7 +13,8 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../services/ServicesContext';
 import { CARD_GAP, gutters, radii } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
@@ -26,16 +27,18 @@ export function AgentTokenView({
   onClose,
 }: Schemas['CreatedAgent'] & { onClose(): void }) {
   const styles = useStyles(createStyles);
-  const { serverUrl, copyText } = useServices();
+  const isLargeText = useIsLargeText();
+  const { serverUrl } = useServices();
+  const copyText = useCopyText();
   const [isCopied, setIsCopied] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const requestClose = () => (isCopied ? onClose() : setIsConfirming(true));
   usePreventRemove(true, requestClose);
 
   async function copySecret(text: string) {
-    await copyText(text);
-    setIsCopied(true);
-    showToast('Copied');
+    if (await copyText(text)) {
+      setIsCopied(true);
+    }
   }
 
   return (
@@ -59,11 +62,11 @@ export function AgentTokenView({
           message="Copy it now. You won’t see it again."
         />
         <Card>
-          <View style={styles.tokenRow}>
+          <View style={[styles.token, !isLargeText && styles.tokenRow]}>
             <Text
               variant="secondary"
               selectable
-              style={[styles.code, styles.fill]}
+              style={[styles.code, !isLargeText && styles.fill]}
             >
               {token}
             </Text>
@@ -140,7 +143,6 @@ function Snippet({
           onPress={() => onCopy(code)}
         />
       </View>
-
       <Text
         variant="caption"
         color="textOnOwnMessage"
@@ -164,9 +166,8 @@ function createStyles({ colors }: Theme) {
     title: { paddingTop: 12 },
     fill: { flex: 1, minWidth: 0 },
     code: { fontFamily: fonts.monospace },
-    tokenRow: {
-      flexDirection: 'row',
-      alignItems: 'center',
+    tokenRow: { flexDirection: 'row', alignItems: 'center' },
+    token: {
       gap: 12,
       paddingVertical: 14,
       paddingLeft: 16,

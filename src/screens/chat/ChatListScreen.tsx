@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useCurrentUser } from '../../store/hooks';
 import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
 import { QueryFallback } from '../connection/QueryFallback';
+import { RoomSkeletons } from './ChatSkeletons';
 import { RoomRow } from './RoomRow';
 import {
   BrowseRoomsSheet,
@@ -85,6 +86,7 @@ function RoomList({ onOpenSheet }: { onOpenSheet(name: SheetName): void }) {
         query={query}
         subject="your chats"
         sectionTitle={SECTION_TITLES.team}
+        skeleton={<RoomSkeletons />}
       />
     );
   }

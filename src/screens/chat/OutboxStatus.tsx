@@ -46,7 +46,7 @@ export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
         ]}
       >
         <Icon name="alert-circle" size={16} color="error" />
-        <Text variant="caption" color="error">
+        <Text variant="caption" color="error" style={styles.label}>
           Not sent. Tap to retry.
         </Text>
       </Pressable>
@@ -67,8 +67,9 @@ export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
   pending: { paddingTop: 4, paddingRight: 4 },
-  retryButton: { minHeight: TAP_TARGET_SIZE },
+  retryButton: { flexShrink: 1, minHeight: TAP_TARGET_SIZE },
+  label: { flexShrink: 1 },
   pressed: { opacity: 0.5 },
 });

@@ -11,11 +11,12 @@ import { Icon } from '../../components/Icon';
 import { type MenuAnchor, MenuPressable } from '../../components/MenuPressable';
 import { Text } from '../../components/Text';
 import { ItemTile } from '../../components/Tile';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useAppSelector, useCurrentUser } from '../../store/hooks';
 import { radii } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
-import { fonts } from '../../theme/typography';
+import { fonts, MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import {
   formatActivityTime,
   isOwnMessage,
@@ -25,7 +26,7 @@ import {
 import { TeamRoomTile } from './TeamRoomTile';
 import { useRoomActions } from './useRoomActions';
 
-const TILE_SIZE = 48;
+export const ROOM_TILE_SIZE = 48;
 
 export function RoomRow({
   room,
@@ -35,6 +36,7 @@ export function RoomRow({
   hasSeparator: boolean;
 }) {
   const styles = useStyles(createStyles);
+  const lineCount = useIsLargeText() ? 2 : 1;
   const navigation = useNavigation();
   const { name, partner } = useRoomIdentity(room);
   const preview = useRoomPreview(room);
@@ -47,20 +49,24 @@ export function RoomRow({
 
   const renderContent = (isSeparated: boolean) => (
     <View style={styles.row}>
-      {partner && <Avatar subject={partner} size={TILE_SIZE} />}
-      {room.item && <ItemTile type={room.item.type} size={TILE_SIZE} />}
-      {room.kind === 'team' && <TeamRoomTile size={TILE_SIZE} />}
+      {partner && <Avatar subject={partner} size={ROOM_TILE_SIZE} />}
+      {room.item && <ItemTile type={room.item.type} size={ROOM_TILE_SIZE} />}
+      {room.kind === 'team' && <TeamRoomTile size={ROOM_TILE_SIZE} />}
       <View style={[styles.body, isSeparated && styles.separatedBody]}>
         <View style={styles.line}>
           <Text
             variant="rowTitle"
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={[styles.label, isUnread && styles.unreadName]}
           >
             {name}
           </Text>
           {room.lastMessage && (
-            <Text variant="caption" color="textMetadata">
+            <Text
+              variant="caption"
+              color="textMetadata"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {formatActivityTime(room.lastMessage.createdAt)}
             </Text>
           )}
@@ -69,7 +75,7 @@ export function RoomRow({
           <Text
             variant="secondary"
             color={isUnread ? 'textSubtle' : 'textMetadata'}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.label}
           >
             {preview}

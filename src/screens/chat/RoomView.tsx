@@ -1,20 +1,22 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/errors';
 import { useMessages } from '../../api/messages';
 import { getNewestSequence, type Message } from '../../api/messageWindow';
 import { isRoomJoined, useRoom, useSetRoomMembership } from '../../api/rooms';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useAppSelector, useCurrentUser } from '../../store/hooks';
 import { selectOutboxEntries } from '../../store/outboxSlice';
 import { gutters } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
+import { MessageSkeletons } from './ChatSkeletons';
 import { MessageList } from './MessageList';
 import { buildMessageRows } from './messageRows';
-import { MessageSkeletons } from './MessageSkeletons';
 import { RoomComposer } from './RoomComposer';
+import { useRoomIdentity } from './roomLabels';
 import { useReadMarker } from './useReadMarker';
 import { useTyping } from './useTyping';
 
@@ -37,6 +39,7 @@ export function RoomView({
 }: RoomViewProps) {
   const user = useCurrentUser();
   const room = useRoom(roomId);
+  const { isPartnerRemoved } = useRoomIdentity(room);
   const setMembership = useSetRoomMembership();
   const [anchorMessageId, setAnchorMessageId] = useState(targetMessageId);
   const [editedMessage, setEditedMessage] = useState<Message>();
@@ -109,13 +112,24 @@ export function RoomView({
   }
 
   function renderFooter() {
+    if (isPartnerRemoved) {
+      return (
+        <View style={styles.footer}>
+          <Notice
+            tone="neutral"
+            icon="person-remove-outline"
+            message="This person has left the workspace, so they can’t get messages."
+          />
+        </View>
+      );
+    }
     if (isPreview) {
       return (
         <Button
           label="Join room"
           isPending={setMembership.isPending}
           onPress={() => setMembership.mutate({ roomId, isMember: true })}
-          style={styles.joinButton}
+          style={styles.footer}
         />
       );
     }
@@ -149,9 +163,7 @@ export function RoomView({
           onEdit={setEditedMessage}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.status}>
-          {renderStatus()}
-        </ScrollView>
+        renderStatus()
       )}
       {typingLabel && (
         <Text
@@ -170,7 +182,6 @@ export function RoomView({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  status: { flexGrow: 1 },
-  joinButton: { marginHorizontal: gutters.list, marginTop: 4 },
+  footer: { marginHorizontal: gutters.list, marginTop: 4 },
   typingLabel: { paddingHorizontal: gutters.form, paddingVertical: 2 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { listMentionedIds } from '#content/mentions';
 import type { Item } from '../../api/types';
 import { Text } from '../../components/Text';
@@ -18,14 +18,14 @@ export function SideChat({ item, onClose }: { item: Item; onClose(): void }) {
         roomId={item.id}
         placeholder={`Message about this ${ITEM_TYPE_APPEARANCES[item.type].label.toLowerCase()}`}
         emptyState={
-          <View style={styles.emptyState}>
+          <ScrollView contentContainerStyle={styles.emptyState}>
             <Text variant="title" role="heading" isCentered>
               Talk it over here
             </Text>
             <Text color="textMetadata" isCentered>
               Messages stay with this item.
             </Text>
-          </View>
+          </ScrollView>
         }
         onSend={body => offerToShare(listMentionedIds(body))}
       />
@@ -35,7 +35,7 @@ export function SideChat({ item, onClose }: { item: Item; onClose(): void }) {
 
 const styles = StyleSheet.create({
   emptyState: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: gutters.form,
     gap: 8,

@@ -12,9 +12,10 @@ type Authorship = Pick<Message, 'authorId' | 'importedAuthorName'>;
 export function useRoomIdentity(room: Room | undefined): {
   name: string;
   partner?: Participant;
+  isPartnerRemoved?: boolean;
 } {
   const user = useCurrentUser();
-  const { getParticipant } = useParticipants();
+  const { participants, getParticipant } = useParticipants();
   if (room?.kind !== 'dm') {
     return { name: room?.item?.title ?? room?.name ?? 'Chat' };
   }
@@ -22,7 +23,11 @@ export function useRoomIdentity(room: Room | undefined): {
   const partner = getParticipant(
     room.memberIds.find(id => id !== user.id) ?? room.id,
   );
-  return { name: partner.displayName, partner };
+  return {
+    name: partner.displayName,
+    partner,
+    isPartnerRemoved: participants.length > 0 && !partner.isActive,
+  };
 }
 
 export function isOwnMessage(

@@ -1,54 +1,47 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { selectIsSyncPaused } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
-import { type Tone, TONES } from '../../theme/colors';
+import type { RootState } from '../../store/store';
+import { TONES } from '../../theme/colors';
 import { gutters, radii } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 
-export function ConnectionBanner() {
-  const hasStorageFailure = useAppSelector(
-    state => state.connection.hasStorageFailure,
-  );
-  const canSync = useAppSelector(
-    state => state.auth.session !== null && !state.connection.isUpdateRequired,
-  );
-  const isSyncPaused = useAppSelector(selectIsSyncPaused);
-  if (hasStorageFailure) {
-    return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
-        message="Couldn’t save to this device. Free up some space."
-      />
-    );
+const BANNERS = {
+  storageFailure: {
+    tone: 'error',
+    icon: 'alert-circle-outline',
+    message: 'Couldn’t save to this device. Free up some space.',
+  },
+  offline: {
+    tone: 'warning',
+    icon: 'cloud-offline-outline',
+    message: 'Offline – changes will sync',
+  },
+} as const;
+
+export function selectBanner(state: RootState) {
+  if (state.connection.hasStorageFailure) {
+    return BANNERS.storageFailure;
   }
-  return canSync && isSyncPaused ? (
-    <Banner
-      tone="warning"
-      icon="cloud-offline-outline"
-      message="Offline – changes will sync"
-    />
-  ) : null;
+  const canSync =
+    state.auth.session !== null && !state.connection.isUpdateRequired;
+  return canSync && selectIsSyncPaused(state) ? BANNERS.offline : undefined;
 }
 
-function Banner({
-  tone,
-  icon,
-  message,
-}: {
-  tone: Tone;
-  icon: IconName;
-  message: string;
-}) {
+export function ConnectionBanner() {
   const { colors } = useTheme();
+  const banner = useAppSelector(selectBanner);
+  if (!banner) {
+    return null;
+  }
+  const { tone, icon, message } = banner;
   const { color, fill } = TONES[tone];
   return (
     <View
       accessible
       role="status"
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} size={20} color={color} />

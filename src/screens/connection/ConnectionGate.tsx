@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { ScreenBannerContext } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { selectConnectionProblem } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
-import { ConnectionBanner } from './ConnectionBanner';
+import { ConnectionBanner, selectBanner } from './ConnectionBanner';
 import { ConnectionProblemScreen } from './ConnectionProblemScreen';
 
 const BANNER = <ConnectionBanner />;
@@ -16,6 +17,8 @@ interface ConnectionGateProps {
 /** Gives every screen the banner, and covers them with Connection problem. They stay mounted, so no typed text is lost. */
 export function ConnectionGate({ onRetry, children }: ConnectionGateProps) {
   const problem = useAppSelector(selectConnectionProblem);
+  // Here and not in the banner, which every mounted screen has.
+  useAnnouncement(useAppSelector(selectBanner)?.message);
   useEffect(() => {
     if (problem) {
       Keyboard.dismiss();

@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { sessionClosed } from '../../store/authSlice';
 import {
   type ConnectionProblem,
@@ -57,6 +58,7 @@ export function ConnectionProblemScreen({
   onRetry,
 }: ConnectionProblemScreenProps) {
   const { icon, title, message } = DESCRIPTIONS[problem];
+  useAnnouncement(title);
   const isOutage = problem === 'noNetwork' || problem === 'serverUnreachable';
   return (
     <Screen>

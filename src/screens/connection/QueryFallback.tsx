@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/errors';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,6 +13,8 @@ interface QueryFallbackProps {
   subject: string;
   /** The header above the skeleton. */
   sectionTitle?: string;
+  /** For rows that are not in a card. */
+  skeleton?: ReactNode;
 }
 
 /** The content of a list screen whose query has no data: a skeleton, or the reason. */
@@ -19,6 +22,7 @@ export function QueryFallback({
   query: { error, refetch },
   subject,
   sectionTitle,
+  skeleton = <SkeletonList />,
 }: QueryFallbackProps) {
   if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden')) {
     return (
@@ -35,7 +39,7 @@ export function QueryFallback({
   return (
     <View style={[styles.skeleton, !sectionTitle && styles.untitledSkeleton]}>
       {sectionTitle && <SectionHeader title={sectionTitle} />}
-      <SkeletonList />
+      {skeleton}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { MAX_TITLE_LENGTH, MAX_UPDATE_BYTES } from '#content/limits';
 import { hasErrorReason } from '../../api/errors';
 import { useCreateItem } from '../../api/itemMutations';
@@ -12,7 +11,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { ItemTile } from '../../components/Tile';
 import { useObservableValue } from '../../sync/ObservableValue';
 import type { Refusal, Replica } from '../../sync/Replica';
@@ -73,6 +71,7 @@ export function RefusedChangesSheet({ replica }: { replica: Replica }) {
   return (
     <BottomSheet
       title="Couldn’t sync your changes"
+      message={`${reason} You can keep them as a new item.`}
       onClose={() => syncClient.setRefusalPrompt(replica, false)}
     >
       {item && (
@@ -84,10 +83,7 @@ export function RefusedChangesSheet({ replica }: { replica: Replica }) {
           />
         </Card>
       )}
-      <Text
-        color="textMetadata"
-        style={styles.message}
-      >{`${reason} You can keep them as a new item.`}</Text>
+
       {isTooLargeToSave && (
         <Notice
           tone="error"
@@ -116,7 +112,3 @@ function getCopyTitle(item: Item | undefined): string {
     COPY_SUFFIX
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: 4, paddingBottom: 8 },
-});

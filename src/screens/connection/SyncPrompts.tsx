@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useItem } from '../../api/items';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
 import type { RecoveryVersion } from '../../session/uploadRecoveryState';
 import { useUserSession } from '../../session/UserSession';
 import { useAppSelector } from '../../store/hooks';
@@ -54,16 +52,13 @@ function RecoveryVersionSheet({
     navigation.navigate('VersionPreview', version);
   }
   return (
-    <BottomSheet title="We saved your text" onClose={onClose}>
-      <Text color="textMetadata" style={styles.message}>
-        {`A teammate removed or reshaped the part of ${title ? `“${title}”` : 'a document'} you were writing in. Your copy is in its version history.`}
-      </Text>
+    <BottomSheet
+      title="We saved your text"
+      message={`A teammate removed or reshaped the part of ${title ? `“${title}”` : 'a document'} you were writing in. Your copy is in its version history.`}
+      onClose={onClose}
+    >
       <Button label="View my version" onPress={openVersion} />
       <Button label="Not now" variant="outline" onPress={onClose} />
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: 4, paddingBottom: 8 },
-});

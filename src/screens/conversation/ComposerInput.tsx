@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
-import { typography } from '../../theme/typography';
+import { MAX_FONT_SCALE, typography } from '../../theme/typography';
 
 const MAX_LINE_COUNT = 6;
 const VERTICAL_PADDING = 12;
@@ -52,7 +52,7 @@ export function ComposerInput({
         onFocus={() => setHasBeenFocused(true)}
         selectionColor={colors.document}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.text,
           { color: colors.text },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, type AvatarSubject } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 
 export const MESSAGE_AVATAR_SIZE = 36;
 
@@ -23,6 +24,7 @@ export function MessageLayout({
   isContinuation,
   children,
 }: MessageLayoutProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <View style={styles.avatar}>
@@ -32,7 +34,7 @@ export function MessageLayout({
       </View>
       <View style={styles.content}>
         {!isContinuation && (
-          <View style={styles.header}>
+          <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
             <Text variant="label" numberOfLines={1} style={styles.name}>
               {author.displayName}
             </Text>
@@ -56,8 +58,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     paddingBottom: 2,
   },
+  wrappingHeader: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
 });

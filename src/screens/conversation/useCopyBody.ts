@@ -1,14 +1,11 @@
 import { decodeMentions } from '#content/mentions';
 import { useParticipants } from '../../api/participants';
-import { showToast } from '../../components/Toast';
-import { useServices } from '../../services/ServicesContext';
+import { useCopyText } from '../../hooks/useCopyText';
 
 /** Returns a function that copies a body, with names in place of its mention ids. */
-export function useCopyBody(): (body: string) => Promise<void> {
-  const { copyText } = useServices();
+export function useCopyBody(): (body: string) => Promise<boolean> {
+  const copyText = useCopyText();
   const { getParticipant } = useParticipants();
-  return async body => {
-    await copyText(decodeMentions(body, id => getParticipant(id).displayName));
-    showToast('Copied');
-  };
+  return body =>
+    copyText(decodeMentions(body, id => getParticipant(id).displayName));
 }

@@ -5,6 +5,7 @@ import type { ListRowProps } from '../../components/ListRow';
 import { MenuPressable } from '../../components/MenuPressable';
 import { Text } from '../../components/Text';
 import { ITEM_TYPE_APPEARANCES } from '../../components/Tile';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { TONES } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
@@ -41,6 +42,7 @@ interface FavoriteCardProps extends Pick<
 
 export function FavoriteCard({ item, ...handlers }: FavoriteCardProps) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { label, tone } = ITEM_TYPE_APPEARANCES[item.type];
   const { color, fill } = TONES[tone];
@@ -54,10 +56,10 @@ export function FavoriteCard({ item, ...handlers }: FavoriteCardProps) {
   return (
     <MenuPressable
       aria-label={`${item.title}, favorite ${label.toLowerCase()}`}
-      style={styles.card}
+      style={[styles.card, isLargeText && styles.wideCard]}
       {...handlers}
     >
-      <View style={{ backgroundColor: colors[fill] }}>
+      <View style={[styles.thumbnail, { backgroundColor: colors[fill] }]}>
         <Svg {...THUMBNAIL_SIZE}>
           <Rect
             x={14}
@@ -91,6 +93,8 @@ function createStyles({ colors }: Theme) {
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
+    wideCard: { width: 240 },
+    thumbnail: { alignItems: 'center' },
     title: {
       marginHorizontal: 12,
       marginVertical: 10,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CreateButton } from '../../components/CreateButton';
 import { EmptyState } from '../../components/EmptyState';
@@ -79,28 +79,26 @@ function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
   }
   if (isEmpty) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        <EmptyState
-          illustration={<FirstDocumentIllustration />}
-          title="Create your first document"
-          message="Write a plan, add a live table, and invite your team to edit it with you."
-        >
+      <EmptyState
+        illustration={<FirstDocumentIllustration />}
+        title="Create your first document"
+        message="Write a plan, add a live table, and invite your team to edit it with you."
+      >
+        <Button
+          label="New doc"
+          icon="add"
+          onPress={onCreateDocument}
+          style={styles.action}
+        />
+        {isAdmin && (
           <Button
-            label="New doc"
-            icon="add"
-            onPress={onCreateDocument}
-            style={styles.action}
+            label="Import"
+            icon="download-outline"
+            variant="outline"
+            onPress={() => navigation.navigate('Import')}
           />
-          {isAdmin && (
-            <Button
-              label="Import"
-              icon="download-outline"
-              variant="outline"
-              onPress={() => navigation.navigate('Import')}
-            />
-          )}
-        </EmptyState>
-      </ScrollView>
+        )}
+      </EmptyState>
     );
   }
   const hasFolders = content.folders.length > 0;
@@ -126,6 +124,5 @@ function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: gutters.list },
-  emptyContent: { flexGrow: 1, paddingBottom: 48 },
   action: { minWidth: 260 },
 });

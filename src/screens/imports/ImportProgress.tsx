@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { type ImportJob, useCancelImport } from '../../api/imports';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { BottomSheet } from '../../components/BottomSheet';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { Text } from '../../components/Text';
@@ -26,6 +26,8 @@ export function ImportProgress({
   onOpenHome(): void;
 }) {
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const cancelImport = useCancelImport(job.id);
+  const closeSheet = () => setIsConfirmingCancel(false);
   return (
     <>
       <ScrollView contentContainerStyle={importStyles.content}>
@@ -64,31 +66,19 @@ export function ImportProgress({
         />
       </ScreenFooter>
       {isConfirmingCancel && (
-        <CancelSheet
-          jobId={job.id}
-          onClose={() => setIsConfirmingCancel(false)}
+        <ConfirmSheet
+          title="Cancel this import?"
+          message="What’s already imported stays. Import again later to bring the rest, without duplicates."
+          confirmLabel="Stop importing"
+          cancelLabel="Keep going"
+          isDestructive
+          isPending={cancelImport.isPending}
+          onConfirm={() =>
+            cancelImport.mutate(undefined, { onSettled: closeSheet })
+          }
+          onClose={closeSheet}
         />
       )}
     </>
-  );
-}
-
-/** ConfirmSheet's own Cancel button would be ambiguous here. */
-function CancelSheet({ jobId, onClose }: { jobId: string; onClose(): void }) {
-  const cancelImport = useCancelImport(jobId);
-  return (
-    <BottomSheet title="Cancel this import?" onClose={onClose}>
-      <Text color="textMetadata" style={importStyles.sheetMessage}>
-        What’s already imported stays. Import again later to bring the rest,
-        without duplicates.
-      </Text>
-      <Button
-        label="Stop importing"
-        variant="destructive"
-        isPending={cancelImport.isPending}
-        onPress={() => cancelImport.mutate(undefined, { onSettled: onClose })}
-      />
-      <Button label="Keep going" variant="outline" onPress={onClose} />
-    </BottomSheet>
   );
 }

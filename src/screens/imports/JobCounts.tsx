@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ImportJobSummary } from '../../api/imports';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 
@@ -13,16 +14,21 @@ const COLUMNS = [
 
 export function JobCounts({ job }: { job: ImportJobSummary }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <View style={styles.columns}>
+      <View style={isLargeText ? styles.rows : styles.columns}>
         {COLUMNS.map(({ field, label, color }, index) => (
           <View
             key={field}
             accessible
             role="group"
             aria-label={`${job[field]} ${field}`}
-            style={[styles.column, index > 0 && styles.divider]}
+            style={
+              isLargeText
+                ? styles.row
+                : [styles.column, index > 0 && styles.divider]
+            }
           >
             <Text
               variant="title"
@@ -46,6 +52,12 @@ function createStyles({ colors }: Theme) {
     columns: { flexDirection: 'row', paddingVertical: 16 },
     column: { flex: 1, alignItems: 'center' },
     divider: { borderLeftWidth: 1, borderLeftColor: colors.separator },
+    rows: { padding: 16, gap: 4 },
+    row: {
+      flexDirection: 'row-reverse',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
     count: { fontVariant: ['tabular-nums'] },
   });
 }

@@ -3,6 +3,7 @@ import { FREE_PLAN_ITEM_LIMIT } from '#content/limits';
 import { showUpgradeSheet } from '../../billing/showUpgradeSheet';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatCount } from '../../formatting/formatCount';
 import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { radii } from '../../theme/layout';
@@ -18,9 +19,10 @@ export function PlanLimitBanner({
   onImportAgain(): void;
 }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const isFreePlan = (useCurrentWorkspace()?.plan ?? 'free') === 'free';
   return (
-    <View style={styles.banner}>
+    <View style={[styles.banner, !isLargeText && styles.row]}>
       <Text variant="secondary" color="warning" style={styles.message}>
         {isFreePlan
           ? `The Free plan holds ${FREE_PLAN_ITEM_LIMIT} items, so ${formatCount(skippedCount, 'was', 'were')} skipped.`
@@ -39,16 +41,19 @@ export function PlanLimitBanner({
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    banner: {
+    row: {
       flexDirection: 'row',
       alignItems: 'center',
+      paddingVertical: 10,
+      paddingRight: 10,
+    },
+    banner: {
       gap: 12,
-      padding: 10,
-      paddingLeft: 16,
+      padding: 16,
       borderRadius: radii.card,
       borderCurve: 'continuous',
       backgroundColor: colors.warningFill,
     },
-    message: { flex: 1, fontFamily: fonts.medium },
+    message: { flexGrow: 1, flexShrink: 1, fontFamily: fonts.medium },
   });
 }

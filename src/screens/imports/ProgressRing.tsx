@@ -3,6 +3,7 @@ import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { importStyles } from './importStyles';
 
 const RING_SIZE = 200;
@@ -50,7 +51,7 @@ export function ProgressRing({
         <View style={styles.labels}>
           <Text
             variant="largeTitle"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.percentage}
           >
             {percentage}%
@@ -58,7 +59,7 @@ export function ProgressRing({
           <Text
             variant="secondary"
             color="textMetadata"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {caption}
           </Text>

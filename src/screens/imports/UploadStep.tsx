@@ -51,11 +51,9 @@ export function UploadStep({
   if (problem) {
     return (
       <Screen header={header}>
-        <ScrollView contentContainerStyle={importStyles.fill}>
-          <EmptyState icon="alert-circle-outline" tone="error" {...problem}>
-            <Button label="Choose another file" onPress={onPickFile} />
-          </EmptyState>
-        </ScrollView>
+        <EmptyState icon="alert-circle-outline" tone="error" {...problem}>
+          <Button label="Choose another file" onPress={onPickFile} />
+        </EmptyState>
       </Screen>
     );
   }

@@ -7,8 +7,6 @@ export const importStyles = StyleSheet.create({
     paddingHorizontal: gutters.list,
     paddingBottom: 24,
   },
-  fill: { flexGrow: 1 },
-  sheetMessage: { paddingHorizontal: 4, paddingBottom: 8 },
   stack: { gap: CARD_GAP },
   introduction: {
     alignItems: 'center',

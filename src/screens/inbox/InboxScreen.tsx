@@ -10,9 +10,11 @@ import { loadNextPage } from '../../api/loadNextPage';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { RecyclingList } from '../../lists/RecyclingList';
 import {
   isPermissionTrigger,
@@ -25,6 +27,7 @@ import { NotificationRow } from './NotificationRow';
 
 export function InboxScreen() {
   const workspaceId = useWorkspaceId();
+  const isLargeText = useIsLargeText();
   const query = useNotifications();
   const notifications = query.data;
   const { mutate: markRead } = useMarkNotificationsRead();
@@ -38,17 +41,23 @@ export function InboxScreen() {
     }
   }, [hasPermissionTrigger, requestPermission]);
 
-  const actions = notifications?.some(({ readAt }) => !readAt) && (
-    <Button
-      label="Mark all read"
-      icon="checkmark-done"
-      variant="outline"
-      isSmall
-      onPress={() => markRead({ workspaceId })}
-    />
+  const hasUnread = notifications?.some(({ readAt }) => !readAt);
+  const markAllProps = {
+    label: 'Mark all read',
+    icon: 'checkmark-done',
+    onPress: () => markRead({ workspaceId }),
+  } as const;
+  const markAllButton = isLargeText ? (
+    <IconButton {...markAllProps} />
+  ) : (
+    <Button {...markAllProps} variant="outline" isSmall />
   );
   return (
-    <Screen header={<ScreenHeader title="Inbox" actions={actions} />}>
+    <Screen
+      header={
+        <ScreenHeader title="Inbox" actions={hasUnread && markAllButton} />
+      }
+    >
       {notifications ? (
         <NotificationList
           notifications={notifications}

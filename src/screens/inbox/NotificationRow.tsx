@@ -15,6 +15,7 @@ import { ContextMenu } from '../../components/ContextMenu';
 import { Icon, type IconName } from '../../components/Icon';
 import { type MenuAnchor, MenuPressable } from '../../components/MenuPressable';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatRelativeTime } from '../../formatting/formatTime';
 import { useOpenTarget } from '../../notifications/useOpenTarget';
 import type { Theme } from '../../theme/theme';
@@ -113,6 +114,8 @@ function SwipeAction() {
 function NotificationContent({ notification }: { notification: Notification }) {
   const styles = useStyles(createStyles);
   const { getParticipant } = useParticipants();
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 4 : 2;
   const actor = getParticipant(notification.actorId);
   const excerpt = decodeMentions(notification.excerpt, id =>
     getShortName(getParticipant(id)),
@@ -124,12 +127,16 @@ function NotificationContent({ notification }: { notification: Notification }) {
       </View>
       <View style={styles.body}>
         <View style={styles.labels}>
-          <Text numberOfLines={2}>
+          <Text numberOfLines={lineCount}>
             <Text style={styles.actorName}>{getShortName(actor)}</Text>{' '}
             {formatNotificationAction(notification)}
           </Text>
           {excerpt !== '' && (
-            <Text variant="secondary" color="textSubtle" numberOfLines={2}>
+            <Text
+              variant="secondary"
+              color="textSubtle"
+              numberOfLines={lineCount}
+            >
               {notification.kind === 'agent_edit' ? excerpt : `“${excerpt}”`}
             </Text>
           )}

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { gutters } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
-import { fonts, typography } from '../../theme/typography';
+import { fonts, MAX_FONT_SCALE, typography } from '../../theme/typography';
 
 interface SearchFieldProps {
   value: string;
@@ -42,7 +42,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
       />
       {!isEmpty && (

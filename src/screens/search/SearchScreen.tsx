@@ -1,20 +1,21 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { truncateText } from '#content/text';
 import { useSearch } from '../../api/search';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOffline } from '../../session/connectionHooks';
 import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
-import { QueryLoadError } from '../connection/QueryLoadError';
+import { QueryFallback } from '../connection/QueryFallback';
 import { DocResultRow, MessageResultRow, PersonResultRow } from './ResultRows';
 import { SearchField } from './SearchField';
 
 const TYPING_DELAY_MS = 120;
+const MAX_QUOTED_QUERY_LENGTH = 40;
 
 export function SearchScreen() {
   const [text, setText] = useState('');
@@ -22,13 +23,7 @@ export function SearchScreen() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen header={<SearchField value={text} onChange={setText} />}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.content}
-        >
-          <SearchContent query={query} />
-        </ScrollView>
+        <SearchContent query={query} />
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -58,30 +53,28 @@ function SearchContent({ query }: { query: string }) {
 }
 
 function SearchResults({ query }: { query: string }) {
-  const { data, isError, refetch } = useSearch(query);
-  if (isError) {
-    return <QueryLoadError subject="the results" onRetry={refetch} />;
-  }
-  if (!data) {
+  const search = useSearch(query);
+  if (!search.data || search.isError) {
     return (
-      <>
-        <SectionHeader title="Docs" />
-        <SkeletonList rowCount={3} />
-      </>
+      <QueryFallback query={search} subject="the results" sectionTitle="Docs" />
     );
   }
-  const { docs, messages, people } = data;
+  const { docs, messages, people } = search.data;
   if (docs.length + messages.length + people.length === 0) {
     return (
       <EmptyState
         icon="search-outline"
-        title={`No results for “${query}”`}
+        title={`No results for “${truncateText(query, MAX_QUOTED_QUERY_LENGTH)}”`}
         message="Check the spelling or try fewer words."
       />
     );
   }
   return (
-    <>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    >
       <ResultGroup
         title="Docs"
         rows={docs.map(result => (
@@ -100,7 +93,7 @@ function SearchResults({ query }: { query: string }) {
           <PersonResultRow key={result.userId} result={result} />
         ))}
       />
-    </>
+    </ScrollView>
   );
 }
 
@@ -121,7 +114,6 @@ function ResultGroup({ title, rows }: { title: string; rows: ReactNode[] }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: {
-    flexGrow: 1,
     paddingHorizontal: gutters.list,
     paddingBottom: LIST_BOTTOM_PADDING / 2,
   },

@@ -15,6 +15,7 @@ import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { IconTile } from '../../components/Tile';
 import { showToast } from '../../components/Toast';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../services/ServicesContext';
 import { CARD_GAP } from '../../theme/layout';
 import { LoadErrorRow } from '../connection/LoadErrorRow';
@@ -68,14 +69,10 @@ function InviteRow({
   invite: Schemas['Invite'];
   workspaceName: string;
 }) {
-  const { serverUrl, copyText, shareText } = useServices();
+  const { serverUrl, shareText } = useServices();
+  const copyText = useCopyText();
   const revokeInvite = useRevokeInvite();
   const code = `${invite.code.slice(0, 4)}-${invite.code.slice(4)}`;
-
-  async function copyCode() {
-    await copyText(code);
-    showToast('Invite code copied');
-  }
 
   async function shareCode() {
     const outcome = await shareText(
@@ -103,7 +100,11 @@ function InviteRow({
             label={`Options for ${code}`}
             variant="plain"
             actions={[
-              { label: 'Copy code', icon: 'copy-outline', onPress: copyCode },
+              {
+                label: 'Copy code',
+                icon: 'copy-outline',
+                onPress: () => copyText(code, 'Invite code copied'),
+              },
               {
                 label: 'Revoke',
                 icon: 'close-circle-outline',

@@ -23,7 +23,7 @@ export function PlanCard({
   const purchase = usePurchase();
   return (
     <Card>
-      <View style={styles.content}>
+      <View style={[styles.content, hasStore && styles.contentWithRestore]}>
         <View style={styles.header}>
           <Text variant="title" role="heading">
             {PLAN_NAMES[plan]} plan
@@ -56,7 +56,6 @@ export function PlanCard({
               isSmall
               isPending={purchase.isPending}
               onPress={() => purchase.mutate('restore')}
-              style={styles.restoreButton}
             />
           )}
         </View>
@@ -97,6 +96,7 @@ function UsageBar({
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     content: { padding: 16, gap: 12 },
+    contentWithRestore: { paddingBottom: 4 },
     header: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -114,6 +114,5 @@ function createStyles({ colors }: Theme) {
       backgroundColor: colors.actionBackground,
     },
     fullBar: { backgroundColor: colors.error },
-    restoreButton: { marginBottom: -12 },
   });
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '#content/limits';
 import { describeError } from '../../api/errors';
@@ -12,7 +11,6 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { MenuAction } from '../../components/ContextMenu';
 import { FormTextField } from '../../components/FormTextField';
 import { MenuButton } from '../../components/MenuButton';
-import { Text } from '../../components/Text';
 import { TextPromptSheet } from '../../components/TextPromptSheet';
 import { useSingleFieldForm } from '../../components/useSingleFieldForm';
 import { useCurrentUser } from '../../store/hooks';
@@ -104,19 +102,22 @@ function DeleteWorkspaceSheet({
     onSubmit: () => deleteWorkspace.mutateAsync(),
     describeError,
   });
+  const subscriptionNote =
+    workspace.plan === 'free'
+      ? ''
+      : ' A store subscription keeps running until you cancel it.';
   return (
-    <BottomSheet title={`Delete ${workspace.name}?`} onClose={onClose}>
-      <Text color="textMetadata" style={styles.message}>
-        Every doc, sheet, deck and message in it is deleted for everyone. This
-        can’t be undone.
-        {workspace.plan !== 'free' &&
-          ' A store subscription keeps running until you cancel it.'}
-      </Text>
+    <BottomSheet
+      title={`Delete ${workspace.name}?`}
+      message={`Every doc, sheet, deck and message in it is deleted for everyone. This can’t be undone.${subscriptionNote}`}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="value"
         label="Type the workspace’s name to confirm"
         autoCorrect={false}
+        returnKeyType="done"
       />
       <Button
         label="Delete workspace"
@@ -127,7 +128,3 @@ function DeleteWorkspaceSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: 4 },
-});

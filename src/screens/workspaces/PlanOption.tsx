@@ -88,6 +88,11 @@ function createStyles({ colors }: Theme) {
     selected: { borderColor: colors.actionBackground },
     pressed: { backgroundColor: colors.controlFill },
     labels: { flex: 1 },
-    titleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+    titleRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: 8,
+    },
   });
 }

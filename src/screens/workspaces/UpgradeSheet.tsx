@@ -9,10 +9,8 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { useCopyText } from '../../hooks/useCopyText';
 import type { PaidPlan, PlanOffer } from '../../services/Billing';
-import { useServices } from '../../services/ServicesContext';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { PLAN_NAMES } from './planNames';
 import { PlanOption } from './PlanOption';
@@ -49,7 +47,7 @@ export function UpgradeSheet({
   reason,
   onClose,
 }: UpgradeSheetProps) {
-  const { copyText } = useServices();
+  const copyText = useCopyText();
   const { getParticipant } = useParticipants();
   const { data: offers, isError, refetch } = usePlanOffers();
   const { title, message } = INTRODUCTIONS[reason];
@@ -59,10 +57,9 @@ export function UpgradeSheet({
   const plans =
     reason === 'adminControls' ? higherPlans.slice(-1) : higherPlans;
 
-  async function copyWorkspaceId() {
-    await copyText(workspace.id);
+  function copyWorkspaceId() {
     onClose();
-    showToast('Workspace ID copied');
+    copyText(workspace.id, 'Workspace ID copied');
   }
 
   function renderInstructions(instructions: string, action?: ReactNode) {
@@ -115,10 +112,7 @@ export function UpgradeSheet({
   }
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
-      <Text color="textMetadata" style={styles.message}>
-        {message}
-      </Text>
+    <BottomSheet title={title} message={message} onClose={onClose}>
       {renderChoices()}
     </BottomSheet>
   );
@@ -177,7 +171,6 @@ function PurchaseForm({ offers, currentPlan, onClose }: PurchaseFormProps) {
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: 4, paddingBottom: 4 },
   options: { gap: 8 },
   secondaryActions: {
     marginTop: -4,

@@ -42,9 +42,7 @@ export function WorkspacePickerScreen() {
   );
   return (
     <Screen header={header}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <WorkspaceList />
-      </ScrollView>
+      <WorkspaceList />
       <ScreenFooter>
         <Button
           label="Create workspace"
@@ -80,7 +78,7 @@ function WorkspaceList() {
     );
   }
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.introduction}>
         <Text variant="largeTitle" role="heading">
           Your workspaces
@@ -109,12 +107,12 @@ function WorkspaceList() {
       ) : (
         <SkeletonList rowCount={3} />
       )}
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: gutters.list },
+  content: { paddingHorizontal: gutters.list },
   introduction: {
     paddingTop: 16,
     paddingBottom: 24,
