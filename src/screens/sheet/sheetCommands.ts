@@ -9,27 +9,22 @@ import type { AxisName } from '#content/sheet/axis';
 import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
 import type { CellFormat } from '#content/sheet/cell-content';
 import { clearRange, formatRange } from '#content/sheet/cell-edits';
-import {
-  type CopiedRange,
-  copyRange,
-  fillDown,
-  pasteText,
-} from '#content/sheet/clipboard';
+import { fillDown, SheetClipboard } from '#content/sheet/clipboard';
 import {
   deleteLines,
   insertLines,
   setColumnWidth,
 } from '#content/sheet/line-edits';
 import type { SheetModel } from '#content/sheet/sheet-model';
-import { findSortRange, sortRange } from '#content/sheet/sorting';
+import { findSortRange } from '#content/sheet/sort-range-detection';
+import { sortRange } from '#content/sheet/sorting';
 import { showToast } from '../../components/Toast';
 import { formatCount } from '../../formatting/formatCount';
 import { runStructuralEdit } from './longCalculations';
 import { runSheetEdit } from './runSheetEdit';
 import type { SelectionControls, SheetSelection } from './useSheetSelection';
 
-/** The system clipboard holds only values; this keeps the formulas and formats of the last copy. */
-let lastCopiedRange: CopiedRange | undefined;
+const clipboard = new SheetClipboard();
 
 const undoManagers = new WeakMap<SheetModel, Y.UndoManager>();
 
@@ -57,31 +52,28 @@ export function createSheetCommands(
 ) {
   const { model } = sheet;
   const { tabId } = anchor;
-  const clearCells = () => clearRange(model, tabId, range);
 
   return {
-    clearCells,
+    clearCells: () => clearRange(model, tabId, range),
     fillDown: () => runSheetEdit(() => fillDown(model, tabId, range)),
     formatCells: (format: Partial<CellFormat>) =>
       runSheetEdit(() => formatRange(model, tabId, range, format)),
 
     /** Returns the text for the system clipboard, or undefined when the range is too large. */
     copyCells({ isCut }: { isCut: boolean }): string | undefined {
-      const isCopied = runSheetEdit(() => {
-        lastCopiedRange = {
-          ...copyRange(sheet, tabId, range),
-          cutRange: isCut ? range : undefined,
-        };
+      let text: string | undefined;
+      runSheetEdit(() => {
+        text = clipboard.copyRange(sheet, tabId, range, { isCut });
+        if (isCut) {
+          showToast('Paste to move the cells');
+        }
       });
-      if (isCopied && isCut) {
-        clearCells();
-      }
-      return isCopied ? lastCopiedRange?.text : undefined;
+      return text;
     },
 
     pasteCells: (text: string) =>
       runSheetEdit(() => {
-        const pasted = pasteText(model, tabId, range, text, lastCopiedRange);
+        const pasted = clipboard.pasteText(model, tabId, range, text);
         selectCells(
           {
             tabId,

@@ -1,7 +1,6 @@
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits.ts';
 import {
   type CellRange,
-  containsPosition,
   formatColumnName,
   parseColumnName,
 } from './address.ts';
@@ -71,31 +70,6 @@ export function shiftReference(
       column: shiftCoordinate(column, columnOffset),
     })),
   };
-}
-
-/** A reference to cells inside `movedRange` follows them, anchored or not. Any other stays as it is. */
-export function moveReference(
-  reference: Reference,
-  movedRange: CellRange,
-  rowOffset: number,
-  columnOffset: number,
-): Reference {
-  const isMoved =
-    reference.tabName === null &&
-    reference.corners.every(
-      ({ row, column }) =>
-        row &&
-        column &&
-        containsPosition(movedRange, {
-          rowIndex: row.index,
-          columnIndex: column.index,
-        }),
-    );
-  const corners = reference.corners.map(({ row, column }) => ({
-    row: row && { ...row, index: row.index + rowOffset },
-    column: column && { ...column, index: column.index + columnOffset },
-  }));
-  return isMoved ? { ...reference, corners } : reference;
 }
 
 /** The cells that `reference` covers after its formula moves down by `rowOffset`. */

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { CellPosition } from '../formula/address.ts';
 import { isFormula, isUsableNumberFormat } from '../formula/input.ts';
 import { NESTING_ERROR, parseFormula } from '../formula/parser.ts';
-import { tokenizeFormula } from '../formula/tokenizer.ts';
+import type { Reference } from '../formula/references.ts';
+import { replaceReferences, tokenizeFormula } from '../formula/tokenizer.ts';
 import { recoverError } from '../formula/values.ts';
 import {
   MAX_CELL_TEXT_LENGTH,
@@ -34,7 +35,13 @@ export type CellContent = CellInput & CellFormat;
 /** A field that is undefined stays as it is. */
 export type CellWrite = CellPosition & Partial<CellContent>;
 
-export const NO_FORMAT: CellFormat = { isBold: false, numberFormat: null };
+export type AddressedCellWrite = CellWrite & { tabId: string };
+
+export const EMPTY_CONTENT: CellContent = {
+  raw: '',
+  isBold: false,
+  numberFormat: null,
+};
 
 const importedCellSchema = z.object({
   raw: z.string(),
@@ -74,24 +81,40 @@ export function readCellContent(
   };
 }
 
-/** Checks every limit, then applies all of `writes` in one transaction. The last write to a cell wins. */
+/** The text of `input` with its references replaced. An imported formula that keeps its last value stays as it is. */
+export function replaceFormulaReferences(
+  { raw, importedValue }: CellInput,
+  getReplacement: (reference: Reference) => string | null,
+): string {
+  return isFormula(raw) && importedValue === undefined
+    ? replaceReferences(raw, getReplacement)
+    : raw;
+}
+
+/** `writeCellsInTabs` for one tab. */
 export function writeCells(
   model: SheetModel,
   tabId: string,
   writes: CellWrite[],
 ): void {
-  model.assertTabExists(tabId);
-  const writesByKey = new Map<string, CellWrite>();
+  writeCellsInTabs(
+    model,
+    writes.map(write => ({ ...write, tabId })),
+  );
+}
+
+/** Checks every limit, then applies all of `writes` in one transaction. The last write to a cell wins. */
+export function writeCellsInTabs(
+  model: SheetModel,
+  writes: AddressedCellWrite[],
+): void {
+  new Set(writes.map(write => write.tabId)).forEach(tabId =>
+    model.assertTabExists(tabId),
+  );
+  const writesByKey = new Map<string, AddressedCellWrite>();
   for (const write of writes) {
     assertWriteLimits(write);
-    writesByKey.set(
-      model.getCellKey({
-        tabId,
-        rowIndex: write.rowIndex,
-        columnIndex: write.columnIndex,
-      }),
-      write,
-    );
+    writesByKey.set(model.getCellKey(write), write);
   }
   let addedCount = 0;
   writesByKey.forEach(({ raw }, key) => {
@@ -100,24 +123,26 @@ export function writeCells(
   });
   model.reserveCells(addedCount);
   model.edit(() =>
-    writesByKey.forEach(({ raw, importedValue, isBold, numberFormat }, key) => {
-      if (raw !== undefined) {
-        const text = sanitizeText(raw);
-        updateEntry(
-          model.cells,
-          key,
-          importedValue === undefined
-            ? encodeRaw(model, tabId, text)
-            : { raw: text, importedValue },
-        );
-      }
-      if (isBold !== undefined) {
-        updateEntry(model.boldCells, key, isBold);
-      }
-      if (numberFormat !== undefined) {
-        updateEntry(model.numberFormats, key, numberFormat);
-      }
-    }),
+    writesByKey.forEach(
+      ({ tabId, raw, importedValue, isBold, numberFormat }, key) => {
+        if (raw !== undefined) {
+          const text = sanitizeText(raw);
+          updateEntry(
+            model.cells,
+            key,
+            importedValue === undefined
+              ? encodeRaw(model, tabId, text)
+              : { raw: text, importedValue },
+          );
+        }
+        if (isBold !== undefined) {
+          updateEntry(model.boldCells, key, isBold);
+        }
+        if (numberFormat !== undefined) {
+          updateEntry(model.numberFormats, key, numberFormat);
+        }
+      },
+    ),
   );
 }
 

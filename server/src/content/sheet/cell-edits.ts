@@ -9,7 +9,7 @@ import { MAX_FILLED_CELL_COUNT } from '../limits.ts';
 import {
   type CellFormat,
   type CellWrite,
-  NO_FORMAT,
+  EMPTY_CONTENT,
   readCellContent,
   writeCells,
 } from './cell-content.ts';
@@ -30,7 +30,7 @@ export function setCells(
     ({ rowIndex, columnIndex, raw }): CellWrite | [] => {
       const position = { rowIndex, columnIndex };
       if (raw === '') {
-        return { ...position, ...NO_FORMAT, raw };
+        return { ...position, ...EMPTY_CONTENT };
       }
       // Confirming an imported formula unchanged must not discard its last value.
       const current = isFormula(raw)

@@ -8,85 +8,101 @@ import {
   type GridSize,
   listRangeRows,
 } from '../formula/address.ts';
-import { completeDate, isFormula } from '../formula/input.ts';
-import {
-  formatReference,
-  moveReference,
-  shiftReference,
-} from '../formula/references.ts';
-import { replaceReferences } from '../formula/tokenizer.ts';
+import { completeDate } from '../formula/input.ts';
+import { formatReference, shiftReference } from '../formula/references.ts';
 import { MAX_FILLED_CELL_COUNT } from '../limits.ts';
 import type { CalculatedSheet } from './calculated-sheet.ts';
 import {
   type CellContent,
   type CellWrite,
   readCellContent,
+  replaceFormulaReferences,
   writeCells,
 } from './cell-content.ts';
+import { moveRange } from './move-range.ts';
 import type { SheetCell } from './sheet-cell.ts';
 import { assertRangeSize } from './sheet-edit-error.ts';
-import type { SheetModel } from './sheet-model.ts';
+import type { RangeReference, SheetModel } from './sheet-model.ts';
 import { formatTsv, parseTsv } from './tsv.ts';
 
 type SourceCell = CellContent & CellPosition;
 
-export interface CopiedRange {
-  /** The displayed values as tab-separated text, for the system clipboard. */
+interface CopiedRange {
   text: string;
   rows: SourceCell[][];
-  /** Set by a cut, whose formulas keep their references to cells outside this range. */
-  cutRange?: CellRange;
+  /** Set by a cut until its cells have moved. */
+  cutSource?: RangeReference & { docGuid: string };
 }
 
-/** Whole rows or columns are copied only as far as the tab is filled. */
-export function copyRange(
-  sheet: CalculatedSheet,
-  tabId: string,
-  selection: CellRange,
-): CopiedRange {
-  const range =
-    countRangeCells(selection) > MAX_FILLED_CELL_COUNT
-      ? trimRange(selection, sheet.getUsedSize(tabId))
-      : selection;
-  assertRangeSize(range);
-  return {
-    text: formatTsv(
-      sheet.readRange(tabId, range).map(row => row.map(getClipboardText)),
-    ),
-    rows: readSourceCells(sheet.model, tabId, range),
-  };
-}
+/** The system clipboard holds only displayed values. This keeps the formulas and formats of the last copy. */
+export class SheetClipboard {
+  private copied?: CopiedRange;
 
-/**
- * Pastes the formulas and formats of `lastCopied` if `text` is still its text, and otherwise the
- * values of tab-separated `text`. Returns the range that was written.
- */
-export function pasteText(
-  model: SheetModel,
-  tabId: string,
-  target: CellRange,
-  text: string,
-  lastCopied?: CopiedRange | null,
-): CellRange {
-  if (lastCopied?.text === text.replaceAll('\r\n', '\n')) {
-    return pasteRows(
-      model,
-      tabId,
-      target,
-      lastCopied.rows,
-      (source, position) => copyCellTo(source, position, lastCopied.cutRange),
-    );
+  /** Returns tab-separated text for the system clipboard. A cut changes no cell until it is pasted. */
+  copyRange(
+    sheet: CalculatedSheet,
+    tabId: string,
+    selection: CellRange,
+    { isCut = false } = {},
+  ): string {
+    const { model } = sheet;
+    // Whole rows or columns are copied only as far as the tab is filled.
+    const range =
+      countRangeCells(selection) > MAX_FILLED_CELL_COUNT
+        ? trimRange(selection, sheet.getUsedSize(tabId))
+        : selection;
+    assertRangeSize(range);
+    this.copied = {
+      text: formatTsv(
+        sheet.readRange(tabId, range).map(row => row.map(getClipboardText)),
+      ),
+      rows: readSourceCells(model, tabId, range),
+      cutSource: isCut
+        ? {
+            ...model.createRangeReference(tabId, selection),
+            docGuid: model.doc.guid,
+          }
+        : undefined,
+    };
+    return this.copied.text;
   }
-  return pasteRows(
-    model,
-    tabId,
-    target,
-    parseTsv(text),
-    (raw: string | undefined, position) => ({
-      ...position,
-      raw: completeDate(raw ?? ''),
-    }),
-  );
+
+  /**
+   * Pastes the last copy or cut if `text` is still its text, and otherwise the values of
+   * tab-separated `text`. Returns the range that was written.
+   */
+  pasteText(
+    model: SheetModel,
+    tabId: string,
+    target: CellRange,
+    text: string,
+  ): CellRange {
+    const { copied } = this;
+    if (copied?.text !== text.replaceAll('\r\n', '\n')) {
+      return pasteRows(
+        model,
+        tabId,
+        target,
+        parseTsv(text),
+        (raw: string | undefined, position) => ({
+          ...position,
+          raw: completeDate(raw ?? ''),
+        }),
+      );
+    }
+    const { cutSource } = copied;
+    const source =
+      cutSource?.docGuid === model.doc.guid && model.findRange(cutSource);
+    if (!source) {
+      return pasteRows(model, tabId, target, copied.rows, copyCellTo);
+    }
+    const range = moveRange(model, cutSource.tabId, source, {
+      ...getRangeStart(target),
+      tabId,
+    });
+    copied.cutSource = undefined;
+    return range;
+  }
 }
 
 /** Copies the first row of `range` into its other rows; a single row is filled from the row above. */
@@ -154,23 +170,12 @@ function readSourceCells(
   );
 }
 
-function copyCellTo(
-  source: SourceCell,
-  position: CellPosition,
-  cutRange?: CellRange,
-): CellWrite {
+function copyCellTo(source: SourceCell, position: CellPosition): CellWrite {
   const rowOffset = position.rowIndex - source.rowIndex;
   const columnOffset = position.columnIndex - source.columnIndex;
-  const raw =
-    isFormula(source.raw) && source.importedValue === undefined
-      ? replaceReferences(source.raw, reference =>
-          formatReference(
-            cutRange
-              ? moveReference(reference, cutRange, rowOffset, columnOffset)
-              : shiftReference(reference, rowOffset, columnOffset),
-          ),
-        )
-      : source.raw;
+  const raw = replaceFormulaReferences(source, reference =>
+    formatReference(shiftReference(reference, rowOffset, columnOffset)),
+  );
   return { ...source, ...position, raw };
 }
 

@@ -200,6 +200,14 @@ export class SheetModel {
     });
   }
 
+  /** The cells of `range` that have text or a format. */
+  listUsedCells(tabId: string, range: CellRange): CellAddress[] {
+    const keys = new Set(
+      this.cellMaps.flatMap(map => this.listKeys(map, tabId, range)),
+    );
+    return [...keys].flatMap(key => this.findCell(key) ?? []);
+  }
+
   createRangeReference(tabId: string, range: CellRange): RangeReference {
     const rows = this.getAxis(tabId, 'row');
     const columns = this.getAxis(tabId, 'column');
