@@ -55,6 +55,15 @@ module.exports = [
   {
     rules: {
       'no-empty': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message:
+            'A string outside Text throws on a phone, but not in a browser.',
+        },
+      ],
       'react/react-in-jsx-scope': 'off',
       'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     },

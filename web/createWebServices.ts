@@ -1,15 +1,16 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { Services } from '../src/services/services';
-import { addDismissListener } from './dismissListeners';
-import { IframeEditorHost } from './IframeEditorHost';
-import { unavailablePush } from '../src/services/Push';
-import { browserKeyboard } from './browserKeyboard';
 import { unavailableBilling } from '../src/services/Billing';
-import { webPasskeys } from './webPasskeys';
+import { unavailablePush } from '../src/services/Push';
+import type { Services } from '../src/services/services';
+import { browserKeyboard } from './browserKeyboard';
+import { addDismissListener } from './dismissListeners';
+import { trapFocus } from './focusTrap';
+import { IframeEditorHost } from './IframeEditorHost';
 import { webFileCache } from './webFileCache';
 import { webFilePicker } from './webFilePicker';
 import { webFileTransfer } from './webFileTransfer';
 import { webImagePicker } from './webImagePicker';
+import { webPasskeys } from './webPasskeys';
 
 const TOKEN_KEY = 'sheaf.token';
 
@@ -33,6 +34,7 @@ export function createWebServices(serverUrl: string): Services {
     readClipboardText: () => navigator.clipboard.readText(),
     push: unavailablePush,
     hardwareKeyboard: browserKeyboard,
+    trapFocus,
     billing: unavailableBilling,
     passkeys: webPasskeys,
     imagePicker: webImagePicker,

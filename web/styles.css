@@ -39,7 +39,8 @@ body,
   overflow: clip !important;
 }
 
-/* A field draws its own focus outline. */
+/* A field draws its own focus outline, and a dialog needs none. */
+[role='dialog'],
 input,
 textarea {
   outline: none;

@@ -25,8 +25,4 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-  BottomSheetModalProvider: require('@gorhom/portal').PortalProvider,
-}));
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));

@@ -10,12 +10,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, gutters, MAX_FORM_WIDTH, radii } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
+import { ModalDialog, useModal } from './ModalStack';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { Text } from './Text';
 import { CanFocusContext } from './TextField';
 import { hideToast } from './Toast';
 import { useBottomInset } from './useBottomInset';
-import { useDismissHandler } from './useDismissHandler';
 import { useResponsiveLayout } from './useResponsiveLayout';
 
 const DIALOG_BOTTOM_INSET = 96;
@@ -52,7 +52,7 @@ function ModalSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const [isOpened, setIsOpened] = useState(false);
-  useDismissHandler(headerProps.onClose);
+  const modal = useModal(headerProps.title, headerProps.onClose);
   useEffect(() => {
     isMountedRef.current = true;
     // A toast or the keyboard would cover the sheet's buttons.
@@ -64,13 +64,6 @@ function ModalSheet({
     };
   }, []);
 
-  const dialogProps = {
-    role: 'dialog',
-    'aria-modal': true,
-    accessibilityViewIsModal: true,
-    onAccessibilityEscape: headerProps.onClose,
-    'aria-label': headerProps.title,
-  } as const;
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -95,13 +88,13 @@ function ModalSheet({
     >
       <CanFocusContext value={isOpened}>
         {height ? (
-          <View style={styles.fixedContent} {...dialogProps}>
+          <ModalDialog {...modal} style={styles.fixedContent}>
             <SheetHeader {...headerProps} />
             {children}
-          </View>
+          </ModalDialog>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View {...dialogProps}>
+            <ModalDialog {...modal}>
               <SheetHeader {...headerProps} />
               <View style={[styles.content, { paddingBottom }]}>
                 {message && (
@@ -111,7 +104,7 @@ function ModalSheet({
                 )}
                 {children}
               </View>
-            </View>
+            </ModalDialog>
           </BottomSheetScrollView>
         )}
       </CanFocusContext>
@@ -127,7 +120,10 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      accessibilityLabel="Dismiss"
+      // A screen reader has the Close button.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
       style={[style, styles.backdrop]}
     />
   );

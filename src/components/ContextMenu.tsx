@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -7,25 +7,34 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, TAB_BAR_HEIGHT } from '../theme/layout';
+import { radii } from '../theme/layout';
+import { durationsMs } from '../theme/motion';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
-import { MAX_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
+import { getMenuPosition } from './menuPosition';
 import { type MenuAnchor, MenuPressable } from './MenuPressable';
+import { ModalDialog, useIsModalOpen, useModal } from './ModalStack';
 import { Text } from './Text';
-import { useDismissHandler } from './useDismissHandler';
 
 export const MENU_PORTAL_HOST = 'menus';
 
-const MENU_WIDTH = 250;
 const MENU_PADDING = 6;
 const ROW_HEIGHT = 52;
 const DIVIDER_HEIGHT = 9;
-const ANCHOR_GAP = 8;
-const WINDOW_MARGIN = 12;
+
+const FADE_IN = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: durationsMs.menuFadeIn,
+};
+const FADE_OUT = {
+  animationName: { to: { opacity: 0 } },
+  animationDuration: durationsMs.menuFadeOut,
+  animationFillMode: 'forwards',
+} as const;
 
 export interface MenuAction {
   label: string;
@@ -46,70 +55,108 @@ interface ContextMenuProps {
 }
 
 /** Open while it is mounted. */
-export function ContextMenu({
+export function ContextMenu(props: ContextMenuProps) {
+  const modal = useModal('Menu', props.onClose);
+  const { width } = useWindowDimensions();
+  const [initialWidth] = useState(width);
+  const { onClose } = props;
+  useEffect(() => {
+    // A rotation or a resize moves the anchor.
+    if (width !== initialWidth) {
+      onClose();
+    }
+  }, [width, initialWidth, onClose]);
+  return (
+    <Portal hostName={MENU_PORTAL_HOST} handleOnUnmount={removeAfterFadeOut}>
+      <MenuOverlay modal={modal} {...props} />
+    </Portal>
+  );
+}
+
+function removeAfterFadeOut(removePortal: () => void): void {
+  setTimeout(removePortal, durationsMs.menuFadeOut);
+}
+
+function MenuOverlay({
+  modal,
   anchor,
   actions,
   preview,
   onClose,
-}: ContextMenuProps) {
+}: ContextMenuProps & { modal: ReturnType<typeof useModal> }) {
   const styles = useStyles(createStyles);
-  const position = useMenuPosition(anchor, actions);
-  useDismissHandler(onClose);
+  const isOpen = useIsModalOpen(modal.modalId);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const position = getMenuPosition(
+    anchor,
+    getMenuHeight(actions),
+    useWindowDimensions(),
+    { ...insets, bottom: Math.max(insets.bottom, keyboardHeight) },
+  );
+  const previewPosition = {
+    left: anchor.x,
+    top: anchor.y,
+    width: anchor.width,
+  };
   return (
-    <Portal hostName={MENU_PORTAL_HOST}>
-      <Animated.View
-        aria-modal
-        accessibilityViewIsModal
-        role="dialog"
-        aria-label="Menu"
-        onAccessibilityEscape={onClose}
-        entering={FadeIn.duration(80)}
-        style={styles.overlay}
+    <Animated.View
+      aria-hidden={!isOpen}
+      style={[styles.overlay, isOpen ? FADE_IN : FADE_OUT]}
+    >
+      <ModalDialog
+        {...modal}
+        style={isOpen ? styles.dialog : styles.closedDialog}
       >
+        {/* First for a screen reader; zIndex draws it above the scrim. */}
+        <View style={[styles.menu, position]}>
+          <ScrollView role="menu" bounces={false}>
+            {actions.map(action => (
+              <MenuRow key={action.label} action={action} onClose={onClose} />
+            ))}
+          </ScrollView>
+        </View>
         <Pressable
           role="button"
           aria-label="Close menu"
           onPress={onClose}
           style={styles.scrim}
         />
-        <View
-          aria-hidden
-          style={[
-            styles.preview,
-            { left: anchor.x, top: anchor.y, width: anchor.width },
-          ]}
-        >
-          {preview}
-        </View>
-        <View style={[styles.menu, position]}>
-          <ScrollView role="menu" bounces={false}>
-            {actions.map(action => (
-              <View key={action.label}>
-                {hasDivider(action) && <View style={styles.divider} />}
-                <MenuPressable
-                  role="menuitem"
-                  aria-label={action.label}
-                  style={styles.row}
-                  onPress={() => {
-                    onClose();
-                    action.onPress();
-                  }}
-                >
-                  {action.icon ? (
-                    <Icon name={action.icon} color={getActionColor(action)} />
-                  ) : (
-                    action.leading
-                  )}
-                  <Text color={getActionColor(action)} style={styles.label}>
-                    {action.label}
-                  </Text>
-                </MenuPressable>
-              </View>
-            ))}
-          </ScrollView>
-        </View>
-      </Animated.View>
-    </Portal>
+        {isOpen && (
+          <View aria-hidden style={[styles.preview, previewPosition]}>
+            {preview}
+          </View>
+        )}
+      </ModalDialog>
+    </Animated.View>
+  );
+}
+
+function MenuRow({ action, onClose }: { action: MenuAction; onClose(): void }) {
+  const styles = useStyles(createStyles);
+  const color = action.isDestructive ? 'error' : 'text';
+  return (
+    <>
+      {hasDivider(action) && <View style={styles.divider} />}
+      <MenuPressable
+        role="menuitem"
+        aria-label={action.label}
+        style={styles.row}
+        onPress={() => {
+          onClose();
+          action.onPress();
+        }}
+      >
+        {action.icon ? (
+          <Icon name={action.icon} color={color} />
+        ) : (
+          action.leading
+        )}
+        <Text color={color} style={styles.label}>
+          {action.label}
+        </Text>
+      </MenuPressable>
+    </>
   );
 }
 
@@ -117,49 +164,28 @@ function hasDivider(action: MenuAction): boolean {
   return action.hasDividerAbove ?? action.isDestructive ?? false;
 }
 
-function getActionColor(action: MenuAction) {
-  return action.isDestructive ? 'error' : 'text';
-}
-
-/** Below the anchor where the menu fits, otherwise on the side with more room. */
-function useMenuPosition(anchor: MenuAnchor, actions: MenuAction[]) {
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const textScale = Math.min(Math.max(window.fontScale, 1), MAX_FONT_SCALE);
-  const width = Math.min(
-    MENU_WIDTH * textScale,
-    window.width - 2 * WINDOW_MARGIN,
-  );
-  const height =
+function getMenuHeight(actions: MenuAction[]): number {
+  return (
     actions.length * ROW_HEIGHT +
     actions.filter(hasDivider).length * DIVIDER_HEIGHT +
-    2 * MENU_PADDING;
-  const topWhenBelow = anchor.y + anchor.height + ANCHOR_GAP;
-  const roomBelow =
-    window.height - insets.bottom - WINDOW_MARGIN - topWhenBelow;
-  const roomAbove = anchor.y - ANCHOR_GAP - insets.top - WINDOW_MARGIN;
-  const fitsRight = anchor.x + width <= window.width - WINDOW_MARGIN;
-  const left = Math.max(
-    WINDOW_MARGIN,
-    fitsRight ? anchor.x : anchor.x + anchor.width - width,
+    2 * MENU_PADDING
   );
-  return roomBelow >= Math.min(height + TAB_BAR_HEIGHT, roomAbove)
-    ? { left, width, top: topWhenBelow, maxHeight: roomBelow }
-    : {
-        left,
-        width,
-        bottom: window.height - anchor.y + ANCHOR_GAP,
-        maxHeight: roomAbove,
-      };
 }
 
 function createStyles({ colors, shadows }: Theme) {
   return StyleSheet.create({
-    overlay: { ...StyleSheet.absoluteFill, zIndex: 10 },
+    overlay: {
+      ...StyleSheet.absoluteFill,
+      zIndex: 10,
+      pointerEvents: 'box-none',
+    },
+    dialog: { flex: 1 },
+    closedDialog: { flex: 1, pointerEvents: 'none' },
     scrim: { flex: 1, backgroundColor: colors.scrim },
     preview: { position: 'absolute', pointerEvents: 'none' },
     menu: {
       position: 'absolute',
+      zIndex: 1,
       padding: MENU_PADDING,
       borderRadius: radii.menu,
       borderCurve: 'continuous',

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_FORM_WIDTH,
     alignSelf: 'center',
-    paddingTop: 16,
+    paddingTop: 24,
     paddingHorizontal: gutters.form,
     gap: CARD_GAP,
   },

@@ -2,8 +2,9 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '../theme/colors';
-import { MAX_CONTENT_WIDTH } from '../theme/layout';
+import { HEADER_FADE_HEIGHT, MAX_CONTENT_WIDTH } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
+import { Gradient } from './Gradient';
 
 /** Shown under the header of every screen. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -13,6 +14,8 @@ interface ScreenProps {
   background?: ColorName;
   /** Lets the children span a wide window instead of centring at MAX_CONTENT_WIDTH. */
   isFullWidth?: boolean;
+  /** The top of the children does not scroll, so nothing fades under the header. */
+  hasFixedTop?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +23,7 @@ export function Screen({
   header,
   background = 'background',
   isFullWidth,
+  hasFixedTop,
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
@@ -37,7 +41,14 @@ export function Screen({
       <View style={[styles.fill, !isFullWidth && styles.centered]}>
         {header}
         {banner}
-        <View style={styles.fill}>{children}</View>
+        <View style={[styles.fill, hasFixedTop && styles.fixedTop]}>
+          {children}
+          {!hasFixedTop && (
+            <View style={styles.fade}>
+              <Gradient color={background} opacities={[1, 0.6, 0]} />
+            </View>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -45,5 +56,11 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  fixedTop: { marginTop: 8 },
+  fade: {
+    ...StyleSheet.absoluteFill,
+    height: HEADER_FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
   centered: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });

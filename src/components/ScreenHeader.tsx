@@ -60,9 +60,8 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: {
     zIndex: 1,
-    minHeight: TAP_TARGET_SIZE + 12,
+    minHeight: TAP_TARGET_SIZE + 4,
     paddingTop: 4,
-    paddingBottom: 8,
     paddingHorizontal: gutters.list,
     flexDirection: 'row',
     alignItems: 'center',

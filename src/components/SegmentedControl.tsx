@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, !isStacked && styles.row]}
+      style={[styles.track, isStacked ? styles.column : styles.row]}
     >
       {options.map(option => (
         <Pressable
@@ -65,6 +65,7 @@ function createStyles({ colors, shadows }: Theme) {
       borderRadius: TAP_TARGET_SIZE / 2,
       backgroundColor: colors.selectedFill,
     },
+    column: { flexDirection: 'column' },
     row: { flexDirection: 'row' },
     segment: { minHeight: TAP_TARGET_SIZE, padding: 3 },
     rowSegment: { flex: 1 },

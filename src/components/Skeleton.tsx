@@ -1,18 +1,25 @@
-import { useEffect } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
+  type CSSAnimationProperties,
+  useReducedMotion,
 } from 'react-native-reanimated';
-import { radii } from '../theme/layout';
+import { gutters, radii } from '../theme/layout';
+import { durationsMs } from '../theme/motion';
 import { useTheme } from '../theme/ThemeProvider';
 import { Card } from './Card';
+import { Gradient } from './Gradient';
 
-const SHIMMER_DURATION_MS = 1150;
-const ROW_STAGGER_MS = 90;
+/** A CSS animation runs off the JavaScript thread, also in a browser. */
+const SHIMMER: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ translateX: '-100%' }] },
+    to: { transform: [{ translateX: '100%' }] },
+  },
+  animationDuration: durationsMs.shimmer,
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'linear',
+  animationFillMode: 'backwards',
+};
 const TITLE_WIDTHS = ['72%', '56%', '80%', '48%'] as const;
 
 interface SkeletonProps {
@@ -29,33 +36,30 @@ export function Skeleton({
   rowIndex = 0,
 }: SkeletonProps) {
   const { colors } = useTheme();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    const pulse = withRepeat(
-      withTiming(0.5, { duration: SHIMMER_DURATION_MS / 2 }),
-      -1,
-      true,
-    );
-    opacity.set(withDelay(rowIndex * ROW_STAGGER_MS, pulse));
-  }, [opacity, rowIndex]);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isMotionReduced = useReducedMotion();
+  const shape = {
+    width,
+    height,
+    borderRadius: radius,
+    backgroundColor: colors.selectedFill,
+  };
+  const animationDelay = rowIndex * durationsMs.shimmerRowStagger;
   return (
-    <Animated.View
-      style={[
-        {
-          width,
-          height,
-          borderRadius: radius,
-          backgroundColor: colors.selectedFill,
-        },
-        animatedStyle,
-      ]}
-    />
+    <View style={[styles.skeleton, shape]}>
+      {!isMotionReduced && (
+        <Animated.View
+          style={[StyleSheet.absoluteFill, SHIMMER, { animationDelay }]}
+        >
+          <Gradient color="shimmer" opacities={[0, 1, 0]} isHorizontal />
+        </Animated.View>
+      )}
+    </View>
   );
 }
 
 /** A card of rows shaped like ListRows. */
 export function SkeletonList({ rowCount = 4 }: { rowCount?: number }) {
+  const { colors } = useTheme();
   return (
     <Card accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rowCount }, (_value, rowIndex) => (
@@ -66,7 +70,7 @@ export function SkeletonList({ rowCount = 4 }: { rowCount?: number }) {
             radius={radii.tile}
             rowIndex={rowIndex}
           />
-          <View style={styles.labels}>
+          <View style={[styles.labels, { borderTopColor: colors.separator }]}>
             <Skeleton
               width={TITLE_WIDTHS[rowIndex % TITLE_WIDTHS.length]}
               rowIndex={rowIndex}
@@ -97,13 +101,21 @@ export function SkeletonPage() {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { overflow: 'hidden' },
   row: {
     height: 64,
-    paddingHorizontal: 16,
+    paddingLeft: 16,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
   },
-  labels: { flex: 1, gap: 8 },
-  page: { paddingHorizontal: 20, paddingTop: 12, gap: 14 },
+  labels: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: 8,
+    paddingRight: 16,
+    borderTopWidth: 1,
+  },
+  page: { paddingHorizontal: gutters.document, paddingTop: 20, gap: 14 },
 });

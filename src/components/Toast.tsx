@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
   gutters,
@@ -14,6 +15,9 @@ import { useAnnouncement } from './useAnnouncement';
 import { useTabBarClearance } from './useBottomInset';
 
 const VISIBILITY_MS = 4000;
+/** Also clears a footer of two buttons. */
+const CREATE_BUTTON_CLEARANCE = 64;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastContent {
   message: string;
@@ -37,13 +41,15 @@ export function hideToast(): void {
 }
 
 export function ToastHost() {
-  const bottomOffset = useTabBarClearance();
+  const bottomOffset = useTabBarClearance() + CREATE_BUTTON_CLEARANCE;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="capsule"
       position="bottom"
       bottomOffset={bottomOffset}
+      animationConfig={animationConfig}
       visibilityTime={VISIBILITY_MS}
     />
   );

@@ -2,6 +2,9 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TabBar } from '../components/TabBar';
 import { useResponsiveLayout } from '../components/useResponsiveLayout';
 import { ChatListScreen } from '../screens/chat/ChatListScreen';
@@ -10,11 +13,9 @@ import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { WorkspaceScreen } from '../screens/settings/WorkspaceScreen';
 import { useServices } from '../services/ServicesContext';
+import { getHiddenProps } from './getHiddenProps';
 import { ScreenLayout } from './ScreenLayout';
 import { useTabs } from './tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
@@ -39,11 +40,11 @@ function MainTabBar({ state, navigation }: BottomTabBarProps) {
   return hasSidebar ? null : <TabBar tabs={tabs} />;
 }
 
-/** On the web a hidden tab stays in the page, where `inert` keeps the Tab key out of it. */
+/** On the web an inactive tab stays in the page. */
 function TabScreenLayout({ children }: { children: ReactNode }) {
-  const webProps = { inert: !useIsFocused() };
+  const isFocused = useIsFocused();
   return (
-    <View style={StyleSheet.absoluteFill} {...webProps}>
+    <View style={StyleSheet.absoluteFill} {...getHiddenProps(!isFocused)}>
       <ScreenLayout>{children}</ScreenLayout>
     </View>
   );

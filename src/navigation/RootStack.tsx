@@ -1,27 +1,28 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Dimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { agentScreens } from '../screens/agents/agentScreens';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { NameScreen } from '../screens/auth/NameScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { chatScreens } from '../screens/chat/chatScreens';
 import { UpdateRequiredScreen } from '../screens/connection/UpdateRequiredScreen';
+import { deckScreens } from '../screens/deck/deckScreens';
+import { GuestScreen } from '../screens/guest/GuestScreen';
+import { historyScreens } from '../screens/history/historyScreens';
+import { homeScreens } from '../screens/home/homeScreens';
+import { importScreens } from '../screens/imports/importScreens';
 import { ItemScreen } from '../screens/item/ItemScreen';
+import { settingsScreens } from '../screens/settings/settingsScreens';
 import { CreateWorkspaceScreen } from '../screens/workspaces/CreateWorkspaceScreen';
 import { JoinWorkspaceScreen } from '../screens/workspaces/JoinWorkspaceScreen';
 import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScreen';
-import { homeScreens } from '../screens/home/homeScreens';
-import { settingsScreens } from '../screens/settings/settingsScreens';
-import { chatScreens } from '../screens/chat/chatScreens';
-import { historyScreens } from '../screens/history/historyScreens';
 import { MainTabs } from './MainTabs';
 import { OverlayHosts } from './OverlayHosts';
-import { createStageCondition } from './useNavigationStage';
-import { GuestScreen } from '../screens/guest/GuestScreen';
 import { ScreenLayout } from './ScreenLayout';
 import { SidebarLayout } from './SidebarLayout';
-import { deckScreens } from '../screens/deck/deckScreens';
-import { agentScreens } from '../screens/agents/agentScreens';
-import { importScreens } from '../screens/imports/importScreens';
+import { createStageCondition } from './useNavigationStage';
 
 const MIN_TABLET_SHORT_SIDE = 600;
 
@@ -112,6 +113,9 @@ export const RootStack = createNativeStackNavigator({
       screens: { Guest: { screen: GuestScreen, linking: 'guest/:token' } },
     },
   },
+}).with(({ Navigator }) => {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return <Navigator screenOptions={{ animation }} />;
 });
 
 declare global {

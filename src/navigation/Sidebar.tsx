@@ -8,17 +8,16 @@ import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Wordmark } from '../components/Logo';
 import { MenuButton } from '../components/MenuButton';
+import { getTabAccessibilityLabel } from '../components/TabBar';
 import { Text } from '../components/Text';
 import { ITEM_TYPE_APPEARANCES, WorkspaceTile } from '../components/Tile';
 import { useCurrentWorkspace } from '../hooks/useCurrentWorkspace';
 import { useCreateActions } from '../screens/home/useCreateActions';
-import { gutters } from '../theme/layout';
+import { gutters, SIDEBAR_WIDTH } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
 import { SidebarRow } from './SidebarRow';
 import { useTabs } from './tabs';
-
-const SIDEBAR_WIDTH = 300;
 
 interface SidebarProps {
   focusedRoute: Partial<Route<string, { itemId?: string; folderId?: string }>>;
@@ -56,19 +55,20 @@ export function Sidebar({ focusedRoute: { name, params } }: SidebarProps) {
       </View>
       <ScrollView contentContainerStyle={styles.rows}>
         <View role="tablist">
-          {tabs
-            .slice(0, -1)
-            .map(({ label, icon, badgeCount = 0, isSelected, onPress }) => (
-              <SidebarRow
-                key={label}
-                role="tab"
-                label={label}
-                icon={icon}
-                trailing={badgeCount > 0 && <CountBadge count={badgeCount} />}
-                isSelected={isSelected}
-                onPress={onPress}
-              />
-            ))}
+          {tabs.slice(0, -1).map(tab => (
+            <SidebarRow
+              key={tab.label}
+              role="tab"
+              label={tab.label}
+              accessibilityLabel={getTabAccessibilityLabel(tab)}
+              icon={tab.icon}
+              trailing={
+                tab.badgeCount > 0 && <CountBadge count={tab.badgeCount} />
+              }
+              isSelected={tab.isSelected}
+              onPress={tab.onPress}
+            />
+          ))}
         </View>
         {favorites.length > 0 && <SidebarHeading title="Favorites" />}
         {favorites.map(({ id, title, type }) => (
@@ -134,6 +134,7 @@ function SidebarHeading({ title }: { title: string }) {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     sidebar: {
+      flex: 1,
       width: SIDEBAR_WIDTH,
       backgroundColor: colors.backgroundSidebar,
     },

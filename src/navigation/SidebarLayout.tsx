@@ -4,10 +4,14 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import {
   SidePanelContext,
   useResponsiveLayout,
 } from '../components/useResponsiveLayout';
+import { SIDEBAR_WIDTH } from '../theme/layout';
+import { useMovementDuration } from '../theme/motion';
+import { getHiddenProps } from './getHiddenProps';
 import { Sidebar } from './Sidebar';
 import { useNavigationStage } from './useNavigationStage';
 import { useSearchShortcut } from './useSearchShortcut';
@@ -33,12 +37,13 @@ export function SidebarLayout({
   const focusedRoute = route?.name === 'Tabs' ? { name: 'Home' } : route;
   return (
     <View style={styles.row}>
-      {hasSidebar &&
-        isInWorkspace &&
-        focusedRoute &&
-        (fitsSidebarAndPanel || !isSidePanelOpen) && (
+      {hasSidebar && isInWorkspace && focusedRoute && (
+        <CollapsibleColumn
+          isCollapsed={isSidePanelOpen && !fitsSidebarAndPanel}
+        >
           <Sidebar focusedRoute={focusedRoute} />
-        )}
+        </CollapsibleColumn>
+      )}
       <View style={styles.screens}>
         <SidePanelContext value={setIsSidePanelOpen}>
           {children}
@@ -48,7 +53,30 @@ export function SidebarLayout({
   );
 }
 
+function CollapsibleColumn({
+  isCollapsed,
+  children,
+}: {
+  isCollapsed: boolean;
+  children: ReactNode;
+}) {
+  const slideStyle = {
+    width: isCollapsed ? 0 : SIDEBAR_WIDTH,
+    transitionProperty: 'width',
+    transitionDuration: useMovementDuration('sidebar'),
+  } as const;
+  return (
+    <Animated.View
+      {...getHiddenProps(isCollapsed)}
+      style={[styles.column, slideStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
+  column: { overflow: 'hidden', alignItems: 'flex-end' },
   screens: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { MenuPressable } from '../components/MenuPressable';
 import { Text } from '../components/Text';
+import { useIsLargeText } from '../components/useIsLargeText';
 import type { ColorName } from '../theme/colors';
 import { radii, TAP_TARGET_SIZE } from '../theme/layout';
 import type { Theme } from '../theme/theme';
@@ -10,6 +11,7 @@ import { useStyles } from '../theme/ThemeProvider';
 
 interface SidebarRowProps {
   label: string;
+  accessibilityLabel?: string;
   icon: IconName;
   iconColor?: ColorName;
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ interface SidebarRowProps {
 
 export function SidebarRow({
   label,
+  accessibilityLabel,
   icon,
   iconColor,
   trailing,
@@ -28,15 +31,17 @@ export function SidebarRow({
   onPress,
 }: SidebarRowProps) {
   const styles = useStyles(createStyles);
+  const lineCount = useIsLargeText() ? 2 : 1;
   return (
     <MenuPressable
       role={role}
+      aria-label={accessibilityLabel}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <Icon name={icon} color={iconColor} />
-      <Text variant="rowTitle" numberOfLines={1} style={styles.label}>
+      <Text variant="rowTitle" numberOfLines={lineCount} style={styles.label}>
         {label}
       </Text>
       {trailing}

@@ -26,7 +26,7 @@ export function useTabs(
   return TAB_NAMES.map(name => ({
     ...TAB_ICONS[name],
     label: name,
-    badgeCount: badgeCounts[name],
+    badgeCount: badgeCounts[name] ?? 0,
     isSelected: name === selectedName,
     onPress: () => onSelect(name),
   }));

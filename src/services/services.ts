@@ -1,13 +1,14 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import type { EditorHost } from './EditorHost';
-import type { HardwareKeyboard } from './HardwareKeyboard';
-import type { Push } from './Push';
+import type { View } from 'react-native';
 import type { Billing } from './Billing';
-import type { Passkeys } from './Passkeys';
+import type { EditorHost } from './EditorHost';
 import type { FileCache } from './FileCache';
 import type { FilePicker } from './FilePicker';
 import type { FileTransfer } from './FileTransfer';
+import type { HardwareKeyboard } from './HardwareKeyboard';
 import type { ImagePicker } from './ImagePicker';
+import type { Passkeys } from './Passkeys';
+import type { Push } from './Push';
 
 export interface TokenStore {
   getToken(): Promise<string | null>;
@@ -34,6 +35,8 @@ export interface Services {
   push: Push;
   /** Only the browser has one. */
   hardwareKeyboard?: HardwareKeyboard;
+  /** Keeps the browser's keyboard focus in `dialog`. Returns the function that gives it back. */
+  trapFocus?(dialog: View): () => void;
   billing: Billing;
   passkeys: Passkeys;
   imagePicker: ImagePicker;
