@@ -183,3 +183,38 @@ test('reading edits nothing, and a checkbox ticks without the keyboard', async (
     .toContain('- [x] Book trucks');
   await expect(page.getByRole('button', { name: 'Done' })).toBeHidden();
 });
+
+test('text typed straight after accepting a mention follows it', async ({
+  team,
+  openApp,
+}) => {
+  const { item } = await createDocument(team.maya, team.workspaceId, 'Ask');
+  const page = await openApp(team.maya, `items/${item.id}`);
+  await typeAtEnd(page, ' @S');
+  await expect(page.getByText('Sam Okafor')).toBeVisible();
+
+  // One task, so that the app cannot answer between the keys.
+  await getDocumentText(page).evaluate(element => {
+    element.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter' }));
+    element.editor.commands.insertContent('about');
+  });
+  await expect(getDocumentText(page)).toHaveText('Ask @Sam about');
+  await page.keyboard.type(' flour');
+
+  await expect
+    .poll(() => readMarkdown(team.maya, item.id))
+    .toBe(`Ask <@${team.sam.user.id}> about flour`);
+});
+
+test('a document that starts with a list opens without a console warning', async ({
+  team,
+  openApp,
+}) => {
+  const { item } = await createDocument(team.maya, team.workspaceId, '- Kent');
+
+  const page = await openApp(team.maya, `items/${item.id}`);
+
+  await expect(getDocumentText(page)).toHaveText('Kent');
+  const messages = await page.consoleMessages();
+  expect(messages.filter(message => message.type() === 'warning')).toEqual([]);
+});

@@ -7,10 +7,10 @@ import * as Y from 'yjs';
 import { getDocumentBody } from '#content/document/body';
 import { documentExtensions } from '#content/document/schema';
 import { installAppearance, loadFonts } from './appearance';
+import { BlockWindow, showFirstScreen } from './blockWindow';
 import { encodeCursor, RemoteCarets } from './carets';
 import { installCommands } from './commands';
 import { CommentHighlights } from './commentHighlights';
-import { showFirstScreen } from './firstScreen';
 import { addHostListener, sendToHost } from './host';
 import { Images } from './images';
 import { MentionInput } from './mentionInput';
@@ -32,13 +32,13 @@ let editor: Editor | undefined;
 let readyTimer: ReturnType<typeof setInterval> | undefined;
 
 function createEditor(): Editor {
-  showFirstScreen();
-  const instance = new Editor({
+  return new Editor({
     element: document.getElementById('body'),
     extensions: [
       ...documentExtensions,
       Collaboration.configure({ fragment: getDocumentBody(doc) }),
       Placeholder.configure({ placeholder: 'Start writing…' }),
+      BlockWindow,
       RemoteCarets,
       CommentHighlights,
       Images,
@@ -58,6 +58,13 @@ function createEditor(): Editor {
       transformPastedHTML: cleanPastedHtml,
     },
   });
+}
+
+/** The editor is created in the task that applies the content, so that opening a document edits nothing. */
+function openDocument(state: Uint8Array): Editor {
+  const instance = createEditor();
+  showFirstScreen();
+  Y.applyUpdate(doc, state, HOST_ORIGIN);
   moveCaretToFirstText(instance);
   forwardChanges(instance);
   installCommands(instance);
@@ -67,7 +74,7 @@ function createEditor(): Editor {
   return instance;
 }
 
-/** The Yjs binding leaves the caret at position 1, which is outside text when the first block is a list or a table. */
+/** Otherwise the first key would replace an image or a live table that starts the document. */
 function moveCaretToFirstText({ state, view }: Editor): void {
   const selection = Selection.findFrom(state.doc.resolve(0), 1, true);
   if (selection) {
@@ -121,9 +128,11 @@ loadFonts().then(() => {
 
 addHostListener('sync', ({ update }) => {
   clearInterval(readyTimer);
-  Y.applyUpdate(doc, toByteArray(update), HOST_ORIGIN);
-  // Created after the content has arrived, so that opening a document edits nothing.
-  editor ??= createEditor();
+  if (editor) {
+    Y.applyUpdate(doc, toByteArray(update), HOST_ORIGIN);
+  } else {
+    editor = openDocument(toByteArray(update));
+  }
   sendToHost({ type: 'loaded' });
 });
 addHostListener('update', ({ update }) =>

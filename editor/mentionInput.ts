@@ -13,6 +13,7 @@ import {
 } from '#content/mentions';
 import { addHostListener, sendToHost } from './host';
 import type { MentionTarget, PageParticipant } from './messages';
+import { decodeRange, encodeRange } from './positions';
 
 const PICKER_KEYS = ['ArrowUp', 'ArrowDown', 'Enter'] as const;
 const TYPED_MENTION = /(?:^|[\s(])(@[^@%\n]{2,70})$/;
@@ -23,9 +24,22 @@ const isTypingKey = new PluginKey<boolean>('mentionInput');
 let candidates: PageParticipant[] = [];
 /** Matches are assumed until the app says otherwise, so that a quick Enter still picks one. */
 let hasNoMatches = false;
+/** What Enter accepted, until the app names its target. The user may type on meanwhile. */
+let acceptedMention: TypedMention | undefined;
+
+interface TypedMention {
+  query: string;
+  /** Encoded by `encodeRange`; covers "@" and the query. */
+  range: string;
+}
+
+/** The query that the app's picker answers. */
+export function getMentionQuery(state: EditorState): string | undefined {
+  return acceptedMention?.query ?? findTypedQuery(state);
+}
 
 /** The text between "@" and the caret, while a mention is being typed. */
-export function getMentionQuery(state: EditorState): string | undefined {
+function findTypedQuery(state: EditorState): string | undefined {
   const { empty, $from } = state.selection;
   const text = $from.nodeBefore?.text;
   const isCode =
@@ -52,15 +66,31 @@ export const startMention: Command = ({ tr, state }) => {
   return true;
 };
 
-function insertMention(editor: Editor, target: MentionTarget): void {
-  const query = getMentionQuery(editor.state);
-  if (query !== undefined) {
-    const { to } = editor.state.selection;
-    editor.view.focus();
-    editor.commands.insertContentAt({ from: to - query.length - 1, to }, [
-      { type: 'mention', attrs: target },
-      { type: 'text', text: ' ' },
-    ]);
+function findTypedMention(state: EditorState): TypedMention | undefined {
+  const query = findTypedQuery(state);
+  if (query === undefined) {
+    return undefined;
+  }
+  const { to } = state.selection;
+  const range = encodeRange(state, to - query.length - 1, to);
+  return range ? { query, range } : undefined;
+}
+
+function insertMention(
+  { state, view }: Editor,
+  { query, range }: TypedMention,
+  target: MentionTarget,
+): void {
+  const from = decodeRange(state, range)?.anchor ?? 0;
+  const to = Math.min(from + query.length + 1, state.doc.content.size);
+  if (state.doc.textBetween(from, to) === `@${query}`) {
+    view.focus();
+    view.dispatch(
+      state.tr.replaceWith(from, to, [
+        state.schema.nodes.mention.create(target),
+        state.schema.text(' '),
+      ]),
+    );
     sendToHost({ type: 'mentionInserted', target });
   }
 }
@@ -115,9 +145,13 @@ export const MentionInput = Extension.create({
       'mentionMatches',
       ({ isEmpty }) => (hasNoMatches = isEmpty),
     );
-    addHostListener('insertMention', ({ target }) =>
-      insertMention(this.editor, target),
-    );
+    addHostListener('insertMention', ({ target }) => {
+      const mention = acceptedMention ?? findTypedMention(this.editor.state);
+      acceptedMention = undefined;
+      if (mention && target) {
+        insertMention(this.editor, mention, target);
+      }
+    });
     return [
       new Plugin<boolean>({
         key: isTypingKey,
@@ -136,7 +170,7 @@ export const MentionInput = Extension.create({
         },
         props: {
           decorations(state) {
-            const query = getMentionQuery(state);
+            const query = findTypedQuery(state);
             const { to } = state.selection;
             return query === undefined || query.includes(' ')
               ? null
@@ -147,10 +181,17 @@ export const MentionInput = Extension.create({
                 ]);
           },
           handleKeyDown(view, event) {
-            if (hasNoMatches || getMentionQuery(view.state) === undefined) {
+            if (
+              hasNoMatches ||
+              acceptedMention ||
+              findTypedQuery(view.state) === undefined
+            ) {
               return false;
             }
             const key = PICKER_KEYS.find(name => name === event.key);
+            if (key === 'Enter') {
+              acceptedMention = findTypedMention(view.state);
+            }
             if (key) {
               sendToHost({ type: 'mentionPickerKey', key });
             } else if (event.key === 'Escape') {

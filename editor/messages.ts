@@ -96,7 +96,8 @@ export type HostMessage =
   | { type: 'participants'; participants: PageParticipant[] }
   | { type: 'itemLabel'; itemId: string; label: string; canOpen: boolean }
   | { type: 'mentionMatches'; isEmpty: boolean }
-  | { type: 'insertMention'; target: MentionTarget }
+  /** Without `target` when Enter found no match. */
+  | { type: 'insertMention'; target?: MentionTarget }
   | { type: 'threads'; anchors: ThreadAnchor[]; activeThreadId?: string }
   | { type: 'revealBlock'; blockId: string }
   | SheetRangeHostMessage;

@@ -1,6 +1,6 @@
 import type { Editor } from '@tiptap/core';
 import { findBlockPosition } from './blockPositions';
-import { showAllBlocks } from './firstScreen';
+import { showAllBlocks } from './blockWindow';
 import { addHostListener } from './host';
 
 const HIGHLIGHT_DURATION_MS = 1200;

@@ -29,9 +29,11 @@ body {
 
 #title {
   display: block;
+  box-sizing: border-box;
   width: 100%;
-  margin: 0 0 8px;
-  padding: 0;
+  min-height: 48px;
+  margin: -6px 0 2px;
+  padding: 6px 0;
   overflow: hidden;
   border: 0;
   outline: 0;
@@ -61,8 +63,4 @@ p.is-editor-empty::before {
   padding-bottom: 48px;
   outline: 0;
   overflow-wrap: anywhere;
-}
-
-.shows-first-screen .tiptap > :nth-child(n + 26) {
-  display: none;
 }

@@ -33,6 +33,7 @@ export function installTitleField(onEnter: () => void): void {
       onEnter();
     }
   });
+  addHostListener('appearance', fitHeight);
   window.addEventListener('resize', fitHeight);
   document.fonts.addEventListener('loadingdone', fitHeight);
 }

@@ -80,8 +80,8 @@
   box-sizing: border-box;
   height: 48px;
   min-width: 72px;
-  max-width: 240px;
-  padding: 0 14px;
+  max-width: 14rem;
+  padding: 6px 14px;
   overflow: hidden;
   border: 0;
   border-top: 1px solid var(--separator);

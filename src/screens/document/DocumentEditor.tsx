@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useObservableValue } from '../../sync/ObservableValue';
 import type { ItemEditorProps } from '../item/itemEditor';
 import { ItemFrame } from '../item/ItemFrame';
 import { useItemToolbarClearance } from '../item/ItemToolbar';
@@ -20,6 +21,7 @@ export function DocumentEditor(props: ItemEditorProps) {
   const { item, replica, params } = props;
   const [bridge] = useState(() => new EditorBridge(replica));
   const [focusedField, setFocusedField] = useState<'title' | 'text'>();
+  const loadStatus = useObservableValue(replica.loadStatus);
   const panel = useItemPanel(params);
   const getSelectionAnchor = useDocumentComments(bridge, item.id, panel);
   const liveTables = useLiveTables(bridge, item);
@@ -56,7 +58,7 @@ export function DocumentEditor(props: ItemEditorProps) {
       getCommentAnchor={getCommentAnchor}
       onMention={() => bridge.runCommand('startMention')}
     >
-      <EditorPage bridge={bridge} />
+      <EditorPage bridge={bridge} hasContent={loadStatus === 'ready'} />
       {liveTables.element}
       <PageImages bridge={bridge} itemId={item.id} />
       <PageMentionLabels bridge={bridge} />

@@ -8,7 +8,6 @@ import type {
   PageMessage,
 } from '../../../editor/messages';
 import type { EditorHostHandle } from '../../services/EditorHost';
-import { ObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 
 type PageListener = (message: PageMessage) => void;
@@ -16,27 +15,38 @@ type PageListener = (message: PageMessage) => void;
 /** Connects a replica to the editor page, which holds only a disposable copy of the content. */
 export class EditorBridge {
   readonly hostRef = createRef<EditorHostHandle>();
-  /** Increases each time that a page, new or reloaded, has shown the content. */
-  readonly pageLoadCount = new ObservableValue(0);
   private readonly listeners = new Set<PageListener>();
-  private isPageListening = false;
+  private pageStatus: 'starting' | 'awaitingContent' | 'listening' = 'starting';
 
   constructor(private readonly replica: Replica) {}
 
-  /** Returns the function that stops forwarding. */
-  forwardUpdates(): () => void {
+  /** Forwards the replica's content and updates to the page. Returns the function that stops this. */
+  forwardContent(): () => void {
+    const { doc, loadStatus } = this.replica;
     const forwardUpdate = (update: Uint8Array, origin: unknown) => {
-      if (origin !== this) {
+      if (origin !== this && this.pageStatus === 'listening') {
         this.sendMessage({ type: 'update', update: fromByteArray(update) });
       }
     };
-    this.replica.doc.on('update', forwardUpdate);
-    return () => this.replica.doc.off('update', forwardUpdate);
+    doc.on('update', forwardUpdate);
+    const unsubscribe = loadStatus.subscribe(() => this.completeHandshake());
+    return () => {
+      doc.off('update', forwardUpdate);
+      unsubscribe();
+    };
+  }
+
+  /** Calls `callback` now if the page has the content, and after each later load. Returns the function that stops this. */
+  runOnEachLoad(callback: () => void): () => void {
+    if (this.pageStatus === 'listening') {
+      callback();
+    }
+    return this.addListener('loaded', callback);
   }
 
   /** Dropped before the handshake, whose `sync` message carries every earlier update. */
   sendMessage(message: HostMessage): void {
-    if (this.isPageListening) {
+    if (this.pageStatus === 'listening') {
       this.hostRef.current?.postMessage(JSON.stringify(message));
     }
   }
@@ -52,7 +62,7 @@ export class EditorBridge {
 
   /** Holds messages back until the next page has made its handshake. */
   detachPage(): void {
-    this.isPageListening = false;
+    this.pageStatus = 'starting';
   }
 
   addListener<Type extends PageMessage['type']>(
@@ -72,17 +82,9 @@ export class EditorBridge {
     const message: PageMessage = JSON.parse(json);
     switch (message.type) {
       case 'ready':
-        this.isPageListening = true;
-        // First the appearance, so that the content is styled and laid out once.
-        this.notifyListeners(message);
-        this.sendMessage({
-          type: 'sync',
-          update: fromByteArray(Y.encodeStateAsUpdate(this.replica.doc)),
-        });
+        this.pageStatus = 'awaitingContent';
+        this.completeHandshake();
         return;
-      case 'loaded':
-        this.pageLoadCount.setValue(this.pageLoadCount.getValue() + 1);
-        break;
       case 'update':
         this.replica.setCursor(message.cursor);
         Y.applyUpdate(this.replica.doc, toByteArray(message.update), this);
@@ -93,6 +95,22 @@ export class EditorBridge {
     }
     this.notifyListeners(message);
   };
+
+  /** The page starts while the replica loads, and either can finish first. */
+  private completeHandshake(): void {
+    if (
+      this.pageStatus === 'awaitingContent' &&
+      this.replica.loadStatus.getValue() === 'ready'
+    ) {
+      this.pageStatus = 'listening';
+      // First the appearance, so that the content is styled and laid out once.
+      this.notifyListeners({ type: 'ready' });
+      this.sendMessage({
+        type: 'sync',
+        update: fromByteArray(Y.encodeStateAsUpdate(this.replica.doc)),
+      });
+    }
+  }
 
   private notifyListeners(message: PageMessage): void {
     this.listeners.forEach(listener => listener(message));

@@ -11,7 +11,13 @@ import { useHealthCheck } from './useHealthCheck';
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
 /** Shows the editor page, covered until it has the content, and replaces it when its process ends. */
-export function EditorPage({ bridge }: { bridge: EditorBridge }) {
+export function EditorPage({
+  bridge,
+  hasContent,
+}: {
+  bridge: EditorBridge;
+  /** False while the replica loads. */ hasContent: boolean;
+}) {
   const { EditorHost } = useServices();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -20,7 +26,7 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
     'loading',
   );
 
-  useEffect(() => bridge.forwardUpdates(), [bridge]);
+  useEffect(() => bridge.forwardContent(), [bridge]);
   usePageMessage(bridge, 'loaded', () => setStatus('loaded'));
   const appearance = { type: 'appearance', colors, isDark, fontScale } as const;
   usePageMessage(bridge, 'ready', () => bridge.sendMessage(appearance));
@@ -28,11 +34,11 @@ export function EditorPage({ bridge }: { bridge: EditorBridge }) {
   useHealthCheck(bridge, status === 'loaded', remountPage);
   useEffect(() => {
     const timer =
-      status === 'loading'
+      hasContent && status === 'loading'
         ? setTimeout(() => setStatus('timedOut'), HANDSHAKE_TIMEOUT_MS)
         : undefined;
     return () => clearTimeout(timer);
-  }, [status]);
+  }, [hasContent, status]);
 
   function remountPage() {
     bridge.detachPage();

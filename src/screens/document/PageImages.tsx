@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useItemImage } from '../../api/images';
 import { useServices } from '../../services/ServicesContext';
-import { useObservableValue } from '../../sync/ObservableValue';
 import { usePageMessage } from './bridgeHooks';
 import type { EditorBridge } from './EditorBridge';
 
@@ -28,15 +27,18 @@ function PageImage({
 }: PageImagesProps & { fileId: string }) {
   const { fileCache } = useServices();
   const { data: uri, isError } = useItemImage(itemId, fileId);
-  const pageLoadCount = useObservableValue(bridge.pageLoadCount);
   useEffect(() => {
     const sendImage = (dataUrl: string | null) =>
       bridge.sendMessage({ type: 'image', fileId, dataUrl });
-    if (uri) {
-      fileCache.readImageAsDataUrl(uri).then(sendImage, () => sendImage(null));
-    } else if (isError) {
-      sendImage(null);
-    }
-  }, [bridge, fileCache, fileId, uri, isError, pageLoadCount]);
+    return bridge.runOnEachLoad(() => {
+      if (uri) {
+        fileCache
+          .readImageAsDataUrl(uri)
+          .then(sendImage, () => sendImage(null));
+      } else if (isError) {
+        sendImage(null);
+      }
+    });
+  }, [bridge, fileCache, fileId, uri, isError]);
   return null;
 }

@@ -4,7 +4,6 @@ import type {
   MessageOfType,
   PageMessage,
 } from '../../../editor/messages';
-import { useObservableValue } from '../../sync/ObservableValue';
 import type { EditorBridge } from './EditorBridge';
 
 export function usePageMessage<Type extends PageMessage['type']>(
@@ -21,10 +20,9 @@ export function usePageMessage<Type extends PageMessage['type']>(
 
 /** Sends `message` whenever its content changes, and again to a reloaded page. */
 export function usePageState(bridge: EditorBridge, message: HostMessage): void {
-  const pageLoadCount = useObservableValue(bridge.pageLoadCount);
   const json = JSON.stringify(message);
   useEffect(
-    () => bridge.sendMessage(JSON.parse(json)),
-    [bridge, json, pageLoadCount],
+    () => bridge.runOnEachLoad(() => bridge.sendMessage(JSON.parse(json))),
+    [bridge, json],
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { titleSchema } from '#content/text';
-import { useUpdateItem } from '../../api/items';
+import { useUpdateItem } from '../../api/itemMutations';
 import type { Item } from '../../api/types';
 import { showToast } from '../../components/Toast';
 import { UNTITLED } from '../item/itemTitle';

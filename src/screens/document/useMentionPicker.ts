@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { filterMentionCandidates } from '#content/mentions';
 import type { MentionTarget } from '../../../editor/messages';
 import { useItems } from '../../api/items';
@@ -14,6 +14,7 @@ const MAX_ITEM_CANDIDATE_COUNT = 8;
 export function useMentionPicker(bridge: EditorBridge, item: Item) {
   const [query, setQuery] = useState<string>();
   const [activeIndex, setActiveIndex] = useState(0);
+  const [isEnterPending, setIsEnterPending] = useState(false);
   const offerToShare = useOfferToShare(item);
   const participants = useMentionCandidates(query);
   const { data: items = [] } = useItems();
@@ -27,11 +28,22 @@ export function useMentionPicker(bridge: EditorBridge, item: Item) {
     ...matchingItems.slice(0, MAX_ITEM_CANDIDATE_COUNT),
   ];
 
-  const onSelect = (candidate: Participant | Item) =>
+  const onSelect = (candidate?: Participant | Item) =>
     bridge.sendFocusedMessage({
       type: 'insertMention',
-      target: getMentionTarget(candidate),
+      target: candidate && getMentionTarget(candidate),
     });
+
+  // In an effect, because Enter can arrive before the render that filters by the last letters.
+  const selectActiveCandidate = useEffectEvent(() => {
+    setIsEnterPending(false);
+    onSelect(candidates[activeIndex]);
+  });
+  useEffect(() => {
+    if (isEnterPending) {
+      selectActiveCandidate();
+    }
+  }, [isEnterPending]);
 
   usePageState(bridge, {
     type: 'mentionMatches',
@@ -42,14 +54,11 @@ export function useMentionPicker(bridge: EditorBridge, item: Item) {
     setActiveIndex(0);
   });
   usePageMessage(bridge, 'mentionPickerKey', ({ key }) => {
-    if (key !== 'Enter') {
-      setActiveIndex(
-        index =>
-          (index + (key === 'ArrowDown' ? 1 : candidates.length - 1)) %
-          candidates.length,
-      );
-    } else if (candidates[activeIndex]) {
-      onSelect(candidates[activeIndex]);
+    if (key === 'Enter') {
+      setIsEnterPending(true);
+    } else {
+      const offset = key === 'ArrowDown' ? 1 : candidates.length - 1;
+      setActiveIndex(index => (index + offset) % candidates.length);
     }
   });
   usePageMessage(bridge, 'mentionInserted', ({ target }) =>

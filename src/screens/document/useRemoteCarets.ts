@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { getShortName, useParticipants } from '../../api/participants';
-import { useObservableValue } from '../../sync/ObservableValue';
 import type { Replica } from '../../sync/Replica';
 import { getPresenceColor } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -13,7 +12,6 @@ export function useRemoteCarets(
 ): void {
   const theme = useTheme();
   const { getParticipant } = useParticipants();
-  const pageLoadCount = useObservableValue(bridge.pageLoadCount);
   useEffect(() => {
     function sendCarets() {
       const carets = presence.entries
@@ -29,7 +27,10 @@ export function useRemoteCarets(
         });
       bridge.sendMessage({ type: 'carets', carets });
     }
-    sendCarets();
-    return presence.entries.subscribe(sendCarets);
-  }, [bridge, presence, theme, getParticipant, pageLoadCount]);
+    const unsubscribers = [
+      bridge.runOnEachLoad(sendCarets),
+      presence.entries.subscribe(sendCarets),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [bridge, presence, theme, getParticipant]);
 }

@@ -62,7 +62,11 @@ function ItemContent({
     [syncClient, replica],
   );
 
-  if (item && loadStatus === 'ready') {
+  // A document's editor page starts while its content loads.
+  const canShowEditor =
+    loadStatus === 'ready' ||
+    (loadStatus === 'loading' && item?.type === 'doc');
+  if (item && canShowEditor) {
     const Editor = EDITORS[item.type];
     return <Editor item={item} replica={replica} params={params} />;
   }

@@ -18,7 +18,7 @@ export interface CommentAnchor {
   range?: string;
 }
 
-/** The props of the document, sheet and deck editors. The replica is loaded. */
+/** The props of the document, sheet and deck editors. Only a document's replica can still be loading. */
 export interface ItemEditorProps {
   item: Item;
   replica: Replica;
