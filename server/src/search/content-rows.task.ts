@@ -1,19 +1,21 @@
 import { hash } from 'node:crypto';
 import type * as Y from 'yjs';
 import {
+  type Block,
   flattenBlocks,
   getBlockText,
   getChildBlocks,
   readBlocks,
 } from '../content/document/blocks.ts';
+import { formatCellName } from '../content/formula/address.ts';
+import { formatMention } from '../content/mentions.ts';
+import { listCellTexts } from '../content/sheet/cell-texts.ts';
 import { sanitizeText } from '../content/text.ts';
 import { createDocFromState } from '../content/yjs-state.ts';
 import type { Item } from '../items/items.tables.ts';
 import { defineWorkerTask } from '../workers/worker-task.ts';
 import type { SearchSegment } from './search.tables.ts';
 import { buildTerms } from './terms.ts';
-import { formatCellName } from '../content/formula/address.ts';
-import { listCellTexts } from '../content/sheet/cell-texts.ts';
 
 // A tsvector holds at most 1 MB, and phrases stop matching after 16,383 positions.
 const MAX_ROW_LENGTH = 2000;
@@ -99,8 +101,15 @@ function listDocumentGroups(doc: Y.Doc): SearchSegment[][] {
       .filter(block => getChildBlocks(block).length === 0)
       .map(block => ({
         anchorId: block.id,
-        text: getBlockText(block, () => ' '),
+        text: getSearchText(block),
       })),
+  );
+}
+
+/** An item's title is left out, because the reader of a snippet may have no access to it. */
+export function getSearchText(block: Block): string {
+  return getBlockText(block, ({ kind, targetId }) =>
+    kind === 'item' ? ' ' : formatMention(targetId),
   );
 }
 

@@ -6,7 +6,6 @@ import {
 } from '../chat/messages.service.ts';
 import { CommentsService } from '../comments/comments.service.ts';
 import type { CommentRow } from '../comments/comments.tables.ts';
-import { decodeMentions } from '../content/mentions.ts';
 import type { Executor } from '../database/database.ts';
 import { SlideSnapshotsService } from '../decks/slide-snapshots.service.ts';
 import { ItemsService } from '../items/items.service.ts';
@@ -15,11 +14,8 @@ import { CompactionService } from '../sync/compaction.service.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
 import { diffContentRowsTask } from './content-rows.task.ts';
-import {
-  INSERT_BATCH_SIZE,
-  itemSearchRows,
-  messageSearchRows,
-} from './search.tables.ts';
+import { insertItemSearchRows } from './insert-rows.ts';
+import { itemSearchRows, messageSearchRows } from './search.tables.ts';
 import { indexSlides } from './slide-rows.ts';
 import { buildTerms } from './terms.ts';
 
@@ -84,25 +80,16 @@ export class SearchIndexer implements OnModuleInit {
           ),
         );
     }
-    const itemColumns = {
-      itemId: item.id,
-      workspaceId: item.workspaceId,
-      kind: 'content',
-    } as const;
-    for (let index = 0; index < addedRows.length; index += INSERT_BATCH_SIZE) {
-      await transaction
-        .insert(itemSearchRows)
-        .values(
-          addedRows
-            .slice(index, index + INSERT_BATCH_SIZE)
-            .map(row => ({ ...row, ...itemColumns })),
-        );
-    }
+    await insertItemSearchRows(
+      transaction,
+      addedRows.map(row => ({
+        ...row,
+        itemId: item.id,
+        workspaceId: item.workspaceId,
+        kind: 'content',
+      })),
+    );
   }
-}
-
-function buildBodyTerms(body: string): string {
-  return buildTerms(decodeMentions(body, () => ' '));
 }
 
 async function indexTitle(
@@ -138,7 +125,7 @@ async function indexComment(
     segments: [
       { text: comment.body, label: 'Comment', threadId: comment.threadId },
     ],
-    terms: buildBodyTerms(comment.body),
+    terms: buildTerms(comment.body),
   });
 }
 
@@ -146,7 +133,7 @@ async function indexMessage(
   { room, message }: MessageEvent,
   transaction: Executor,
 ): Promise<void> {
-  const terms = buildBodyTerms(message.body);
+  const terms = buildTerms(message.body);
   await transaction
     .insert(messageSearchRows)
     .values({

@@ -4,8 +4,8 @@ import { CommentsModule } from '../comments/comments.module.ts';
 import { DecksModule } from '../decks/decks.module.ts';
 import { ItemsModule } from '../items/items.module.ts';
 import { SyncModule } from '../sync/sync.module.ts';
-import { SearchController } from './search.controller.ts';
 import { SearchIndexer } from './search-indexer.ts';
+import { SearchController } from './search.controller.ts';
 import { SearchService } from './search.service.ts';
 
 @Module({

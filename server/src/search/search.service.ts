@@ -25,7 +25,7 @@ import type {
   SearchResults,
 } from './search.schemas.ts';
 import type { SearchSegment } from './search.tables.ts';
-import { buildTsQuery, splitWords } from './terms.ts';
+import { buildTsQuery, removeMentions, splitWords } from './terms.ts';
 
 interface SearchContext extends SearchRequest {
   words: string[];
@@ -152,6 +152,8 @@ function findBestSegment(
   segments: SearchSegment[],
   words: string[],
 ): SearchSegment | undefined {
-  const counts = segments.map(({ text }) => countMatchingWords(text, words));
+  const counts = segments.map(({ text }) =>
+    countMatchingWords(removeMentions(text), words),
+  );
   return segments[counts.indexOf(Math.max(...counts))];
 }

@@ -12,8 +12,6 @@ import { comments } from '../comments/comments.tables.ts';
 import { createIdColumn, createTimestampColumn } from '../database/columns.ts';
 import { createItemIdColumn } from '../items/items.tables.ts';
 
-export const INSERT_BATCH_SIZE = 500;
-
 /** The text of one block, cell, comment or title. */
 export interface SearchSegment {
   text: string;

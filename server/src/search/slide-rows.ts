@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
-import { getBlockText } from '../content/document/blocks.ts';
 import type { Executor } from '../database/database.ts';
 import type { SnapshotsChange } from '../decks/slide-snapshots.service.ts';
 import { selectSnapshots } from '../decks/snapshot-queries.ts';
-import { splitIntoRows } from './content-rows.task.ts';
-import { INSERT_BATCH_SIZE, itemSearchRows } from './search.tables.ts';
+import { getSearchText, splitIntoRows } from './content-rows.task.ts';
+import { insertItemSearchRows } from './insert-rows.ts';
+import { itemSearchRows } from './search.tables.ts';
 import { buildTerms } from './terms.ts';
 
 /** Rewrites the search rows of a deck from the snapshots of the sources that its slides show. */
@@ -24,10 +24,7 @@ export async function indexSlides(
         ? splitIntoRows([
             {
               anchorId: slideId,
-              text: getBlockText(content.block, () => ' ').replaceAll(
-                '\n',
-                ' ',
-              ),
+              text: getSearchText(content.block).replaceAll('\n', ' '),
             },
           ]).map(segments => ({
             itemId: deckId,
@@ -39,9 +36,5 @@ export async function indexSlides(
           }))
         : [],
   );
-  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-    await transaction
-      .insert(itemSearchRows)
-      .values(rows.slice(index, index + INSERT_BATCH_SIZE));
-  }
+  await insertItemSearchRows(transaction, rows);
 }

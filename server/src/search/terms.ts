@@ -1,3 +1,5 @@
+import { decodeMentions } from '../content/mentions.ts';
+
 // PostgreSQL's parser keeps addresses, paths and whole CJK sentences as single tokens, so text is
 // split into words here, and scripts without spaces into characters.
 export const WORD = /[\p{L}\p{N}\p{M}]+/gu;
@@ -21,7 +23,14 @@ export function isUnspaced(word: string): boolean {
 }
 
 export function buildTerms(text: string): string {
-  return splitWords(text).join(' ').replace(UNSPACED_CHARACTER, ' $& ');
+  return splitWords(removeMentions(text))
+    .join(' ')
+    .replace(UNSPACED_CHARACTER, ' $& ');
+}
+
+/** A snippet shows each mention as a name, but the id is not a word. */
+export function removeMentions(text: string): string {
+  return decodeMentions(text, () => ' ');
 }
 
 /** A tsquery in which each word is a prefix. `words` hold only letters, digits and marks. */

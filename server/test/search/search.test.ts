@@ -1,7 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { getDocumentBody } from '../../src/content/document/body.ts';
-import { CompactionService } from '../../src/sync/compaction.service.ts';
+import { setCells } from '../../src/content/sheet/cell-edits.ts';
+import {
+  FIRST_TAB_ID,
+  getSheetModel,
+} from '../../src/content/sheet/sheet-model.ts';
+import { createTestRoom, sendTestMessage } from '../support/chat.ts';
 import {
   addTestMember,
   appendParagraph,
@@ -12,11 +16,7 @@ import {
 } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { openReplica } from '../support/test-socket.ts';
-import { setCells } from '../../src/content/sheet/cell-edits.ts';
-import {
-  FIRST_TAB_ID,
-  getSheetModel,
-} from '../../src/content/sheet/sheet-model.ts';
+import { appendMarkdown, compactItem } from '../support/versions.ts';
 
 const server = useTestServer();
 
@@ -31,7 +31,7 @@ async function searchWorkspace(actor, workspace, q) {
 async function editItem(author, item, mutate) {
   const { editDoc } = await openReplica(await author.connectSocket(), item.id);
   await editDoc(mutate);
-  await server.app.get(CompactionService).compactItem(item.id);
+  await compactItem(server, item);
 }
 
 async function createDocumentWithText(text, fields = {}) {
@@ -43,21 +43,14 @@ async function createDocumentWithText(text, fields = {}) {
   return { ...team, item };
 }
 
-async function postMessage(
+async function sendInNewRoom(
   author,
   workspace,
   body,
   roomFields = { kind: 'team', name: 'finance' },
 ) {
-  const { body: room } = await author.post('/rooms', {
-    workspaceId: workspace.id,
-    ...roomFields,
-  });
-  const { body: message } = await author.post(`/rooms/${room.id}/messages`, {
-    clientId: randomUUID(),
-    body,
-  });
-  return message;
+  const room = await createTestRoom(author, workspace, roomFields);
+  return sendTestMessage(author, room, { body });
 }
 
 describe('searching items', () => {
@@ -92,6 +85,22 @@ describe('searching items', () => {
 
     expect((await searchWorkspace(owner, workspace, query)).docs).toHaveLength(
       1,
+    );
+  });
+
+  it('shows a mention in a document as a name, and does not match its id', async () => {
+    const { owner, member, workspace } = await createTestWorkspace(server);
+    const item = await createTestItem(owner, workspace);
+    await appendMarkdown(owner, item, `Ask <@${member.id}> about flour`);
+    await compactItem(server, item);
+
+    expect(
+      (await searchWorkspace(owner, workspace, 'flour')).docs,
+    ).toMatchObject([
+      { snippet: [{ text: 'Ask @Sam Okafor about ' }, { text: 'flour' }] },
+    ]);
+    expect((await searchWorkspace(owner, workspace, member.id)).docs).toEqual(
+      [],
     );
   });
 
@@ -193,7 +202,7 @@ describe('searching items', () => {
 describe('searching messages and people', () => {
   it('finds a message and shows its mention as a name', async () => {
     const { owner, member, workspace } = await createTestWorkspace(server);
-    const message = await postMessage(
+    const message = await sendInNewRoom(
       owner,
       workspace,
       `<@${member.id}> the budget`,
@@ -233,7 +242,7 @@ describe('access in search', () => {
 
   it('hides a direct message from a third member', async () => {
     const { owner, member, workspace } = await createTestWorkspace(server);
-    await postMessage(owner, workspace, 'salary', {
+    await sendInNewRoom(owner, workspace, 'salary', {
       kind: 'dm',
       memberIds: [member.id],
     });
@@ -249,7 +258,7 @@ describe('access in search', () => {
 
   it('hides from an agent what is outside its scope', async () => {
     const { owner, workspace } = await createDocumentWithText('salary');
-    await postMessage(owner, workspace, 'salary');
+    await sendInNewRoom(owner, workspace, 'salary');
     const folder = await createTestFolder(server, workspace);
     const agent = await createTestAgent(server, workspace, {
       scope: 'folders',

@@ -17,6 +17,10 @@ export async function createOpenItem(server, fields = {}) {
   };
 }
 
+export function compactItem(server, item) {
+  return server.app.get(CompactionService).compactItem(item.id);
+}
+
 export async function listVersions(client, item) {
   const { body } = await client.get(`/items/${item.id}/versions`).expect(200);
   return body.data;
@@ -24,7 +28,7 @@ export async function listVersions(client, item) {
 
 /** Does what the server does when editing stops, and returns the latest version. */
 export async function saveVersion(server, client, item) {
-  await server.app.get(CompactionService).compactItem(item.id);
+  await compactItem(server, item);
   await server.app.get(SnapshotsService).saveCurrentVersion(item.id);
   return (await listVersions(client, item))[0];
 }
