@@ -20,6 +20,6 @@ import { TrashService } from './trash.service.ts';
     RecentItemsService,
     TrashService,
   ],
-  exports: [DuplicationService, ItemsService, PurgeService, TrashService],
+  exports: [DuplicationService, ItemsService, PurgeService],
 })
 export class ItemsModule {}

@@ -6,7 +6,7 @@ import type { Actor } from '../access/actor.ts';
 import { buildItemAccessCondition } from '../access/item-conditions.ts';
 import { Database, type Executor } from '../database/database.ts';
 import { EventHook } from '../events/event-hook.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiError, requireFound } from '../http/api-error.ts';
 import {
   buildTimeCursorCondition,
   createPage,
@@ -147,10 +147,16 @@ export class ItemsService {
     const item = await this.database.transaction(async transaction => {
       const [row] = await transaction
         .update(items)
-        .set({ ...changes, updatedBy: actor.id, updatedAt: sql`now()` })
+        .set({
+          ...changes,
+          // Writing an unchanged value back would undo a concurrent change by the creator.
+          visibility: isVisibilityChanged ? changes.visibility : undefined,
+          updatedBy: actor.id,
+          updatedAt: sql`now()`,
+        })
         .where(eq(items.id, itemId))
         .returning();
-      await this.itemSaved.emit(row, transaction);
+      await this.itemSaved.emit(requireFound(row, 'item'), transaction);
       return row;
     });
     if (isVisibilityChanged) {

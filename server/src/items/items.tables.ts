@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -37,6 +38,9 @@ export const items = pgTable(
   table => [
     index().on(table.workspaceId, table.updatedAt, table.id),
     index().on(table.folderId, table.updatedAt, table.id),
+    index('items_trash_index')
+      .on(table.workspaceId, table.deletedAt, table.id)
+      .where(isNotNull(table.deletedAt)),
   ],
 );
 
@@ -64,6 +68,7 @@ export const itemViews = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.itemId] }),
+    index().on(table.userId, table.viewedAt),
     index().on(table.itemId),
   ],
 );

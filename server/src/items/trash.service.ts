@@ -4,7 +4,6 @@ import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { buildItemVisibilityCondition } from '../access/item-conditions.ts';
 import { Database } from '../database/database.ts';
-import { EventHook } from '../events/event-hook.ts';
 import {
   buildTimeCursorCondition,
   createPage,
@@ -21,9 +20,6 @@ import { type Item, items } from './items.tables.ts';
 
 @Injectable()
 export class TrashService {
-  readonly itemTrashed = new EventHook<Item>();
-  readonly itemRestored = new EventHook<Item>();
-
   constructor(
     private readonly database: Database,
     private readonly access: AccessService,
@@ -57,16 +53,10 @@ export class TrashService {
   /** Repeating the request keeps the first deletion time. */
   async trashItem(actor: Actor, itemId: string): Promise<Item> {
     const { workspaceId } = await this.getItem(actor, itemId);
-    await this.database.transaction(async transaction => {
-      const [item] = await transaction
-        .update(items)
-        .set({ deletedAt: sql`now()` })
-        .where(and(eq(items.id, itemId), isNull(items.deletedAt)))
-        .returning();
-      if (item) {
-        await this.itemTrashed.emit(item, transaction);
-      }
-    });
+    await this.database
+      .update(items)
+      .set({ deletedAt: sql`now()` })
+      .where(and(eq(items.id, itemId), isNull(items.deletedAt)));
     await this.subscriptions.revalidateWorkspace(workspaceId);
     invalidateAccessDependentQueries(this.realtime, workspaceId);
     return this.getItem(actor, itemId);
@@ -74,23 +64,16 @@ export class TrashService {
 
   async restoreItem(actor: Actor, itemId: string): Promise<Item> {
     const { workspaceId } = await this.getItem(actor, itemId);
-    await this.database.transaction(async transaction => {
-      const item = await enforceItemLimit(
-        transaction,
-        workspaceId,
-        async () => {
-          const [row] = await transaction
-            .update(items)
-            .set({ deletedAt: null })
-            .where(and(eq(items.id, itemId), isNotNull(items.deletedAt)))
-            .returning();
-          return row;
-        },
-      );
-      if (item) {
-        await this.itemRestored.emit(item, transaction);
-      }
-    });
+    await this.database.transaction(transaction =>
+      enforceItemLimit(transaction, workspaceId, async () => {
+        const [row] = await transaction
+          .update(items)
+          .set({ deletedAt: null })
+          .where(and(eq(items.id, itemId), isNotNull(items.deletedAt)))
+          .returning();
+        return row;
+      }),
+    );
     invalidateAccessDependentQueries(this.realtime, workspaceId);
     return this.getItem(actor, itemId);
   }

@@ -1,15 +1,15 @@
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { ContentService } from '../../src/sync/content.service.ts';
-import { CompactionService } from '../../src/sync/compaction.service.ts';
 import {
   appendParagraph,
   createTestFolder,
+  createTestItem,
   createTestWorkspace,
 } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
-import { createOpenItem } from '../support/versions.ts';
+import { compactItem, createOpenItem } from '../support/versions.ts';
 
 const server = useTestServer();
 
@@ -22,15 +22,13 @@ async function beginTransaction() {
   return client;
 }
 
-function waitForBlockedQuery() {
-  return vi.waitUntil(
-    async () => {
-      const { rowCount } = await server.database.execute(sql`
-        select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
-      return rowCount > 0;
-    },
-    { timeout: 10_000 },
-  );
+async function waitForBlockedQuery() {
+  const countBlockedQueries = async () => {
+    const { rowCount } = await server.database.execute(sql`
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
+    return rowCount;
+  };
+  await expect.poll(countBlockedQueries).toBeGreaterThan(0);
 }
 
 describe('deleting a workspace', () => {
@@ -57,7 +55,7 @@ describe('deleting a workspace', () => {
   it('succeeds when it deadlocks with a compaction', async () => {
     const { owner, workspace, item, editDoc } = await createOpenItem(server);
     await editDoc(doc => appendParagraph(doc, 'Pallets'));
-    await server.app.get(CompactionService).compactItem(item.id);
+    await compactItem(server, item);
     const compaction = await beginTransaction();
     await compaction.query(
       'update item_states set state = state where item_id = $1',
@@ -97,6 +95,29 @@ describe('a write whose parent row is deleted meanwhile', () => {
     await deletion.query('commit');
 
     expect((await response).body.code).toBe('not_found');
+  });
+});
+
+describe('a rename that repeats the visibility it has read', () => {
+  it('does not undo a concurrent restriction', async () => {
+    const { owner, member, workspace } = await createTestWorkspace(server);
+    const item = await createTestItem(owner, workspace);
+    const restriction = await beginTransaction();
+    await restriction.query(
+      "update items set visibility = 'restricted' where id = $1",
+      [item.id],
+    );
+
+    const response = member
+      .patch(`/items/${item.id}`, { title: 'Renamed', visibility: 'workspace' })
+      .then();
+    await waitForBlockedQuery();
+    await restriction.query('commit');
+    await response;
+
+    expect((await owner.get(`/items/${item.id}`)).body.visibility).toBe(
+      'restricted',
+    );
   });
 });
 

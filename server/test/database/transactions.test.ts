@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { useTestServer } from '../support/test-server.ts';
 import { createDatabase, createPool } from '../../src/database/database.ts';
+import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
 
