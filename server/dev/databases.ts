@@ -34,7 +34,7 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

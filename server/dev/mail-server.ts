@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-export interface MailServer {
+interface MailServer {
   url: string;
   /** The latest sign-in code for each recipient. */
   codes: Map<string, string>;

@@ -2,6 +2,7 @@ import type { Provider } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { SwaggerModule } from '@nestjs/swagger';
+import type { NextFunction, Request, Response } from 'express';
 import { AppModule } from './app.module.ts';
 import type { Settings } from './config/settings.ts';
 import { MAX_JSON_BODY_BYTES } from './content/limits.ts';
@@ -13,7 +14,6 @@ import {
   createRequestLogger,
 } from './logging/request-logger.ts';
 import { PostgresIoAdapter } from './realtime/postgres-io.adapter.ts';
-import type { NextFunction, Request, Response } from 'express';
 
 /** Migrates the database and returns the application, not yet listening. */
 export async function createApp(

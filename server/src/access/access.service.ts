@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { Database, type Executor } from '../database/database.ts';
+import { Database } from '../database/database.ts';
 import { type Folder, folders } from '../folders/folders.tables.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import { type Item, items } from '../items/items.tables.ts';
@@ -56,6 +56,21 @@ export class AccessService {
       throw new ApiError('forbidden', 'role owner or admin is required');
     }
     return membership;
+  }
+
+  /** `userIds` has no repeats. */
+  async areWorkspaceMembers(
+    workspaceId: string,
+    userIds: string[],
+  ): Promise<boolean> {
+    const memberCount = await this.database.$count(
+      memberships,
+      and(
+        eq(memberships.workspaceId, workspaceId),
+        inArray(memberships.userId, userIds),
+      ),
+    );
+    return memberCount === userIds.length;
   }
 
   async requireWorkspaceAccess(
@@ -156,11 +171,8 @@ export class AccessService {
   }
 
   /** The ids of the members who may open the item. */
-  async listItemReaderIds(
-    itemId: string,
-    executor: Executor = this.database,
-  ): Promise<string[]> {
-    const rows = await executor
+  async listItemReaderIds(itemId: string): Promise<string[]> {
+    const rows = await this.database
       .select({ userId: memberships.userId })
       .from(items)
       .innerJoin(memberships, eq(memberships.workspaceId, items.workspaceId))

@@ -2,7 +2,11 @@ import { Injectable, Logger, type NestMiddleware } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { NextFunction, Response } from 'express';
 import type { AuthenticatedRequest } from '../auth/auth.decorators.ts';
-import { AGENT_TOKEN_PREFIX, hashSecret } from '../auth/tokens.ts';
+import {
+  AGENT_TOKEN_PREFIX,
+  hashSecret,
+  parseBearerToken,
+} from '../auth/tokens.ts';
 import { Database } from '../database/database.ts';
 import type { ErrorBody } from '../http/api-error.ts';
 import { idSchema } from '../http/common.schemas.ts';
@@ -28,7 +32,7 @@ export class ActivityMiddleware implements NestMiddleware {
     response: Response,
     next: NextFunction,
   ): void {
-    const token = request.headers.authorization?.split(' ')[1];
+    const token = parseBearerToken(request.headers.authorization);
     if (token?.startsWith(AGENT_TOKEN_PREFIX)) {
       runBeforeEnd(response, () =>
         this.recordOutcome(request, token, response.locals.errorBody),

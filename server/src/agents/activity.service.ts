@@ -21,7 +21,7 @@ const CODES_WITH_STORED_MESSAGE: ErrorCode[] = [
   ...UNTHROTTLED_CODES,
 ];
 
-export interface AgentRequest {
+interface AgentRequest {
   agentId: string;
   action: string;
   isWrite: boolean;

@@ -13,6 +13,7 @@ import {
   MentionsService,
 } from '../notifications/mentions.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
+import { isAgentId } from './agent-queries.ts';
 import {
   type MentionStatusPage,
   outOfScopeEventSchema,
@@ -82,7 +83,7 @@ export class MentionTasksService implements OnModuleInit {
     transaction: Executor,
   ): Promise<void> {
     // An agent could otherwise direct another one with wider rights, or loop with it.
-    if ((await transaction.$count(agents, eq(agents.id, actorId))) > 0) {
+    if (await isAgentId(transaction, actorId)) {
       return;
     }
     const { itemId, targetType, targetId } = target;

@@ -11,6 +11,7 @@ import {
   type AuthenticatedRequest,
 } from './auth.decorators.ts';
 import { Authenticator } from './authenticator.ts';
+import { parseBearerToken } from './tokens.ts';
 
 @Injectable()
 export class AuthGuard implements CanActivate {
@@ -39,9 +40,7 @@ export class AuthGuard implements CanActivate {
     request: AuthenticatedRequest,
     audience: Audience,
   ): Promise<boolean> {
-    const token = /^Bearer (\S+)$/i.exec(
-      request.headers.authorization ?? '',
-    )?.[1];
+    const token = parseBearerToken(request.headers.authorization);
     if (!token) {
       throw new ApiError(
         'unauthenticated',

@@ -23,6 +23,6 @@ import { SignInMailer } from './sign-in-mailer.ts';
     SignInCodesService,
     SignInMailer,
   ],
-  exports: [Authenticator, SessionsService],
+  exports: [Authenticator],
 })
 export class AuthModule {}

@@ -1,4 +1,4 @@
-import { Logger, type OnModuleDestroy } from '@nestjs/common';
+import type { OnModuleDestroy } from '@nestjs/common';
 import {
   type OnGatewayConnection,
   type OnGatewayInit,
@@ -8,9 +8,9 @@ import { z } from 'zod';
 import { AccessService } from '../access/access.service.ts';
 import type { UserActor } from '../access/actor.ts';
 import { SCHEMA_VERSION } from '../content/protocol.ts';
-import { ApiError, convertToApiError } from '../http/api-error.ts';
+import { ApiError } from '../http/api-error.ts';
+import { reportError } from '../http/error.filter.ts';
 import { RepeatingTask } from '../jobs/repeating-task.ts';
-import { describeError } from '../logging/describe-error.ts';
 import {
   type ClientSocket,
   getChannelName,
@@ -33,7 +33,6 @@ const handshakeSchema = z.object({
 export class HandshakeGateway
   implements OnGatewayInit, OnGatewayConnection, OnModuleDestroy
 {
-  private readonly logger = new Logger(HandshakeGateway.name);
   // Revocations act at once through cluster events; this covers one lost in a database outage.
   private readonly revalidation = new RepeatingTask(
     REVALIDATION_INTERVAL_MS,
@@ -53,7 +52,7 @@ export class HandshakeGateway
     server.use((socket, next) => {
       this.admitSocket(socket).then(
         () => next(),
-        (error: unknown) => next(this.createHandshakeError(error)),
+        (error: unknown) => next(createHandshakeError(error)),
       );
     });
   }
@@ -110,12 +109,9 @@ export class HandshakeGateway
       }
     }
   }
+}
 
-  private createHandshakeError(error: unknown): Error {
-    const { body } = convertToApiError(error);
-    if (body.code === 'internal_error') {
-      this.logger.error(describeError(error));
-    }
-    return Object.assign(new Error(body.message), { data: body });
-  }
+function createHandshakeError(error: unknown): Error {
+  const { body } = reportError(error);
+  return Object.assign(new Error(body.message), { data: body });
 }

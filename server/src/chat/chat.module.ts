@@ -6,6 +6,7 @@ import { MessagePagesService } from './message-pages.service.ts';
 import { MessagesController } from './messages.controller.ts';
 import { MessagesService } from './messages.service.ts';
 import { RoomAccessService } from './room-access.service.ts';
+import { RoomMembersService } from './room-members.service.ts';
 import { RoomsController } from './rooms.controller.ts';
 import { RoomsService } from './rooms.service.ts';
 
@@ -17,8 +18,9 @@ import { RoomsService } from './rooms.service.ts';
     MessagePagesService,
     MessagesService,
     RoomAccessService,
+    RoomMembersService,
     RoomsService,
   ],
-  exports: [MessagesService, RoomAccessService, RoomsService],
+  exports: [MessagesService],
 })
 export class ChatModule {}

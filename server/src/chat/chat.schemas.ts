@@ -124,7 +124,7 @@ export const typingRequestSchema = registerSocketPayload(
   z.object({ roomId: idSchema }),
 );
 
-export const typingEventSchema = registerSocketPayload(
+const typingEventSchema = registerSocketPayload(
   'TypingEvent',
   z.object({ roomId: z.string(), userId: z.string() }),
 );

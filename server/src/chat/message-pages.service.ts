@@ -4,7 +4,7 @@ import type { Actor } from '../access/actor.ts';
 import { Database } from '../database/database.ts';
 import { requireFound } from '../http/api-error.ts';
 import { ReactionsService } from '../reactions/reactions.service.ts';
-import { type ListMessagesQuery, type MessagePage } from './chat.schemas.ts';
+import type { ListMessagesQuery, MessagePage } from './chat.schemas.ts';
 import { messages, type RoomRow } from './chat.tables.ts';
 import { RoomAccessService } from './room-access.service.ts';
 

@@ -23,11 +23,15 @@ import {
   type UpdateRoomStateInput,
   updateRoomStateSchema,
 } from './chat.schemas.ts';
+import { RoomMembersService } from './room-members.service.ts';
 import { RoomsService } from './rooms.service.ts';
 
 @Controller('rooms')
 export class RoomsController {
-  constructor(private readonly rooms: RoomsService) {}
+  constructor(
+    private readonly rooms: RoomsService,
+    private readonly roomMembers: RoomMembersService,
+  ) {}
 
   @Get()
   @AllowAgents()
@@ -59,13 +63,13 @@ export class RoomsController {
   @Put(':id/members/me')
   @ReturnsNoContent()
   joinRoom(@CurrentActor() actor: Actor, @IdParam() roomId: string) {
-    return this.rooms.joinRoom(actor, roomId);
+    return this.roomMembers.joinRoom(actor, roomId);
   }
 
   @Delete(':id/members/me')
   @ReturnsNoContent()
   leaveRoom(@CurrentActor() actor: Actor, @IdParam() roomId: string) {
-    return this.rooms.leaveRoom(actor, roomId);
+    return this.roomMembers.leaveRoom(actor, roomId);
   }
 
   @Patch(':id/state')
@@ -75,6 +79,6 @@ export class RoomsController {
     @IdParam() roomId: string,
     @Body({ schema: updateRoomStateSchema }) changes: UpdateRoomStateInput,
   ) {
-    return this.rooms.updateRoomState(actor, roomId, changes);
+    return this.roomMembers.updateRoomState(actor, roomId, changes);
   }
 }

@@ -6,23 +6,13 @@ import { Database, type Executor } from '../database/database.ts';
 import { ApiError, requireFound } from '../http/api-error.ts';
 import { createSinglePage, type Page } from '../http/pagination.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
-import { MembershipsService } from '../workspaces/memberships.service.ts';
-import {
-  type Membership,
-  memberships,
-} from '../workspaces/workspaces.tables.ts';
-import type {
-  CreateRoomInput,
-  Room,
-  UpdateRoomStateInput,
-} from './chat.schemas.ts';
-import { roomMembers, type RoomRow, rooms } from './chat.tables.ts';
+import type { CreateRoomInput, Room } from './chat.schemas.ts';
+import { type RoomRow, rooms } from './chat.tables.ts';
 import { RoomAccessService } from './room-access.service.ts';
 import { buildRoomAccessCondition } from './room-conditions.ts';
-import { addRoomMembers, saveRoomState } from './room-members.ts';
-import { selectRooms } from './select-rooms.ts';
+import { addRoomMembers } from './room-members.ts';
+import { selectRooms } from './room-queries.ts';
 
-const DEFAULT_ROOM_NAME = 'general';
 const LISTED_ITEM_ROOM_COUNT = 50;
 
 @Injectable()
@@ -32,11 +22,7 @@ export class RoomsService {
     private readonly access: AccessService,
     private readonly roomAccess: RoomAccessService,
     private readonly realtime: RealtimeService,
-    members: MembershipsService,
-  ) {
-    members.memberAdded.subscribe(joinDefaultRoom);
-    members.memberRemoved.subscribe(leaveTeamRooms);
-  }
+  ) {}
 
   /** Every team room, joined or not, the caller's DMs, and the item rooms with the newest messages. */
   async listRooms(actor: Actor, workspaceId: string): Promise<Page<Room>> {
@@ -101,40 +87,17 @@ export class RoomsService {
     const memberIds = [
       ...new Set([actor.id, ...(input.memberIds ?? [])]),
     ].sort();
-    await this.requireWorkspaceMembers(workspaceId, memberIds);
+    if (!(await this.access.areWorkspaceMembers(workspaceId, memberIds))) {
+      throw new ApiError(
+        'validation_failed',
+        'memberIds must name members of the workspace',
+      );
+    }
     const room =
       input.kind === 'team'
         ? await this.createTeamRoom(workspaceId, input.name, memberIds)
         : await this.createDirectRoom(workspaceId, memberIds);
     return this.getRoom(actor, room.id);
-  }
-
-  async joinRoom(actor: Actor, roomId: string): Promise<void> {
-    const room = await this.requireTeamRoom(actor, roomId);
-    await this.database.transaction(transaction =>
-      addRoomMembers(transaction, room, [actor.id]),
-    );
-    this.realtime.invalidateForWorkspace(room.workspaceId, ['rooms']);
-  }
-
-  async leaveRoom(actor: Actor, roomId: string): Promise<void> {
-    const room = await this.requireTeamRoom(actor, roomId);
-    await this.database
-      .delete(roomMembers)
-      .where(
-        and(eq(roomMembers.roomId, roomId), eq(roomMembers.userId, actor.id)),
-      );
-    this.realtime.invalidateForWorkspace(room.workspaceId, ['rooms']);
-  }
-
-  async updateRoomState(
-    actor: Actor,
-    roomId: string,
-    changes: UpdateRoomStateInput,
-  ): Promise<void> {
-    const room = await this.roomAccess.requireRoomAccess(actor, roomId, 'read');
-    await saveRoomState(this.database, room, [actor.id], changes);
-    this.realtime.invalidateForUser(actor.id, ['rooms']);
   }
 
   private async createTeamRoom(
@@ -183,43 +146,6 @@ export class RoomsService {
     );
     return room;
   }
-
-  private async requireTeamRoom(
-    actor: Actor,
-    roomId: string,
-  ): Promise<RoomRow> {
-    const room = await this.roomAccess.requireRoomAccess(
-      actor,
-      roomId,
-      'write',
-    );
-    if (room.kind !== 'team') {
-      throw new ApiError(
-        'validation_failed',
-        `room kind is ${room.kind}, expected team`,
-      );
-    }
-    return room;
-  }
-
-  private async requireWorkspaceMembers(
-    workspaceId: string,
-    userIds: string[],
-  ): Promise<void> {
-    const memberCount = await this.database.$count(
-      memberships,
-      and(
-        eq(memberships.workspaceId, workspaceId),
-        inArray(memberships.userId, userIds),
-      ),
-    );
-    if (memberCount !== userIds.length) {
-      throw new ApiError(
-        'validation_failed',
-        'memberIds must name members of the workspace',
-      );
-    }
-  }
 }
 
 export function getTeamRoomValues(workspaceId: string, name: string) {
@@ -232,7 +158,7 @@ export function getTeamRoomValues(workspaceId: string, name: string) {
 }
 
 /** Adds `memberIds` to the room with this `uniqueKey`, which is created if it is missing. */
-async function upsertRoom(
+export async function upsertRoom(
   transaction: Executor,
   values: typeof rooms.$inferInsert,
   memberIds: string[],
@@ -247,34 +173,4 @@ async function upsertRoom(
     .returning();
   await addRoomMembers(transaction, room, memberIds);
   return room;
-}
-
-async function joinDefaultRoom(
-  { workspaceId, userId }: Membership,
-  transaction: Executor,
-): Promise<void> {
-  await upsertRoom(
-    transaction,
-    getTeamRoomValues(workspaceId, DEFAULT_ROOM_NAME),
-    [userId],
-  );
-}
-
-/** A DM keeps both members, so that the other one keeps the conversation. */
-async function leaveTeamRooms(
-  { workspaceId, userId }: Membership,
-  transaction: Executor,
-): Promise<void> {
-  const teamRoomIds = transaction
-    .select({ id: rooms.id })
-    .from(rooms)
-    .where(and(eq(rooms.workspaceId, workspaceId), eq(rooms.kind, 'team')));
-  await transaction
-    .delete(roomMembers)
-    .where(
-      and(
-        eq(roomMembers.userId, userId),
-        inArray(roomMembers.roomId, teamRoomIds),
-      ),
-    );
 }

@@ -36,7 +36,7 @@ export interface SavedComment extends CommentEvent {
   change: 'created' | 'edited' | 'imported';
 }
 
-export interface ImportedThread extends Partial<
+interface ImportedThread extends Partial<
   Pick<ThreadRow, 'anchorBlockId' | 'quote' | 'resolved'>
 > {
   /** At least one, oldest first. */

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { AccessLevel, Actor } from '../access/actor.ts';
+import { groupBy } from '../content/group-by.ts';
 import { Database } from '../database/database.ts';
 import { requireFound } from '../http/api-error.ts';
 import {
@@ -130,10 +131,13 @@ export class ThreadsService {
         ),
       )
       .orderBy(comments.createdAt, comments.id);
-    const allComments = await this.reactions.attachReactions('comment', rows);
+    const commentsByThreadId = groupBy(
+      await this.reactions.attachReactions('comment', rows),
+      comment => comment.threadId,
+    );
     return threads.map(thread => ({
       ...thread,
-      comments: allComments.filter(comment => comment.threadId === thread.id),
+      comments: commentsByThreadId.get(thread.id) ?? [],
     }));
   }
 }

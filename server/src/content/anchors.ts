@@ -7,7 +7,7 @@ import { getSheetModel } from './sheet/sheet-model.ts';
 export type AnchoredItemType = 'doc' | 'sheet' | 'deck';
 
 /** Returns the text at a comment thread's anchor, or undefined when the anchor no longer exists. */
-export type AnchorReader = (anchorId: string) => string | undefined;
+type AnchorReader = (anchorId: string) => string | undefined;
 
 /** The reader is valid until `doc` changes. */
 export function createAnchorReader(

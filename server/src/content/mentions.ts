@@ -3,12 +3,12 @@ const MENTION = /<@([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})>/gi;
 const WORD_CHARACTER = /[\p{L}\p{N}_]/u;
 const MAX_QUERY_LENGTH = 30;
 
-export interface MentionCandidate {
+interface MentionCandidate {
   id: string;
   displayName: string;
 }
 
-export type BodySegment =
+type BodySegment =
   { type: 'text'; text: string } | { type: 'mention'; id: string };
 
 export function formatMention(id: string): string {

@@ -11,7 +11,7 @@ import { slideSnapshots, sourceTombstones } from './decks.tables.ts';
 
 export type Viewer = Actor | { kind: 'guest' };
 
-export interface VisibleSource {
+interface VisibleSource {
   /** Null for a guest, and for a deleted item. */
   title: string | null;
   isDeleted: boolean;

@@ -23,7 +23,7 @@ import { RepeatingTask } from './repeating-task.ts';
 const JOB_CONCURRENCY = 4;
 const SUPERVISION_INTERVAL_MS = 2000;
 
-export interface JobDefinition<Payload> {
+interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
 }

@@ -37,6 +37,6 @@ export class InboxController {
     @CurrentActor() actor: Actor,
     @Body({ schema: markReadSchema }) input: MarkReadInput,
   ) {
-    return this.inbox.markRead(actor, input);
+    return this.inbox.markNotificationsRead(actor, input);
   }
 }

@@ -100,7 +100,7 @@ export class InboxService {
     );
   }
 
-  async markRead(
+  async markNotificationsRead(
     actor: Actor,
     { workspaceId, notificationId }: MarkReadInput,
   ): Promise<void> {

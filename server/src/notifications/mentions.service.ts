@@ -7,7 +7,7 @@ import { selectParticipants } from '../workspaces/participants.service.ts';
 import { NotificationsService } from './notifications.service.ts';
 import { mentions, type NotificationTarget } from './notifications.tables.ts';
 
-export interface MentionSource {
+interface MentionSource {
   /** The comment, message or block that holds the mention. */
   target: NotificationTarget;
   actorId: string;

@@ -25,7 +25,7 @@ const INVALIDATE_INBOXES_JOB = {
   payloadSchema: z.object({ userIds: z.array(z.string()) }),
 };
 
-export interface NewNotifications {
+interface NewNotifications {
   kind: NotificationRow['kind'];
   target: NotificationTarget;
   actorId: string;

@@ -8,7 +8,7 @@ import { attempts } from './attempts.tables.ts';
 
 const WINDOW_START = sql`now() - interval '15 minutes'`;
 
-export interface AttemptLimit {
+interface AttemptLimit {
   description: string;
   maxCount: number;
 }

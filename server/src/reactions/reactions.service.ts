@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Actor } from '../access/actor.ts';
+import { groupBy } from '../content/group-by.ts';
 import { Database, type Executor } from '../database/database.ts';
 import { requireFound } from '../http/api-error.ts';
 import type { ReactionGroup, SetReactionInput } from './reactions.schemas.ts';
 import { reactions, type ReactionTargetType } from './reactions.tables.ts';
 
-export interface ReactionTarget {
+interface ReactionTarget {
   workspaceId: string;
   itemId: string | null;
   /** Tells the target's readers, after the commit. */
@@ -92,11 +93,12 @@ export class ReactionsService {
       )
       .groupBy(reactions.targetId, reactions.emoji)
       .orderBy(sql`min(${reactions.createdAt})`, reactions.emoji);
+    const groupsByTargetId = groupBy(groups, group => group.targetId);
     return targets.map(target => ({
       ...target,
-      reactions: groups
-        .filter(({ targetId }) => targetId === target.id)
-        .map(({ emoji, userIds }) => ({ emoji, userIds })),
+      reactions: (groupsByTargetId.get(target.id) ?? []).map(
+        ({ emoji, userIds }) => ({ emoji, userIds }),
+      ),
     }));
   }
 

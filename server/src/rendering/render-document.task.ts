@@ -4,13 +4,13 @@ import {
   readBlocks,
   type SheetRangeBlock,
 } from '../content/document/blocks.ts';
-import { createDocFromState } from '../content/yjs-state.ts';
-import { defineWorkerTask } from '../workers/worker-task.ts';
-import { countChanges, markChanges } from './mark-changes.ts';
 import {
   type References,
   renderBlocks,
 } from '../content/document/render-blocks.ts';
+import { createDocFromState } from '../content/yjs-state.ts';
+import { defineWorkerTask } from '../workers/worker-task.ts';
+import { countChanges, markChanges } from './mark-changes.ts';
 import type { Rendering } from './rendering.schemas.ts';
 
 export interface RenderedStates {

@@ -7,6 +7,11 @@ import {
   listMentions,
   type SheetRangeBlock,
 } from '../content/document/blocks.ts';
+import {
+  getRangeKey,
+  type LiveRange,
+  type References,
+} from '../content/document/render-blocks.ts';
 import { Database } from '../database/database.ts';
 import { SlidesService } from '../decks/slides.service.ts';
 import type { Viewer } from '../decks/source-access.ts';
@@ -15,11 +20,6 @@ import { type Item, items } from '../items/items.tables.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
 import { selectParticipants } from '../workspaces/participants.service.ts';
-import {
-  getRangeKey,
-  type LiveRange,
-  type References,
-} from '../content/document/render-blocks.ts';
 import {
   listReferencesTask,
   renderDocumentTask,

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { AccessService } from '../access/access.service.ts';
 import type { Actor } from '../access/actor.ts';
 import { Database } from '../database/database.ts';
@@ -8,11 +8,10 @@ import { ApiError } from '../http/api-error.ts';
 import { type Item, itemShares } from '../items/items.tables.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { SubscriptionsService } from '../realtime/subscriptions.service.ts';
-import { memberships } from '../workspaces/workspaces.tables.ts';
 import { GuestLinksService } from './guest-links.service.ts';
 import type { ShareItemInput, Sharing } from './sharing.schemas.ts';
 
-export interface ItemShare {
+interface ItemShare {
   item: Item;
   actorId: string;
   /** The recipients, without the actor. They have access when the hook runs. */
@@ -57,14 +56,10 @@ export class SharesService {
     const userIds = [...new Set(input.userIds)].filter(
       userId => userId !== actor.id,
     );
-    const memberCount = await this.database.$count(
-      memberships,
-      and(
-        eq(memberships.workspaceId, item.workspaceId),
-        inArray(memberships.userId, userIds),
-      ),
-    );
-    if (userIds.length === 0 || memberCount < userIds.length) {
+    if (
+      userIds.length === 0 ||
+      !(await this.access.areWorkspaceMembers(item.workspaceId, userIds))
+    ) {
       throw new ApiError(
         'validation_failed',
         'userIds must name other members of the workspace',

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { AccessService } from '../access/access.service.ts';
 import { Database } from '../database/database.ts';
 import { requireFound } from '../http/api-error.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
-import { memberships } from '../workspaces/workspaces.tables.ts';
 import type { UpdateUserInput } from './users.schemas.ts';
 import { type User, users } from './users.tables.ts';
 
@@ -11,6 +11,7 @@ import { type User, users } from './users.tables.ts';
 export class UsersService {
   constructor(
     private readonly database: Database,
+    private readonly access: AccessService,
     private readonly realtime: RealtimeService,
   ) {}
 
@@ -42,11 +43,10 @@ export class UsersService {
   }
 
   async announceProfileChange(userId: string): Promise<void> {
-    const rows = await this.database
-      .select()
-      .from(memberships)
-      .where(eq(memberships.userId, userId));
-    for (const { workspaceId } of rows) {
+    for (const workspaceId of await this.access.listWorkspaceIds({
+      kind: 'user',
+      id: userId,
+    })) {
       this.realtime.invalidateForWorkspace(workspaceId, ['participants']);
       this.realtime.invalidateForWorkspace(workspaceId, [
         'workspaces',

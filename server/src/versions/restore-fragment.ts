@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import * as Y from 'yjs';
+import { diffSequences } from '../content/diff-sequences.ts';
 import { readTextRuns } from '../content/document/read-inlines.ts';
 import { updateText } from '../content/document/update-text.ts';
-import { diffSequences } from '../content/diff-sequences.ts';
 
-export type XmlNode = Y.XmlElement | Y.XmlText;
+type XmlNode = Y.XmlElement | Y.XmlText;
 
 /**
  * Makes `fragment` equal to `source` and keeps every node and word that they share, so that carets,
@@ -33,7 +33,7 @@ export function restoreFragment(
   }
 }
 
-export function listNodes(fragment: Y.XmlFragment): XmlNode[] {
+function listNodes(fragment: Y.XmlFragment): XmlNode[] {
   return fragment
     .toArray()
     .filter(node => node instanceof Y.XmlElement || node instanceof Y.XmlText);

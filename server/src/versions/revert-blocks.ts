@@ -3,11 +3,11 @@ import * as Y from 'yjs';
 import {
   getBlockId,
   getBlockText,
+  listElements,
   readBlock,
 } from '../content/document/blocks.ts';
 import {
   insertEmptyCopy,
-  listNodes,
   restoreAttributes,
   restoreNode,
 } from './restore-fragment.ts';
@@ -133,10 +133,6 @@ function reinsertElements(
     previousSibling = insertEmptyCopy(parent, index, element);
     restoreNode(previousSibling, element);
   }
-}
-
-function listElements(parent: Y.XmlFragment): Y.XmlElement[] {
-  return listNodes(parent).filter(node => node instanceof Y.XmlElement);
 }
 
 function indexElements(parent: Y.XmlFragment): Map<string, Y.XmlElement> {

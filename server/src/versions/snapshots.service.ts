@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { agents } from '../agents/agents.tables.ts';
+import { isAgentId } from '../agents/agent-queries.ts';
 import { Database, type Executor } from '../database/database.ts';
 import { acquireLock } from '../database/locks.ts';
 import { EventHook } from '../events/event-hook.ts';
@@ -182,8 +182,7 @@ async function insertEditVersion(
   snapshot: Uint8Array,
   authorId: string,
 ): Promise<void> {
-  const authorIsAgent =
-    (await transaction.$count(agents, eq(agents.id, authorId))) > 0;
+  const authorIsAgent = await isAgentId(transaction, authorId);
   await insertVersion(transaction, {
     itemId,
     kind: 'edit',

@@ -10,6 +10,6 @@ import { VersionsService } from './versions.service.ts';
   imports: [RenderingModule, SyncModule],
   controllers: [VersionsController],
   providers: [AgentRunsService, SnapshotsService, VersionsService],
-  exports: [AgentRunsService, SnapshotsService, VersionsService],
+  exports: [AgentRunsService, SnapshotsService],
 })
 export class VersionsModule {}

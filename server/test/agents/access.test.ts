@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { agents } from '../../src/agents/agents.tables.ts';
 import { hashSecret } from '../../src/auth/tokens.ts';
 import {
@@ -165,9 +165,7 @@ it('keeps items outside the scope out of reads, listings and search', async () =
   const { owner, workspace, agent, item } = await createAgentWorkspace(server);
   const outsideItem = await createTestItem(owner, workspace);
   const searchPath = `/search?workspaceId=${workspace.id}&q=plan`;
-  await vi.waitFor(async () =>
-    expect((await owner.get(searchPath)).body.docs).toHaveLength(2),
-  );
+  expect((await owner.get(searchPath)).body.docs).toHaveLength(2);
 
   await agent.get(`/items/${outsideItem.id}/blocks`).expect(403);
   expect(

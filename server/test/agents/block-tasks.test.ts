@@ -6,11 +6,10 @@ import {
   listData,
   replaceText,
 } from '../support/agents.ts';
-import { compactItem } from '../support/decks.ts';
 import { appendParagraph, createTestAgent } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { openReplica } from '../support/test-socket.ts';
-import { appendMarkdown } from '../support/versions.ts';
+import { appendMarkdown, compactItem } from '../support/versions.ts';
 
 const server = useTestServer();
 

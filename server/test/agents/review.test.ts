@@ -158,12 +158,12 @@ it('notifies the creator and the requester once for a run', async () => {
 
   await appendMarkdown(agent, item, 'One\n\nTwo');
   await expect
-    .poll(() => listInbox(owner), { timeout: 15_000 })
+    .poll(() => listInbox(owner))
     .toMatchObject([{ kind: 'agent_edit', excerpt: 'Changed 2 blocks' }]);
   await appendMarkdown(agent, item, 'Three');
 
   await expect
-    .poll(() => listInbox(member), { timeout: 15_000 })
+    .poll(() => listInbox(member))
     .toMatchObject([
       { kind: 'agent_edit', targetType: 'version', excerpt: 'Made 2 edits' },
     ]);

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import { beforeAll, describe, expect, it, vi } from 'vitest';
-import { messages, rooms } from '../../src/chat/chat.tables.ts';
+import { describe, expect, it } from 'vitest';
 import { MessagesService } from '../../src/chat/messages.service.ts';
 import {
   createChatWorkspace,
@@ -10,7 +8,7 @@ import {
   requestSend,
   sendTestMessage,
 } from '../support/chat.ts';
-import { createTestItem, createTestUser } from '../support/factories.ts';
+import { createTestItem } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { collectEvents } from '../support/test-socket.ts';
 
@@ -33,7 +31,7 @@ describe('sending', () => {
       authorId: owner.id,
       sequence: 1,
     });
-    await vi.waitFor(() => expect(deliveries).toEqual([message]), 10_000);
+    await expect.poll(() => deliveries).toEqual([message]);
   });
 
   it('stores one message for a repeated clientId, without a gap in the sequence', async () => {
@@ -178,10 +176,9 @@ describe('sending', () => {
 
     await sockets[0].emitWithAck('chat:typing', { roomId: room.id });
 
-    await vi.waitFor(
-      () => expect(events).toEqual([{ roomId: room.id, userId: owner.id }]),
-      10_000,
-    );
+    await expect
+      .poll(() => events)
+      .toEqual([{ roomId: room.id, userId: owner.id }]);
   });
 });
 
@@ -193,13 +190,9 @@ describe('changing', () => {
 
     await owner.patch(`/messages/${id}`, { body: 'Edited' }).expect(200);
 
-    await vi.waitFor(
-      () =>
-        expect(changes).toMatchObject([
-          { id, body: 'Edited', editedAt: expect.any(String) },
-        ]),
-      10_000,
-    );
+    await expect
+      .poll(() => changes)
+      .toMatchObject([{ id, body: 'Edited', editedAt: expect.any(String) }]);
   });
 
   it('lets only the author edit or delete', async () => {
@@ -210,120 +203,5 @@ describe('changing', () => {
       (await owner.patch(`/messages/${id}`, { body: 'Edited' })).status,
     ).toBe(403);
     expect((await owner.delete(`/messages/${id}`)).status).toBe(403);
-  });
-});
-
-describe('paging through 250 messages', () => {
-  let reader, room, rows;
-  beforeAll(async () => {
-    ({ owner: reader, room } = await createChatWorkspace(server));
-    const values = Array.from({ length: 250 }, (_value, index) => ({
-      roomId: room.id,
-      sequence: index + 1,
-      clientId: randomUUID(),
-      authorId: reader.id,
-      body: 'Hello',
-    }));
-    rows = await server.database.insert(messages).values(values).returning();
-    await server.database
-      .update(rooms)
-      .set({ lastSequence: 250 })
-      .where(eq(rooms.id, room.id));
-  });
-
-  async function getPageRange(query: string) {
-    const { data, nextCursor } = await listMessages(reader, room, query);
-    return [data[0]?.sequence, data.at(-1)?.sequence, nextCursor];
-  }
-
-  it.each([
-    ['', [250, 151, '151']],
-    ['cursor=151', [150, 51, '51']],
-    ['cursor=51', [50, 1, null]],
-    ['afterSequence=10', [110, 11, '11']],
-    ['afterSequence=240', [250, 241, '241']],
-    ['afterSequence=2147483647', [undefined, undefined, '251']],
-  ])('selects the range for "%s"', async (query, expectedRange) => {
-    expect(await getPageRange(query)).toEqual(expectedRange);
-  });
-
-  it('centres a page on a message', async () => {
-    expect(await getPageRange(`aroundMessageId=${rows[119].id}`)).toEqual([
-      170,
-      71,
-      '71',
-    ]);
-  });
-});
-
-describe('reactions', () => {
-  function setReaction(user, message, emoji, isPresent = true) {
-    return user.put('/reactions', {
-      targetType: 'message',
-      targetId: message.id,
-      emoji,
-      isPresent,
-    });
-  }
-
-  async function createMessage() {
-    const team = await createChatWorkspace(server);
-    return { ...team, message: await sendTestMessage(team.owner, team.room) };
-  }
-
-  it('groups variants of an emoji and ignores a repeated request', async () => {
-    const { owner, member, room, message } = await createMessage();
-
-    await setReaction(owner, message, '\u{1F44D}').expect(200);
-    await setReaction(owner, message, '\u{1F44D}').expect(200);
-    await setReaction(member, message, '\u{1F44D}\uFE0F').expect(200);
-
-    const [{ reactions }] = (await listMessages(owner, room)).data;
-    expect(reactions).toEqual([
-      { emoji: '👍', userIds: [owner.id, member.id] },
-    ]);
-  });
-
-  it('removes a reaction', async () => {
-    const { owner, message } = await createMessage();
-    await setReaction(owner, message, '👍').expect(200);
-
-    expect(
-      (await setReaction(owner, message, '👍', false)).body.reactions,
-    ).toEqual([]);
-  });
-
-  it('stores each emoji in its fully qualified form', async () => {
-    const { owner, message } = await createMessage();
-
-    for (const emoji of ['❤️', '1️⃣', '✌🏽', '🏳️‍🌈', '👩‍⚕️', '🇩🇪']) {
-      const response = await setReaction(
-        owner,
-        message,
-        emoji.replaceAll('\uFE0F', ''),
-      );
-      expect(response.body.reactions).toContainEqual({
-        emoji,
-        userIds: [owner.id],
-      });
-    }
-  });
-
-  it('refuses text that is not one emoji', async () => {
-    const { owner, message } = await createMessage();
-
-    const responses = await Promise.all(
-      ['', 'ok', '1', '👍👍'].map(text => setReaction(owner, message, text)),
-    );
-
-    expect(responses.map(({ status }) => status)).toEqual([400, 400, 400, 400]);
-  });
-
-  it('refuses a user who cannot read the room', async () => {
-    const { message } = await createMessage();
-
-    expect(
-      (await setReaction(await createTestUser(server), message, '👍')).status,
-    ).toBe(404);
   });
 });

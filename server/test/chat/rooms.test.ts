@@ -1,7 +1,8 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   createChatWorkspace,
   createTestRoom,
+  getRoom,
   listMessages,
   listRooms,
   requestSend,
@@ -18,10 +19,6 @@ import { useTestServer } from '../support/test-server.ts';
 import { collectEvents } from '../support/test-socket.ts';
 
 const server = useTestServer();
-
-async function getRoom(user, room) {
-  return (await user.get(`/rooms/${room.id}`).expect(200)).body;
-}
 
 describe('team rooms', () => {
   it('puts every member in "general"', async () => {
@@ -85,16 +82,15 @@ describe('team rooms', () => {
       .delete(`/workspaces/${workspace.id}/members/${member.id}`)
       .expect(204);
 
-    await vi.waitFor(
-      () => expect(revocations).toContainEqual({ kind: 'room', id: room.id }),
-      10_000,
-    );
+    await expect
+      .poll(() => revocations)
+      .toContainEqual({ kind: 'room', id: room.id });
     expect((await getRoom(owner, room)).memberIds).toEqual([owner.id]);
   });
 });
 
 describe('direct messages', () => {
-  async function createDirectRoom() {
+  async function createRoomAndThirdMember() {
     const { owner, member, workspace } = await createChatWorkspace(server);
     const room = await createTestRoom(owner, workspace, {
       kind: 'dm',
@@ -132,7 +128,7 @@ describe('direct messages', () => {
   });
 
   it('is closed to a third member', async () => {
-    const { thirdMember, workspace, room } = await createDirectRoom();
+    const { thirdMember, workspace, room } = await createRoomAndThirdMember();
     const socket = await thirdMember.connectSocket();
 
     expect(
@@ -148,7 +144,7 @@ describe('direct messages', () => {
   });
 
   it('stays closed to the creator of an item with the same id', async () => {
-    const { thirdMember, workspace, room } = await createDirectRoom();
+    const { thirdMember, workspace, room } = await createRoomAndThirdMember();
 
     await createTestItem(thirdMember, workspace, { id: room.id });
 
@@ -196,10 +192,9 @@ describe('item rooms', () => {
     await sendTestMessage(owner, item, { body: 'Restricted' });
     await sendTestMessage(owner, generalRoom, { body: 'Public' });
 
-    await vi.waitFor(
-      () => expect(deliveries.map(({ body }) => body)).toEqual(['Public']),
-      10_000,
-    );
+    await expect
+      .poll(() => deliveries.map(({ body }) => body))
+      .toEqual(['Public']);
     expect(await listRooms(member, workspace)).toHaveLength(1);
     expect((await member.get(`/rooms/${item.id}`)).status).toBe(404);
   });
@@ -245,67 +240,5 @@ describe('agents', () => {
     expect(
       (await requestSend(agent, await createTestItem(owner, workspace))).status,
     ).toBe(403);
-  });
-});
-
-describe('read markers', () => {
-  it('counts neither own nor deleted messages as unread', async () => {
-    const { owner, member, room } = await createChatWorkspace(server);
-    await sendTestMessage(owner, room, { body: 'Kept' });
-    await sendTestMessage(member, room, { body: 'Own' });
-    await owner
-      .delete(`/messages/${(await sendTestMessage(owner, room)).id}`)
-      .expect(204);
-
-    expect(await getRoom(member, room)).toMatchObject({
-      unreadCount: 1,
-      lastMessage: { body: 'Own' },
-    });
-  });
-
-  it('clears the count and tells the other devices', async () => {
-    const { owner, member, room } = await createChatWorkspace(server);
-    const { sequence } = await sendTestMessage(owner, room);
-    const invalidations = collectEvents(
-      await member.connectSocket(),
-      'invalidate',
-    );
-
-    await member
-      .patch(`/rooms/${room.id}/state`, { lastReadSequence: sequence })
-      .expect(204);
-
-    await vi.waitFor(
-      () => expect(invalidations).toContainEqual({ queryKey: ['rooms'] }),
-      10_000,
-    );
-    expect((await getRoom(member, room)).unreadCount).toBe(0);
-  });
-
-  it('moves neither backward nor past the newest message', async () => {
-    const { owner, member, room } = await createChatWorkspace(server);
-    await sendTestMessage(owner, room);
-
-    await member
-      .patch(`/rooms/${room.id}/state`, { lastReadSequence: 99 })
-      .expect(204);
-    await member
-      .patch(`/rooms/${room.id}/state`, { lastReadSequence: 0 })
-      .expect(204);
-
-    expect((await getRoom(member, room)).lastReadSequence).toBe(1);
-  });
-
-  it('keeps a room muted when the marker moves', async () => {
-    const { member, room } = await createChatWorkspace(server);
-
-    await member
-      .patch(`/rooms/${room.id}/state`, { isMuted: true })
-      .expect(204);
-    await member
-      .patch(`/rooms/${room.id}/state`, { lastReadSequence: 0 })
-      .expect(204);
-
-    expect((await getRoom(member, room)).isMuted).toBe(true);
   });
 });

@@ -5,7 +5,6 @@ import {
   insertLines,
 } from '../../src/content/sheet/line-edits.ts';
 import {
-  compactItem,
   createLinkedDeck,
   createTestDeck,
   getFirstLink,
@@ -16,7 +15,11 @@ import {
 import { getRange, TAB_ID } from '../support/formulas.ts';
 import { createTestSheet } from '../support/sheets.ts';
 import { useTestServer } from '../support/test-server.ts';
-import { createOpenItem, saveVersion } from '../support/versions.ts';
+import {
+  compactItem,
+  createOpenItem,
+  saveVersion,
+} from '../support/versions.ts';
 
 const server = useTestServer();
 

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 import * as Y from 'yjs';
 import { getDocumentBody } from '../../src/content/document/body.ts';
 import { encodeBase64 } from '../../src/sync/base64.ts';
-import { CompactionService } from '../../src/sync/compaction.service.ts';
 import { addTestMember, appendParagraph } from '../support/factories.ts';
 import { createTestDocument, fetchInbox } from '../support/notifications.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { openReplica } from '../support/test-socket.ts';
+import { compactItem } from '../support/versions.ts';
 
 const server = useTestServer();
 
@@ -26,10 +26,6 @@ function clearDocument(doc: Y.Doc) {
   getDocumentBody(doc).delete(0, getDocumentBody(doc).length);
 }
 
-function compactItem(item) {
-  return server.app.get(CompactionService).compactItem(item.id);
-}
-
 /** The owner has mentioned the member in the block `trucks`. */
 async function createDocumentWithMention() {
   const team = await createTestDocument(server);
@@ -39,7 +35,7 @@ async function createDocumentWithMention() {
   );
   async function editAndCompact(mutate: (doc: Y.Doc) => void) {
     await replica.editDoc(mutate);
-    await compactItem(team.item);
+    await compactItem(server, team.item);
   }
   await editAndCompact(doc => appendMention(doc, team.member, 'trucks'));
   return { ...team, replica, editAndCompact };
@@ -60,7 +56,7 @@ describe('mentions in documents', () => {
 
     await authorReplica.editDoc(doc => appendMention(doc, member, 'trucks'));
     await ownerReplica.editDoc(doc => appendParagraph(doc, 'Worth a mention'));
-    await compactItem(item);
+    await compactItem(server, item);
 
     expect(await fetchInbox(member, workspace)).toMatchObject([
       {
@@ -121,7 +117,7 @@ describe('mentions in documents', () => {
     await restorer
       .post(`/items/${item.id}/versions/${version.id}/restore`)
       .expect(201);
-    await compactItem(item);
+    await compactItem(server, item);
 
     expect(await fetchInbox(member, workspace)).toMatchObject([
       { actorId: owner.id, readAt: expect.any(String) },
@@ -136,10 +132,10 @@ describe('mentions in documents', () => {
       .expect(201);
     const replica = await openReplica(await owner.connectSocket(), copy.id);
     await replica.editDoc(clearDocument);
-    await compactItem(copy);
+    await compactItem(server, copy);
 
     await replica.editDoc(doc => appendMention(doc, member, 'trucks'));
-    await compactItem(copy);
+    await compactItem(server, copy);
 
     expect(await fetchInbox(member, workspace)).toMatchObject([
       { itemId: item.id },

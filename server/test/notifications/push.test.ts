@@ -2,13 +2,12 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { sessions } from '../../src/auth/auth.tables.ts';
 import { deviceTokens } from '../../src/notifications/push/push.tables.ts';
+import { createDirectRoom, sendTestMessage } from '../support/chat.ts';
 import { createTestUser } from '../support/factories.ts';
 import {
-  createDirectRoom,
   createTestDocument,
   createTestThread,
   fetchInbox,
-  postMessage,
   registerTestDevice,
 } from '../support/notifications.ts';
 import { useTestServer } from '../support/test-server.ts';
@@ -51,10 +50,10 @@ describe('push', () => {
     const { owner, member, workspace, device } = await createMemberWithDevice();
     const ownerDevice = await registerTestDevice(server, owner);
 
-    const message = await postMessage(
+    const message = await sendTestMessage(
       owner,
       await createDirectRoom(owner, member, workspace),
-      'Five minutes?',
+      { body: 'Five minutes?' },
     );
 
     expect(await device.listPushes()).toMatchObject([
@@ -73,10 +72,10 @@ describe('push', () => {
   it('sends one push for a direct message with a mention', async () => {
     const { owner, member, workspace, device } = await createMemberWithDevice();
 
-    await postMessage(
+    await sendTestMessage(
       owner,
       await createDirectRoom(owner, member, workspace),
-      `<@${member.id}> now?`,
+      { body: `<@${member.id}> now?` },
     );
 
     expect(await device.listPushes()).toHaveLength(1);
@@ -87,7 +86,7 @@ describe('push', () => {
     const room = await createDirectRoom(owner, member, workspace);
     await member.patch(`/rooms/${room.id}/state`, { isMuted: true });
 
-    await postMessage(owner, room, 'Five minutes?');
+    await sendTestMessage(owner, room, { body: 'Five minutes?' });
 
     expect(await device.listPushes()).toEqual([]);
   });

@@ -6,12 +6,23 @@ export async function listRooms(user, workspace) {
     .data;
 }
 
+export async function getRoom(user, room) {
+  return (await user.get(`/rooms/${room.id}`).expect(200)).body;
+}
+
 export async function createTestRoom(creator, workspace, fields) {
   return (
     await creator
       .post('/rooms', { workspaceId: workspace.id, ...fields })
       .expect(201)
   ).body;
+}
+
+export function createDirectRoom(sender, recipient, workspace) {
+  return createTestRoom(sender, workspace, {
+    kind: 'dm',
+    memberIds: [recipient.id],
+  });
 }
 
 export function requestSend(author, room, fields = {}) {

@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 import { insertSlides } from '../../src/content/deck/slide-edits.ts';
 import { items } from '../../src/items/items.tables.ts';
 import { PurgeService } from '../../src/items/purge.service.ts';
-import { CompactionService } from '../../src/sync/compaction.service.ts';
 import {
   createTestClient,
   createTestItem,
@@ -10,11 +9,7 @@ import {
 } from './factories.ts';
 import { createGuestLink } from './guests.ts';
 import { openReplica } from './test-socket.ts';
-import { appendMarkdown } from './versions.ts';
-
-export function compactItem(server, item) {
-  return server.app.get(CompactionService).compactItem(item.id);
-}
+import { appendMarkdown, compactItem } from './versions.ts';
 
 export async function createTestDeck(
   server,

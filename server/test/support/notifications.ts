@@ -39,24 +39,6 @@ export async function postReply(author, thread, body: string, fields = {}) {
   ).body;
 }
 
-export async function postMessage(author, room, body: string) {
-  return (
-    await author
-      .post(`/rooms/${room.id}/messages`, { clientId: randomUUID(), body })
-      .expect(201)
-  ).body;
-}
-
-export async function createDirectRoom(sender, recipient, workspace) {
-  return (
-    await sender.post('/rooms', {
-      workspaceId: workspace.id,
-      kind: 'dm',
-      memberIds: [recipient.id],
-    })
-  ).body;
-}
-
 export async function fetchInbox(user, workspace) {
   return (await user.get(`/inbox?workspaceId=${workspace.id}`).expect(200)).body
     .data;
@@ -66,6 +48,20 @@ export async function fetchUnreadCounts(user) {
   return (await user.get('/inbox/unread-counts').expect(200)).body.data;
 }
 
+/** The owner has mentioned the member in a comment on a document. */
+export async function createMentionedMember(
+  server: TestServer,
+  itemFields = {},
+) {
+  const team = await createTestDocument(server, itemFields);
+  const thread = await createTestThread(
+    team.owner,
+    team.item,
+    `<@${team.member.id}> check this`,
+  );
+  return { ...team, commentPath: `/comments/${thread.comments[0].id}` };
+}
+
 export async function waitForDeliveries(server: TestServer) {
   const countJobs = async () => {
     const { rows } = await server.database.execute(
@@ -73,7 +69,7 @@ export async function waitForDeliveries(server: TestServer) {
     );
     return rows.length;
   };
-  await expect.poll(countJobs, { timeout: 20_000 }).toBe(0);
+  await expect.poll(countJobs).toBe(0);
 }
 
 /** `listPushes` resolves with what the device has received once no delivery is pending. */

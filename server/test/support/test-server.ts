@@ -7,7 +7,7 @@ import { createApp } from '../../src/create-app.ts';
 import { Database } from '../../src/database/database.ts';
 import { closeTestSockets } from './test-socket.ts';
 
-export async function startTestServer({
+async function startTestServer({
   settings = {},
   integrations = fakeIntegrations,
 } = {}) {

@@ -1,7 +1,7 @@
 import { type Block, flattenBlocks, getBlockText } from '../document/blocks.ts';
 import type { LinkSource } from './link-source.ts';
 
-export interface LinkableBlock {
+interface LinkableBlock {
   block: Block;
   source: LinkSource;
 }

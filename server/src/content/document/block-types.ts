@@ -34,19 +34,19 @@ export interface ParagraphBlock {
   id: string;
   inlines: Inline[];
 }
-export interface HeadingBlock {
+interface HeadingBlock {
   type: 'heading';
   id: string;
   level: 1 | 2 | 3;
   inlines: Inline[];
 }
-export interface CodeBlock {
+interface CodeBlock {
   type: 'codeBlock';
   id: string;
   language: string | null;
   text: string;
 }
-export interface QuoteBlock {
+interface QuoteBlock {
   type: 'blockquote';
   id: string;
   children: Block[];

@@ -38,7 +38,7 @@ export function getChildBlocks(block: Block): Block[] {
   return 'children' in block ? block.children : [];
 }
 
-export type MentionFormatter = (mention: MentionInline) => string;
+type MentionFormatter = (mention: MentionInline) => string;
 
 /** The text of `block` and its descendants, one line each. A mention is empty without `formatMention`. */
 export function getBlockText(
@@ -248,7 +248,7 @@ function readSheetRange(element: Y.XmlElement): Block | undefined {
   };
 }
 
-function listElements(parent: Y.XmlFragment): Y.XmlElement[] {
+export function listElements(parent: Y.XmlFragment): Y.XmlElement[] {
   return parent.toArray().filter(child => child instanceof Y.XmlElement);
 }
 

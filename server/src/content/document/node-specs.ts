@@ -3,8 +3,8 @@ import * as Y from 'yjs';
 import type { Block, Inline, Marks, TextInline } from './block-types.ts';
 import { groupAdjacent } from './inlines.ts';
 
-export type AttributeValue = string | number | boolean;
-export type BlockElement = Y.XmlElement<Record<string, AttributeValue>>;
+type AttributeValue = string | number | boolean;
+type BlockElement = Y.XmlElement<Record<string, AttributeValue>>;
 
 /** A block in the shape that Tiptap stores: an element, or neighbouring runs as one Y.XmlText. */
 export type NodeSpec = ElementSpec | TextInline[];
@@ -129,10 +129,10 @@ function convertChildren(
   children: Block[],
   needsParagraph: boolean,
 ): ElementSpec[] {
-  const filler: Block[] = needsParagraph
+  const requiredParagraphs: Block[] = needsParagraph
     ? [{ type: 'paragraph', id: generateId(), inlines: [] }]
     : [];
-  return [...filler, ...children].map(convertBlockToSpec);
+  return [...requiredParagraphs, ...children].map(convertBlockToSpec);
 }
 
 function convertInlines(inlines: Inline[]): NodeSpec[] {

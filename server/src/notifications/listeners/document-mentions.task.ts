@@ -22,7 +22,7 @@ interface BlockMention {
   mentionedId: string;
 }
 
-export interface AddedMention extends BlockMention {
+interface AddedMention extends BlockMention {
   actorId: string;
   /** True when the same updates removed a mention of the same person from another block. */
   isMoved: boolean;

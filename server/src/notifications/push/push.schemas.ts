@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { registerSocketPayload } from '../../realtime/socket-payloads.ts';
 import { targetSchema } from '../notifications.schemas.ts';
 
-export const pushMessageSchema = registerSocketPayload(
+const pushMessageSchema = registerSocketPayload(
   'PushMessage',
   z.object({
     title: z.string(),

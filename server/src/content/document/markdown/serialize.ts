@@ -16,7 +16,7 @@ const EMPTY_PARAGRAPH = '<p></p>';
 const ALIGNMENT_RULES = { left: ':--', center: ':-:', right: '--:' };
 
 /** Returns what follows `![alt]`: an address in parentheses, or a label in brackets. */
-export type ImageTargetFormatter = (image: ImageBlock) => string;
+type ImageTargetFormatter = (image: ImageBlock) => string;
 
 /** GitHub-flavoured Markdown that `parseMarkdown` reads back as the same blocks, apart from ids. */
 export function serializeMarkdown(
