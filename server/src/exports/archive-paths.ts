@@ -1,7 +1,7 @@
 import path from 'node:path/posix';
 import { createSafeBaseName } from '../content/file-names.ts';
+import { UniqueNames } from '../content/unique-names.ts';
 import type { Folder } from '../folders/folders.tables.ts';
-import { UniqueNames } from './unique-names.ts';
 
 /** Gives every entry of an archive a safe path of its own. The root directory is the empty string. */
 export class ArchivePaths {

@@ -11,7 +11,8 @@ import {
 } from '../content/document/blocks.ts';
 import { Database } from '../database/database.ts';
 import { type ResolvedLink, SlidesService } from '../decks/slides.service.ts';
-import { files, itemImages, type StoredFile } from '../files/files.tables.ts';
+import type { StoredFile } from '../files/files.tables.ts';
+import { selectVisibleImages } from '../files/image-queries.ts';
 import { type Item, items } from '../items/items.tables.ts';
 import { ContentService } from '../sync/content.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
@@ -58,11 +59,15 @@ export class MarkdownExportService {
       ),
       ...ranges.map(range => range.itemId),
     ]);
-    const images = await this.selectImages(
-      actor,
-      item,
-      allBlocks.flatMap(block => (block.type === 'image' ? block.fileId : [])),
+    const fileIds = allBlocks.flatMap(block =>
+      block.type === 'image' ? block.fileId : [],
     );
+    const images =
+      fileIds.length === 0
+        ? []
+        : await selectVisibleImages(this.database, actor, item, [
+            ...new Set(fileIds),
+          ]);
     const references: ExportReferences = {
       participantNames: options.participantNames,
       itemLinks: new Map(
@@ -122,31 +127,6 @@ export class MarkdownExportService {
               buildItemAccessCondition(actor),
             ),
           );
-  }
-
-  /** Any client can write a file id into a document, so an image needs a holder that the actor may read. */
-  private async selectImages(
-    actor: Actor,
-    { workspaceId }: Item,
-    fileIds: string[],
-  ): Promise<StoredFile[]> {
-    if (fileIds.length === 0) {
-      return [];
-    }
-    const rows = await this.database
-      .selectDistinct({ file: files })
-      .from(files)
-      .innerJoin(itemImages, eq(itemImages.fileId, files.id))
-      .innerJoin(items, eq(items.id, itemImages.itemId))
-      .where(
-        and(
-          inArray(files.id, [...new Set(fileIds)]),
-          eq(items.workspaceId, workspaceId),
-          buildItemAccessCondition(actor),
-        ),
-      )
-      .orderBy(files.createdAt);
-    return rows.map(row => row.file);
   }
 
   private async readRanges(

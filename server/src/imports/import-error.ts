@@ -5,3 +5,4 @@ export class ImportError extends Error {}
 export class FatalImportError extends Error {}
 
 export const DAMAGED_FILE_MESSAGE = 'The file is damaged.';
+export const TOO_DEEP_MESSAGE = 'The content is nested too deeply.';

@@ -10,7 +10,7 @@ import { Database } from '../database/database.ts';
 import { FileStore } from '../files/file-store.ts';
 import { ApiError } from '../http/api-error.ts';
 import { describeError } from '../logging/describe-error.ts';
-import { WorkerPool } from '../workers/worker-pool.ts';
+import { WorkerPool, WorkerTimeoutError } from '../workers/worker-pool.ts';
 import { ArchiveSource } from './archive/archive-source.ts';
 import { openArchive } from './archive/archive.ts';
 import { EntryLoader } from './entry-loader.ts';
@@ -182,6 +182,9 @@ export class ImportRunner {
     }
     if (error instanceof ApiError && error.body.code === 'payload_too_large') {
       return 'It is too large for one item. Split it into smaller files.';
+    }
+    if (error instanceof WorkerTimeoutError) {
+      return 'It took too long to convert. Split it into smaller files.';
     }
     this.logger.error(describeError(error));
     return 'Something went wrong on the server. Import again to retry.';

@@ -8,12 +8,14 @@ import { addRoomMembers } from '../chat/room-members.ts';
 import { getTeamRoomValues } from '../chat/rooms.service.ts';
 import { quoteSchema } from '../comments/comments.schemas.ts';
 import { CommentsService } from '../comments/comments.service.ts';
+import { groupBy } from '../content/group-by.ts';
 import { MAX_MESSAGE_LENGTH, MAX_NAME_LENGTH } from '../content/limits.ts';
 import { sanitizeText } from '../content/text.ts';
+import { UniqueNames } from '../content/unique-names.ts';
 import type { Executor } from '../database/database.ts';
 import type { Item } from '../items/items.tables.ts';
 import type { ParsedContent, ParsedMessage } from './convert/parsed-content.ts';
-import { adaptTitle, createUniqueName } from './convert/text.ts';
+import { adaptTitle, claimAdaptedName } from './convert/text.ts';
 import type { ImportEntryRow, ImportJobRow } from './imports.tables.ts';
 
 /** Ends a part at whitespace where the last 200 characters have any. */
@@ -36,13 +38,9 @@ export class MessageWriter {
     item: Item,
     { messages, anchors }: Pick<ParsedContent, 'messages' | 'anchors'>,
   ): Promise<void> {
-    const messagesByThread = new Map<string | undefined, ParsedMessage[]>();
-    for (const message of messages) {
-      const threadMessages =
-        messagesByThread.get(message.anchorIds.at(0)) ?? [];
-      threadMessages.push(message);
-      messagesByThread.set(message.anchorIds.at(0), threadMessages);
-    }
+    const messagesByThread = groupBy(messages, message =>
+      message.anchorIds.at(0),
+    );
     for (const [threadKey, threadMessages] of messagesByThread) {
       if (threadKey === undefined) {
         await insertItemRoom(transaction, item);
@@ -77,9 +75,9 @@ export class MessageWriter {
       .select({ name: rooms.name })
       .from(rooms)
       .where(and(eq(rooms.workspaceId, workspaceId), eq(rooms.kind, 'team')));
-    const name = createUniqueName(
-      adaptTitle(entry.title, MAX_NAME_LENGTH),
-      teamRooms.flatMap(room => room.name ?? []),
+    const name = claimAdaptedName(
+      new UniqueNames(teamRooms.flatMap(room => room.name ?? [])),
+      entry.title,
     );
     const [room] = await transaction
       .insert(rooms)

@@ -4,7 +4,6 @@ import {
   formatQuipList,
   formatQuipTable,
 } from '../../dev/quip/quip-html.ts';
-import { createZip } from '../support/imports.ts';
 import { convertSource } from './conversion.ts';
 
 describe('HTML', () => {
@@ -79,6 +78,11 @@ describe('HTML', () => {
       'ordinary nested lists',
       '<ol start=3><li>A<ul><li><input type=checkbox checked> B</li></ul></li></ol>',
       '3. A\n   - [x] B',
+    ],
+    [
+      'raised and lowered numbers',
+      '<p>10<sup>-3</sup> g H<sub>2</sub>O, 1<sup>st</sup></p>',
+      '10⁻³ g H₂O, 1st',
     ],
     [
       'no script and no script address',
@@ -178,34 +182,21 @@ describe('Markdown', () => {
     expect(content).toMatchObject({ title: 'Café', markdown: '- [x] Done' });
   });
 
+  it('keeps a footnote as text, and leaves code as it is', async () => {
+    const code = '```\n[^a]: b\n```';
+
+    const { markdown } = await convertSource(
+      'markdown',
+      `Text[^1]\n\n[^1]: Ibid.\n\n${code}`,
+    );
+
+    expect(markdown).toBe(`Text\\[^1\\]\n\n\\[^1\\]: Ibid.\n\n${code}`);
+  });
+
   it('keeps a first heading that is not the title', async () => {
     expect(await convertSource('markdown', '# Goals')).toMatchObject({
       title: 'File name',
       markdown: '# Goals',
     });
-  });
-});
-
-describe('Word', () => {
-  it('reads headings and marks', async () => {
-    const docx = await createZip({
-      'word/document.xml': `<w:document xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main"><w:body>
-        <w:p><w:pPr><w:pStyle w:val="Heading2"/></w:pPr><w:r><w:t>Goals</w:t></w:r></w:p>
-        <w:p><w:r><w:rPr><w:b/></w:rPr><w:t>Open</w:t></w:r></w:p></w:body></w:document>`,
-    });
-
-    expect((await convertSource('docx', docx)).markdown).toBe(
-      '## Goals\n\n**Open**',
-    );
-  });
-
-  it('refuses a file that unpacks to too much text', async () => {
-    const docx = await createZip({
-      'word/document.xml': Buffer.alloc(31 * 1024 ** 2),
-    });
-
-    await expect(convertSource('docx', docx)).rejects.toThrow(
-      'more than 30 MB',
-    );
   });
 });

@@ -155,6 +155,19 @@ describe('limits', () => {
     expect(() => createTestSheet({ A1: raw })).toThrow(message);
   });
 
+  it.each([
+    ['text', '😀'.repeat(32_767), '😀'.repeat(32_767)],
+    ['a formula', `=${'1+'.repeat(4095)}1`, 4096],
+    ['nesting', `=${'('.repeat(64)}1`, 1],
+  ])(
+    'accepts %s at the limit, in the last cell',
+    (_name, raw, expectedValue) => {
+      expect(
+        createTestSheet({ XFD1048576: raw }).getCell('XFD1048576').value,
+      ).toBe(expectedValue);
+    },
+  );
+
   it('refuses one more cell in a full sheet but allows an overwrite', () => {
     const model = getSheetModel(new Y.Doc());
     const fillRange = (rangeName: string, raw: string) =>

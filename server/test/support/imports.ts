@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
+import pg from 'pg';
 import supertest from 'supertest';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import yazl from 'yazl';
 import { readBlocks } from '../../src/content/document/blocks.ts';
 import { serializeMarkdown } from '../../src/content/document/markdown/serialize.ts';
@@ -118,6 +119,15 @@ export async function createImportWorkspace(
         .sort();
     },
   };
+}
+
+/** Holds an import at its first file inside a directory, until the returned function is called. */
+export async function blockFolderCreation(databaseUrl: string) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin; lock table folders in share mode');
+  return () => client.query('rollback');
 }
 
 export function findItemId(job, title: string): string {

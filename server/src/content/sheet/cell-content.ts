@@ -176,7 +176,7 @@ function assertWriteLimits({
   }
 }
 
-function isNestedTooDeeply(formula: string): boolean {
+export function isNestedTooDeeply(formula: string): boolean {
   if (formula.length <= MAX_FORMULA_DEPTH) {
     return false;
   }

@@ -12,6 +12,8 @@ export interface ImportedCell extends CellPosition, Partial<CellFormat> {
   raw: string;
   /** A formula's result in the source file, kept only if Sheaf cannot evaluate the formula. */
   cachedValue?: number | string | boolean;
+  /** The formula also fills other cells, which Sheaf cannot evaluate. */
+  hasSeveralResults?: boolean;
 }
 
 export interface ImportedTab {
@@ -43,14 +45,17 @@ export function importTabs(
     const engine = new FormulaEngine(model.listTabs());
     tabs.forEach(({ cells, columnWidths }, index) => {
       const tabId = tabIds[index];
-      const writes = cells.map(({ cachedValue, ...cell }) => {
-        const isUnsupported =
-          cachedValue !== undefined &&
-          isFormula(cell.raw) &&
-          !engine.isFormulaSupported({ ...cell, tabId }, cell.raw);
-        unsupportedFormulaCount += Number(isUnsupported);
-        return isUnsupported ? { ...cell, importedValue: cachedValue } : cell;
-      });
+      const writes = cells.map(
+        ({ cachedValue, hasSeveralResults, ...cell }) => {
+          const isUnsupported =
+            cachedValue !== undefined &&
+            isFormula(cell.raw) &&
+            (hasSeveralResults === true ||
+              !engine.isFormulaSupported({ ...cell, tabId }, cell.raw));
+          unsupportedFormulaCount += Number(isUnsupported);
+          return isUnsupported ? { ...cell, importedValue: cachedValue } : cell;
+        },
+      );
       writeCells(model, tabId, writes);
       columnWidths?.forEach((width, columnIndex) =>
         setColumnWidth(model, tabId, columnIndex, width),

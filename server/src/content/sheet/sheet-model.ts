@@ -8,6 +8,7 @@ import {
 } from '../formula/address.ts';
 import type { CellAddress, TabInfo } from '../formula/engine.ts';
 import { MAX_FILLED_CELL_COUNT, MAX_NAME_LENGTH } from '../limits.ts';
+import { UniqueNames } from '../unique-names.ts';
 import { Axis, type AxisName } from './axis.ts';
 import { assertWithinLimit, SheetEditError } from './sheet-edit-error.ts';
 
@@ -288,15 +289,11 @@ export class SheetModel {
     if (remainingTabs.length === 0) {
       return [{ id: FIRST_TAB_ID, name: FIRST_TAB.name }];
     }
-    const usedNames = new Set<string>();
-    return remainingTabs.map(([id, tab]) => {
-      let { name } = tab;
-      for (let number = 2; usedNames.has(name.toLowerCase()); number++) {
-        name = `${tab.name} (${number})`;
-      }
-      usedNames.add(name.toLowerCase());
-      return { id, name };
-    });
+    const names = new UniqueNames();
+    return remainingTabs.map(([id, { name }]) => ({
+      id,
+      name: names.claimName(suffix => name + suffix),
+    }));
   }
 }
 

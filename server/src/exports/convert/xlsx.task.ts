@@ -12,9 +12,9 @@ import {
   type SheetCell,
 } from '../../content/sheet/sheet-cell.ts';
 import { sanitizeText } from '../../content/text.ts';
+import { UniqueNames } from '../../content/unique-names.ts';
 import { createDocFromState } from '../../content/yjs-state.ts';
 import { defineWorkerTask } from '../../workers/worker-task.ts';
-import { UniqueNames } from '../unique-names.ts';
 import { convertToExcelFormula, EXCEL_ERRORS } from './excel-formulas.ts';
 
 const MAX_WORKSHEET_NAME_LENGTH = 31;
@@ -31,8 +31,7 @@ export async function writeXlsx({
   const workbook = new ExcelJS.Workbook();
   workbook.title = title;
   workbook.creator = 'Sheaf';
-  const uniqueNames = new UniqueNames();
-  uniqueNames.claimName(() => RESERVED_WORKSHEET_NAME);
+  const uniqueNames = new UniqueNames([RESERVED_WORKSHEET_NAME]);
   const tabs = sheet.model.listTabs().map(tab => ({
     ...tab,
     worksheet: workbook.addWorksheet(

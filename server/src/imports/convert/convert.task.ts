@@ -4,7 +4,7 @@ import { MarkdownError } from '../../content/document/markdown/parse.ts';
 import { SheetEditError } from '../../content/sheet/sheet-edit-error.ts';
 import { defineWorkerTask } from '../../workers/worker-task.ts';
 import type { FileFormat } from '../archive/file-formats.ts';
-import { DAMAGED_FILE_MESSAGE, ImportError } from '../import-error.ts';
+import { ImportError, TOO_DEEP_MESSAGE } from '../import-error.ts';
 import { buildSheet } from './build-sheet.ts';
 import { parseHtml } from './html/parse-html.ts';
 import { parseCsv } from './parse-csv.ts';
@@ -15,7 +15,6 @@ import { adaptTitle, decodeText, foldTitle, isSameTitle } from './text.ts';
 const MAX_BLOCK_DEPTH = 80;
 /** Exporters cut long file names, baqup at 64 characters. */
 const MIN_CUT_NAME_BYTES = 60;
-const TOO_DEEP_MESSAGE = 'The content is nested too deeply.';
 
 export interface SourceFile {
   format: FileFormat;
@@ -52,7 +51,9 @@ export async function convertFile(
     }
     // The Office libraries have no error class for malformed input.
     if (input.format === 'docx' || input.format === 'xlsx') {
-      return { failureReason: DAMAGED_FILE_MESSAGE };
+      return {
+        failureReason: `The file is damaged or was written in an unusual way. Open it in ${input.format === 'docx' ? 'Word' : 'Excel'}, save it again and import that copy.`,
+      };
     }
     throw error;
   }

@@ -23,6 +23,8 @@ type Evidence = boolean | undefined;
 export class CsvLocale {
   private readonly commaByColumn: Evidence[] = [];
   private readonly dayFirstByColumn: Evidence[] = [];
+  private readonly commaInFile: Evidence;
+  private readonly dayFirstInFile: Evidence;
   private readonly notesByKind = new Map<string, string>();
 
   constructor(
@@ -38,6 +40,12 @@ export class CsvLocale {
         this.dayFirstByColumn[columnIndex] ??= getDayFirstEvidence(text.trim());
       });
     }
+    this.commaInFile = this.commaByColumn.find(
+      evidence => evidence !== undefined,
+    );
+    this.dayFirstInFile = this.dayFirstByColumn.find(
+      evidence => evidence !== undefined,
+    );
   }
 
   /** One sentence for each convention that had to be assumed. */
@@ -60,9 +68,7 @@ export class CsvLocale {
     if (digits === undefined || /^\d+$/.test(digits)) {
       return undefined;
     }
-    const evidence =
-      this.commaByColumn[cell.columnIndex] ??
-      this.commaByColumn.find(value => value !== undefined);
+    const evidence = this.commaByColumn[cell.columnIndex] ?? this.commaInFile;
     const isAmbiguous = /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits);
     const usesComma = isAmbiguous
       ? (evidence ?? this.delimiter === ';')
@@ -98,7 +104,7 @@ export class CsvLocale {
     const evidence =
       getDayFirstEvidence(text) ??
       this.dayFirstByColumn[cell.columnIndex] ??
-      this.dayFirstByColumn.find(value => value !== undefined);
+      this.dayFirstInFile;
     const isDayFirst = evidence ?? this.delimiter === ';';
     if (evidence === undefined && Number(first) !== Number(second)) {
       this.addNote(

@@ -11,6 +11,7 @@ import { createParsedContent, type ParsedContent } from './parsed-content.ts';
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_ROW_COUNT = 100;
 const DELIMITER_HINT = /^"?sep=(.)"?\n/i;
+const DECIMAL_COMMA_LINE = /^(-?\d[\d.]*(,\d+)? ?[%€]?)?$/;
 /** How an export keeps a spreadsheet program from evaluating text. */
 const PROTECTED_TEXT = /^'(?=\s*[-=+@\t\n])/;
 /** How Excel users keep leading zeros. */
@@ -25,8 +26,8 @@ export function parseCsv(
   const delimiter =
     DELIMITER_HINT.exec(text)?.[1] ?? knownDelimiter ?? detectDelimiter(text);
   const rows = readRows(
-    text.replace(DELIMITER_HINT, ''),
-    isAlwaysSpaced(text, delimiter) ? `${delimiter} ` : delimiter,
+    removeDelimiterSpaces(text.replace(DELIMITER_HINT, ''), delimiter),
+    delimiter,
   );
   const locale = new CsvLocale(rows, delimiter);
   const cells = rows.flatMap((row, rowIndex) =>
@@ -107,7 +108,11 @@ function detectDelimiter(text: string): string {
       : 0;
   });
   const bestScore = Math.max(...scores);
-  return bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : ',';
+  if (bestScore === 0) {
+    return ',';
+  }
+  const delimiter = DELIMITERS[scores.indexOf(bestScore)];
+  return delimiter === ',' && isDecimalCommaColumn(text) ? ';' : delimiter;
 }
 
 /** Many programs write tab-separated text without quoting, so that a quotation mark is data. */
@@ -118,8 +123,29 @@ function isUnquoted(text: string, delimiter: string): boolean {
   );
 }
 
-/** As in a file typed by hand, where the space would hide a field's opening quotation mark. */
-function isAlwaysSpaced(text: string, delimiter: string): boolean {
-  const unquotedText = text.replace(/"[^"]*"/g, 'x');
-  return !unquotedText.replaceAll(`${delimiter} `, '').includes(delimiter);
+/** A file typed by hand has a space after every delimiter, except perhaps before a quoted field. */
+function removeDelimiterSpaces(text: string, delimiter: string): string {
+  const spacedDelimiter = `${delimiter} `;
+  // The even parts are outside quotation marks.
+  const parts = text.split(/("[^"]*")/);
+  const isSpaced = parts.every(
+    (part, index) =>
+      index % 2 === 1 ||
+      !part.replaceAll(spacedDelimiter, '').slice(0, -1).includes(delimiter),
+  );
+  return isSpaced
+    ? parts
+        .map((part, index) =>
+          index % 2 === 1 ? part : part.replaceAll(spacedDelimiter, delimiter),
+        )
+        .join('')
+    : text;
+}
+
+/** One column of numbers such as `1,5` under a heading, as a program that separates with semicolons writes it. */
+function isDecimalCommaColumn(text: string): boolean {
+  const [heading, ...lines] = text.split('\n', SAMPLE_ROW_COUNT);
+  return (
+    !heading.includes(',') && lines.every(line => DECIMAL_COMMA_LINE.test(line))
+  );
 }

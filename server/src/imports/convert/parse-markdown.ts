@@ -19,6 +19,9 @@ const FRONT_MATTER =
   /^---[ \t]*\n([\w-]+:.*\n(?:.*\n){0,200}?)---[ \t]*(?:\n|$)/;
 /** What Quip's Markdown export writes instead of an image. */
 const QUIP_IMAGE_PLACEHOLDER = /\[Image: [^\]\n]{1,500}\]/;
+/** Fenced code, which stays, or the start of a footnote's definition. */
+const CODE_OR_FOOTNOTE =
+  /^(```|~~~)[^]*?(?:^\1|$(?![^]))|^\[(?=\^[^\]\n]{1,100}\]:)/gm;
 /** quip-exporter: `**Name** · 2026-01-31 09:20:00 UTC`, then the text as a quote. */
 const COMMENT =
   /^\*\*(.*?)\*\* · (\d{4}-\d\d-\d\d \d\d:\d\d:\d\d) UTC.*\n+((?:>.*(?:\n|$))*)/gm;
@@ -36,7 +39,10 @@ export function parseMarkdownFile(source: string): ParsedContent {
       'Quip’s Markdown export has only the names of images. Connect the account to import the images.',
     );
   }
-  const tokens = tokenizer.parse(markdown.slice(frontMatter.length), {});
+  const tokens = tokenizer.parse(
+    escapeFootnotes(markdown.slice(frontMatter.length)),
+    {},
+  );
   const addresses = substituteAddresses(tokens, content.notes);
   content.blocks = parseMarkdownTokens(tokens);
   for (const block of flattenBlocks(content.blocks)) {
@@ -61,6 +67,13 @@ export function parseMarkdownComments(source: string): ParsedMessage[] {
       createdAt: new Date(`${time.replace(' ', 'T')}Z`),
       anchorIds: [],
     }),
+  );
+}
+
+/** CommonMark would take a footnote of one word for a link's address, and drop it. */
+function escapeFootnotes(markdown: string): string {
+  return markdown.replace(CODE_OR_FOOTNOTE, match =>
+    match === '[' ? '\\[' : match,
   );
 }
 

@@ -1,4 +1,11 @@
+import { buffer } from 'node:stream/consumers';
 import ExcelJS from '@protobi/exceljs';
+import { getFormatInfo } from 'numfmt';
+import { ZipFile } from 'yazl';
+import {
+  SECONDS_PER_DAY,
+  UNIX_EPOCH_SERIAL,
+} from '../../content/formula/functions/calendar.ts';
 import {
   convertValueToRaw,
   isUsableNumberFormat,
@@ -6,50 +13,92 @@ import {
 import { convertCharactersToPoints } from '../../content/sheet/column-widths.ts';
 import type { ImportedCell } from '../../content/sheet/import-tabs.ts';
 import { DAMAGED_FILE_MESSAGE, ImportError } from '../import-error.ts';
-import { listPackageParts, listPartNotes } from './office-package.ts';
+import {
+  listLossNotes,
+  type LossRule,
+  type PackageParts,
+  readPackageParts,
+} from './office-package.ts';
 import {
   createParsedContent,
   type ParsedContent,
   type ParsedTab,
 } from './parsed-content.ts';
+import { type CellNote, readCellNotes } from './xlsx-notes.ts';
 
-const MS_PER_DAY = 86_400_000;
-const UNIX_EPOCH_SERIAL = 25_569;
+const MS_PER_DAY = SECONDS_PER_DAY * 1000;
+/** The serial number at which the date system of old Mac files starts. */
+const EPOCH_1904_SERIAL = 1462;
 /** Shown for a formula that Sheaf cannot evaluate when the file stores no results, as Quip's export. */
 const MISSING_VALUE = '#N/A';
 /** Strings, which stay, or the prefix that Excel gives its newer functions. */
 const FUNCTION_PREFIX = /("[^"]*")|_xl(?:fn|ws)\./g;
-/** The library expands these ranges cell by cell, and they often cover whole columns. */
+/** The library would read the date 2027-01-31 as the number 2027. */
+const ISO_DATE_CELL = /<(\w+:)?c [^<>]*\bt="d"/;
+const WORKSHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
+const CELL_DATA_PART =
+  /^(docProps\/core\.xml|xl\/(workbook|sharedStrings|styles|worksheets\/[^/]+)\.xml|xl\/_rels\/workbook\.xml\.rels)$/;
+/** These refer to other parts, or the library expands them cell by cell. It would also drop the values under a merge. */
 const IGNORED_NODES = [
-  'dataValidations',
   'conditionalFormatting',
+  'dataValidations',
   'drawing',
+  'hyperlinks',
+  'mergeCells',
   'picture',
   'tableParts',
 ];
 
-const NOTES_BY_PART: [RegExp, string][] = [
-  [/^xl\/charts\//, 'Charts weren’t kept.'],
-  [/^xl\/media\//, 'Pictures weren’t kept.'],
-  [/^xl\/pivotTables\//, 'Pivot tables became plain values.'],
+const LOSS_RULES: LossRule[] = [
+  { partName: /^xl\/charts\//, note: 'Charts weren’t kept.' },
+  { partName: /^xl\/media\//, note: 'Pictures weren’t kept.' },
+  { partName: /^xl\/pivotTables\//, note: 'Pivot tables became plain values.' },
+  {
+    partName: /^xl\/drawings\//,
+    content: /<(\w+:)?sp[ >]/,
+    note: 'Text boxes and shapes weren’t kept.',
+  },
+  {
+    partName: WORKSHEET_PART,
+    content: /<(\w+:)?mergeCell /,
+    note: 'Merged cells were split.',
+  },
+  {
+    partName: WORKSHEET_PART,
+    content: /<(\w+:)?hyperlink /,
+    note: 'Links in sheet cells became plain text.',
+  },
+  {
+    partName: WORKSHEET_PART,
+    content: /<(\w+:)?(row|col) [^<>]*\bhidden="(1|true)"/,
+    note: 'Hidden rows and columns are now visible.',
+  },
+  {
+    partName: WORKSHEET_PART,
+    content: /<(\w+:)?(dataValidation|cfRule) /,
+    note: 'Drop-down lists, input rules and conditional formats weren’t kept.',
+  },
 ];
 
 export async function parseXlsx(bytes: Buffer): Promise<ParsedContent> {
+  const parts = await readPackageParts(bytes);
+  if ([...parts.values()].some(xml => ISO_DATE_CELL.test(xml))) {
+    throw new ImportError(
+      'The file stores dates in the Strict Open XML way. Save it again as an ordinary Excel workbook (.xlsx).',
+    );
+  }
   const content = createParsedContent('sheet');
-  content.notes = new Set(
-    listPartNotes(await listPackageParts(bytes), NOTES_BY_PART),
-  );
-  const workbook = await new ExcelJS.Workbook().xlsx.load(
-    new Uint8Array(bytes).buffer,
-    { ignoreNodes: IGNORED_NODES },
-  );
+  content.notes = new Set(listLossNotes(parts, LOSS_RULES));
+  const workbook = await loadWorkbook(parts);
   if (workbook.worksheets.length === 0) {
     throw new ImportError(DAMAGED_FILE_MESSAGE);
   }
   content.exactTitle = workbook.title;
-  content.tabs = workbook.worksheets.map(worksheet =>
-    readWorksheet(worksheet, content),
-  );
+  const cellNotes = readCellNotes(parts);
+  content.tabs = workbook.worksheets.map(worksheet => ({
+    ...readWorksheet(worksheet, content.notes),
+    anchorPositions: addComments(content, cellNotes.get(worksheet.name) ?? []),
+  }));
   // The library reads an empty result and a missing one alike.
   const formulaCells = content.tabs
     .flatMap(tab => tab.cells)
@@ -64,55 +113,65 @@ export async function parseXlsx(bytes: Buffer): Promise<ParsedContent> {
   return content;
 }
 
+/** The library gets only the parts with cells, because it fails on other parts as several programs write them. */
+async function loadWorkbook(parts: PackageParts): Promise<ExcelJS.Workbook> {
+  const zip = new ZipFile();
+  for (const [name, xml] of parts) {
+    if (CELL_DATA_PART.test(name)) {
+      zip.addBuffer(Buffer.from(xml), name, { compress: false });
+    }
+  }
+  zip.end();
+  return new ExcelJS.Workbook().xlsx.load(
+    new Uint8Array(await buffer(zip.outputStream)).buffer,
+    { ignoreNodes: IGNORED_NODES },
+  );
+}
+
+/** Returns the positions of the comments by their anchor ids. */
+function addComments(
+  { messages }: ParsedContent,
+  cellNotes: CellNote[],
+): ParsedTab['anchorPositions'] {
+  const anchorPositions: ParsedTab['anchorPositions'] = new Map();
+  for (const { position, authorName, text } of cellNotes) {
+    const anchorId = `note-${messages.length}`;
+    messages.push({
+      authorName,
+      text,
+      createdAt: new Date(),
+      anchorIds: [anchorId],
+    });
+    if (position) {
+      anchorPositions.set(anchorId, position);
+    }
+  }
+  return anchorPositions;
+}
+
 function readWorksheet(
   worksheet: ExcelJS.Worksheet,
-  { notes, messages }: ParsedContent,
+  notes: Set<string>,
 ): ParsedTab {
-  const tab = {
-    name: worksheet.name,
-    cells: new Array<ImportedCell>(),
-    columnWidths: new Map<number, number>(),
-    anchorPositions: new Map<string, ImportedCell>(),
-  };
+  const cells: ImportedCell[] = [];
+  const columnWidths = new Map<number, number>();
   worksheet.eachRow((row, rowNumber) =>
-    row.eachCell((source, columnNumber) => {
-      noteLosses(notes, source);
-      if (source.type === ExcelJS.ValueType.Merge) {
-        return;
-      }
-      const cell = {
-        rowIndex: rowNumber - 1,
-        columnIndex: columnNumber - 1,
-        ...readCell(source),
-      };
-      tab.cells.push(cell);
+    row.eachCell((cell, columnNumber) => {
+      const columnIndex = columnNumber - 1;
+      cells.push({ rowIndex: rowNumber - 1, columnIndex, ...readCell(cell) });
       const { width } = worksheet.getColumn(columnNumber);
       if (width) {
-        tab.columnWidths.set(
-          cell.columnIndex,
-          convertCharactersToPoints(width),
-        );
+        columnWidths.set(columnIndex, convertCharactersToPoints(width));
       }
-      if (source.note) {
-        const anchorId = `${worksheet.id}!${source.address}`;
-        const text =
-          typeof source.note === 'string'
-            ? source.note
-            : (source.note.texts ?? []).map(run => run.text).join('');
-        tab.anchorPositions.set(anchorId, cell);
-        messages.push({
-          authorName: 'Excel note',
-          text,
-          createdAt: new Date(),
-          anchorIds: [anchorId],
-        });
+      if (hasUnsupportedStyle(cell)) {
+        notes.add('Cell colors, fonts and borders weren’t kept.');
       }
     }),
   );
   if (worksheet.state !== 'visible') {
     notes.add('Hidden tabs are now visible.');
   }
-  return tab;
+  return { name: worksheet.name, cells, columnWidths };
 }
 
 function readCell(
@@ -126,10 +185,11 @@ function readCell(
     return {
       ...format,
       raw: `=${cell.formula.replace(FUNCTION_PREFIX, '$1')}`,
-      cachedValue: readValue(cell.result) ?? '',
+      cachedValue: readValue(cell, cell.result) ?? '',
+      hasSeveralResults: isSpilledFormula(cell.value),
     };
   }
-  const value = readValue(cell.value) ?? null;
+  const value = readValue(cell, cell.value) ?? null;
   return {
     ...format,
     raw:
@@ -139,13 +199,23 @@ function readCell(
   };
 }
 
+function isSpilledFormula(value: ExcelJS.CellValue): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    'shareType' in value &&
+    value.shareType === 'array' &&
+    'ref' in value &&
+    String(value.ref).includes(':')
+  );
+}
+
 function readValue(
+  cell: ExcelJS.Cell,
   value: ExcelJS.CellValue,
 ): number | string | boolean | undefined {
   if (value instanceof Date) {
-    return Number.isNaN(value.getTime())
-      ? undefined
-      : value.getTime() / MS_PER_DAY + UNIX_EPOCH_SERIAL;
+    return Number.isNaN(value.getTime()) ? undefined : readSerial(cell, value);
   }
   if (typeof value !== 'object' || value === null) {
     return value ?? undefined;
@@ -156,7 +226,19 @@ function readValue(
   if ('error' in value) {
     return value.error;
   }
-  return readValue('hyperlink' in value ? value.text : value.result);
+  return readValue(cell, 'hyperlink' in value ? value.text : value.result);
+}
+
+/** The library turns times and durations into dates too, counted from the workbook's epoch. */
+function readSerial({ workbook, numFmt }: ExcelJS.Cell, date: Date): number {
+  const isTimeFrom1904 =
+    workbook.properties.date1904 &&
+    isUsableNumberFormat(numFmt) &&
+    getFormatInfo(numFmt).type === 'time';
+  const epochSerial =
+    UNIX_EPOCH_SERIAL - (isTimeFrom1904 ? EPOCH_1904_SERIAL : 0);
+  // Dividing last keeps 9:30 equal to a typed 9:30.
+  return (date.getTime() + epochSerial * MS_PER_DAY) / MS_PER_DAY;
 }
 
 function readNumberFormat(pattern: string | undefined): string | null {
@@ -172,18 +254,10 @@ function readNumberFormat(pattern: string | undefined): string | null {
     : null;
 }
 
-function noteLosses(notes: Set<string>, cell: ExcelJS.Cell): void {
-  if (cell.isMerged) {
-    notes.add('Merged cells were split.');
-  }
-  if (cell.isHyperlink) {
-    notes.add('Links in sheet cells became plain text.');
-  }
-  if (
-    cell.font?.italic ||
-    (cell.fill &&
-      !(cell.fill.type === 'pattern' && cell.fill.pattern === 'none'))
-  ) {
-    notes.add('Cell colors, fonts and borders weren’t kept.');
-  }
+function hasUnsupportedStyle({ font, fill }: ExcelJS.Cell): boolean {
+  return (
+    font?.italic === true ||
+    (fill !== undefined &&
+      !(fill.type === 'pattern' && fill.pattern === 'none'))
+  );
 }

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../content/limits.ts';
 import { sanitizeText, truncateText } from '../../content/text.ts';
+import type { UniqueNames } from '../../content/unique-names.ts';
 import { ImportError } from '../import-error.ts';
 
 /** Drops a byte order mark. */
@@ -41,15 +42,9 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** Numbers `name` until it differs from `usedNames`, ignoring case, within MAX_NAME_LENGTH. */
-export function createUniqueName(name: string, usedNames: string[]): string {
-  const foldedNames = new Set(
-    usedNames.map(usedName => usedName.toLowerCase()),
+/** Adapts `text` to a tab or room name that `names` does not have yet. */
+export function claimAdaptedName(names: UniqueNames, text: string): string {
+  return names.claimName(
+    suffix => adaptTitle(text, MAX_NAME_LENGTH - suffix.length) + suffix,
   );
-  let uniqueName = name;
-  for (let number = 2; foldedNames.has(uniqueName.toLowerCase()); number++) {
-    const suffix = ` (${number})`;
-    uniqueName = truncateText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return uniqueName;
 }

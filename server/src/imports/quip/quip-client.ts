@@ -155,10 +155,10 @@ export class QuipClient {
 
   private async waitForQuota(): Promise<void> {
     const { onWait, signal } = this.options;
-    const waitMs = this.nextRequestTimeMs - Date.now();
-    if (waitMs > 0) {
+    // A timer can fire a millisecond early, which would be inside the exhausted window.
+    while (Date.now() < this.nextRequestTimeMs) {
       onWait(new Date(this.nextRequestTimeMs));
-      await delay(waitMs, undefined, { signal });
+      await delay(this.nextRequestTimeMs - Date.now(), undefined, { signal });
       onWait(null);
     }
   }

@@ -10,8 +10,8 @@ export interface CalendarDate {
 }
 
 export const SECONDS_PER_DAY = 86_400;
+export const UNIX_EPOCH_SERIAL = 25_569;
 
-const UNIX_EPOCH_SERIAL = 25_569;
 const MAX_SERIAL = 2_958_465;
 /** Excel counts a February 29, 1900, as serial number 60. */
 const FIRST_SERIAL_AFTER_LEAP_DAY = 61;

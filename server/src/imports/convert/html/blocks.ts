@@ -18,6 +18,7 @@ import {
 import type { HtmlContext } from './html-context.ts';
 import { appendList, isListElement } from './lists.ts';
 import { convertLiveApp, isLiveApp } from './live-apps.ts';
+import { formatScriptNumber, isScriptNumber } from './script-numbers.ts';
 import { convertTable } from './tables.ts';
 
 const IGNORED_TAGS = new Set(['head', 'script', 'style', 'template', 'title']);
@@ -78,6 +79,8 @@ function writeNode(
     appendList(context, writer.blocks, node, marks);
   } else if (isPersonLink(node)) {
     writer.addText(getRawText(node).replace(/^@?/, '@'), marks);
+  } else if (isScriptNumber(node)) {
+    writer.addText(formatScriptNumber(node), marks);
   } else if (CONTAINER_TAGS.has(node.tagName)) {
     writer.endParagraph();
     node.childNodes.forEach(child => writeNode(context, writer, child, marks));
@@ -209,7 +212,7 @@ function recordAnchors(
     if (annotationId && !content.anchors.has(annotationId)) {
       content.anchors.set(annotationId, {
         anchorBlockId: block.id,
-        quote: getRawText(match),
+        quote: getRawText(match) || getBlockText(block),
       });
     }
   }

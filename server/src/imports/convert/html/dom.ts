@@ -4,7 +4,7 @@ import {
   parse,
   parseFragment,
 } from 'parse5';
-import { ImportError } from '../../import-error.ts';
+import { ImportError, TOO_DEEP_MESSAGE } from '../../import-error.ts';
 
 export type HtmlElement = DefaultTreeAdapterTypes.Element;
 export type HtmlNode = DefaultTreeAdapterTypes.ChildNode;
@@ -22,7 +22,7 @@ export function parseDom(html: string): ParentNode {
     ...defaultTreeAdapter,
     onItemPush() {
       if (++depth > MAX_ELEMENT_DEPTH) {
-        throw new ImportError('The content is nested too deeply.');
+        throw new ImportError(TOO_DEEP_MESSAGE);
       }
     },
     onItemPop() {

@@ -4,6 +4,10 @@ export class UniqueNames {
   /** Keeps the search linear when many names are equal. */
   private readonly lastNumbers = new Map<string, number>();
 
+  constructor(reservedNames: string[] = []) {
+    reservedNames.forEach(name => this.claimedNames.add(name.toLowerCase()));
+  }
+
   /** `formatName` receives the empty string, then " (2)", " (3)" and so on. */
   claimName(formatName: (suffix: string) => string): string {
     const plainName = formatName('');
