@@ -14,12 +14,18 @@ import { expect, test } from '../support/fixtures';
 import { createGuestLink } from '../support/history';
 import { captureScreen } from '../support/screenshots';
 import { createSheet } from '../support/sheet';
+import { captureWithText } from '../support/states';
 
 test('the deck editor', async ({ demo, openApp }) => {
   const page = await openApp(demo.maya, `items/${demo.items.review.id}`);
   await expect(getSlide(page, 2)).toContainText('17,950');
   await captureScreen(page, 'deck');
 
+  await pressButton(page, 'Actions for slide 1');
+  await captureScreen(page, 'deck-slide-menu');
+  await page.getByRole('menuitem', { name: 'Comment' }).click();
+  await captureWithText(page, 'Slide 1', 'comments-new-thread');
+  await pressButton(page, 'Close');
   await runSlideAction(page, 2, 'Edit blocks');
   await captureScreen(page, 'deck-slide-blocks');
   await pressButton(page, 'Close');
@@ -34,16 +40,10 @@ test('the deck editor', async ({ demo, openApp }) => {
   await captureScreen(page, 'deck-reorder');
   await pressButton(page, 'Done');
 
-  const viewport = page.viewportSize();
   await pressButton(page, 'Present from here');
-  await page.setViewportSize({
-    width: Math.max(viewport.width, viewport.height),
-    height: Math.min(viewport.width, viewport.height),
-  });
   await expect(page.getByText('6 / 6')).toBeVisible();
   await captureScreen(page, 'deck-present');
 
-  await page.setViewportSize(viewport);
   await page.goto(await createGuestLink(demo.maya, demo.items.review.id));
   await expect(page.getByText('17,950').first()).toBeVisible();
   await captureScreen(page, 'deck-guest');
@@ -55,6 +55,14 @@ test('the states of a slide', async ({ backend, team, openApp }) => {
   const page = await openApp(sam, `items/${emptyDeck.id}`);
   await expect(page.getByText('No slides yet')).toBeVisible();
   await captureScreen(page, 'deck-empty');
+  await pressButton(page, 'Add slide');
+  await captureWithText(page, 'Nothing to link yet', 'deck-block-picker-empty');
+  await page.goto(`items/${emptyDeck.id}/present`);
+  await captureWithText(
+    page,
+    'Add a slide, then present.',
+    'deck-present-empty',
+  );
 
   const risks = await createDocument(
     maya,

@@ -1,6 +1,7 @@
 import { createDocument } from '../support/documents';
 import { getEditorFrame } from '../support/editor';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/home';
 import { captureScreen } from '../support/screenshots';
 import {
   createSheet,
@@ -11,6 +12,7 @@ import {
   openLiveTableFlow,
   openRangePicker,
 } from '../support/sheet';
+import { captureWithText } from '../support/states';
 
 const BUDGET_ROWS = [
   ['Item', 'Cost', 'Units', 'Per unit'],
@@ -23,26 +25,22 @@ const BUDGET_ROWS = [
   ['Quotes are valid until March'],
 ];
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 test('the sheet editor', async ({ team, openApp }) => {
   const sheet = await createSheet(team.maya, team.workspaceId, BUDGET_ROWS);
   const samPage = await openApp(team.sam, `items/${sheet.id}`);
   const page = await openApp(team.maya, `items/${sheet.id}`);
   await getCell(samPage, 'C6').click();
-  await pressButton(page, 'Row 1');
+  await clickButton(page, 'Row 1');
   await page.keyboard.press('Control+b');
 
   await dragRange(page, 'B2', 'B5');
   await expect(page.getByText('Sam', { exact: true })).toBeVisible();
   await captureScreen(page, 'sheet-selection');
-  await pressButton(page, 'Cell actions');
+  await clickButton(page, 'Cell actions');
   await captureScreen(page, 'sheet-actions');
   await page.getByRole('radio', { name: 'Format' }).click();
   await captureScreen(page, 'sheet-format');
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
 
   await getCell(page, 'D6').click();
   await captureScreen(page, 'sheet-formula-error');
@@ -51,11 +49,13 @@ test('the sheet editor', async ({ team, openApp }) => {
   await page.keyboard.press('Escape');
 
   await page.getByRole('button', { name: /, Sheet 1$/ }).click();
-  await pressButton(page, 'Add tab');
+  await clickButton(page, 'Add tab');
   await expect(getCell(page, 'A1')).toHaveText('');
   await captureScreen(page, 'sheet-empty');
   await page.getByRole('button', { name: /, Sheet 2$/ }).click();
   await captureScreen(page, 'sheet-tabs');
+  await clickButton(page, 'Delete Sheet 1');
+  await captureWithText(page, 'Delete tab', 'sheet-delete-tab');
 });
 
 test('a live table', async ({ team, openApp }) => {
@@ -72,7 +72,7 @@ test('a live table', async ({ team, openApp }) => {
   await captureScreen(page, 'live-table-range-picker');
   await getCell(page, 'B3').tap();
   await getCell(page, 'A1').tap();
-  await pressButton(page, 'Use A1:B3');
+  await clickButton(page, 'Use A1:B3');
   await expect(getLiveCell(page, 1, 1)).toHaveText('$17,950');
 
   await openLiveTableFlow(page);
@@ -85,7 +85,7 @@ test('a live table', async ({ team, openApp }) => {
     .getByRole('button', { name: 'Table in Move plan' })
     .click();
   await captureScreen(page, 'live-table-options');
-  await pressButton(page, 'Add row');
+  await clickButton(page, 'Add row');
   await expect(getLiveCell(page, 4, 2)).toBeVisible();
 
   const samPage = await openApp(team.sam, `items/${document.id}`);
