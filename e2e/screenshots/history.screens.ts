@@ -12,7 +12,7 @@ import {
   editBlocks,
   listVersions,
 } from '../support/history';
-import { chooseRowAction, clickButton } from '../support/home';
+import { clickButton } from '../support/home';
 import { captureScreen } from '../support/screenshots';
 import { captureWithText } from '../support/states';
 
@@ -205,7 +205,7 @@ test('a deck’s history, and an empty item without teammates', async ({
   await captureScreen(page, 'document-empty');
   await page.goto(await createGuestLink(maya, item.id));
   await captureWithText(page, 'This doc is empty.', 'guest-empty');
-  await page.goto('');
-  await chooseRowAction(page, /Weekly review/, 'Share');
+  await page.goto(`items/${item.id}`);
+  await clickButton(page, 'Share');
   await captureWithText(page, 'No teammates yet', 'share-empty');
 });

@@ -17,7 +17,6 @@ import { captureScreen } from '../support/screenshots';
 import { createSheet, getCell } from '../support/sheet';
 import { captureWithText, closeSheet } from '../support/states';
 
-
 const UNBROKEN_TEXT = 'x'.repeat(80);
 
 function renameItem({ api }, { id }) {
@@ -118,6 +117,6 @@ test('a sheet and a deck with the longest names and text', async ({
   await page.goto(`items/${deck.id}`);
   await expect(getSlide(page, 2)).toContainText('Quarterly');
   await captureScreen(page, 'deck-long-text');
-  await runSlideAction(page, 2, 'Edit blocks');
+  await runSlideAction(page, 1, 'Edit blocks');
   await captureScreen(page, 'deck-slide-blocks-long-text');
 });

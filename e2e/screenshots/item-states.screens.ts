@@ -131,7 +131,7 @@ test('the offline states of an item', async ({ backend, team, openApp }) => {
   await enterAirplaneMode(page);
   await typeAtEnd(page, ' Sam counts.');
   await clickButton(page, 'Done');
-  
+
   await clickButton(page, /^Comments/);
   await captureWithText(page, /one day/, 'comments-offline');
   await clickButton(page, 'Close');

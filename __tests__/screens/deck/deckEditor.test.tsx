@@ -72,6 +72,17 @@ describe('the deck editor', () => {
     );
   });
 
+  it('presents the slides in order', async () => {
+    await openDeck([['Trucks'], ['Racks']]);
+    await pressButton('Present');
+    await screen.findByText('1 / 2');
+
+    await pressButton('Next slide');
+
+    expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+    expect(screen.getByText('Racks')).toBeOnTheScreen();
+  });
+
   it('relinks a block without moving it', async () => {
     const listBlockIds = await openDeck([['Trucks', 'Racks']]);
     await runMenuAction('Actions for slide 1', 'Edit blocks');

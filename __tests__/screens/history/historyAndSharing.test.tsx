@@ -24,6 +24,7 @@ const PREVIEW = {
   previousCreatedAt: '2027-01-03T09:00:00.000Z',
   insertionCount: 1,
   deletionCount: 0,
+  modificationCount: 2,
   content: {
     type: 'doc',
     blocks: [
@@ -33,7 +34,12 @@ const PREVIEW = {
         style: 'paragraph',
         listDepth: 0,
         isQuoted: false,
-        spans: [{ text: 'Book trucks', change: 'inserted' }],
+        marker: { type: 'checkbox', isChecked: true },
+        change: 'checked',
+        spans: [
+          { text: 'Book trucks', change: 'inserted' },
+          { text: 'today', bold: true, change: 'formatted' },
+        ],
       },
     ],
   },
@@ -58,6 +64,16 @@ describe('version history', () => {
     await openHistory();
 
     expect(await screen.findByText('Agent')).toBeOnTheScreen();
+  });
+
+  it('marks a ticked box and reformatted words', async () => {
+    await openHistory();
+
+    await pressButton(/saved before its edit/);
+
+    expect(await screen.findByText('2 changed')).toBeOnTheScreen();
+    expect(screen.getByText('Ticked')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reformatted: today')).toBeOnTheScreen();
   });
 
   it('stays on the preview and says so when a restore fails', async () => {

@@ -8,6 +8,7 @@ import { setCells } from '#content/sheet/cell-edits';
 import { deleteLines, insertLines } from '#content/sheet/line-edits';
 import { FIRST_TAB_ID } from '#content/sheet/sheet-model';
 import { LARGE_SHEET_CELL_COUNT } from '../../../src/screens/sheet/longCalculations';
+import { enterAirplaneMode } from '../../support/offline';
 import { pressButton, renderOpenItem, typeInto } from '../../support/renderApp';
 import { createTestItem } from '../../support/testData';
 
@@ -44,7 +45,7 @@ async function openSheet(rawByCellName, services = {}) {
     }),
   );
   await screen.findByLabelText(/^A1,/);
-  return model;
+  return { model, backend };
 }
 
 function pressCell(cellName) {
@@ -107,7 +108,7 @@ describe('the sheet editor', () => {
   });
 
   it('keeps an edit on its cell and its references when a teammate inserts a row', async () => {
-    const teammateModel = await openSheet({ B3: '5', C1: '=B4' });
+    const { model: teammateModel } = await openSheet({ B3: '5', C1: '=B4' });
     pressCell('B4');
     await typeInto(FORMULA_INPUT, '=B3*2');
 
@@ -121,7 +122,10 @@ describe('the sheet editor', () => {
 
   it('offers the typed text when a teammate deletes the edited row', async () => {
     const copyText = jest.fn();
-    const teammateModel = await openSheet({ A2: 'Freight' }, { copyText });
+    const { model: teammateModel } = await openSheet(
+      { A2: 'Freight' },
+      { copyText },
+    );
     pressCell('A2');
     await typeInto(FORMULA_INPUT, 'Freight and tolls');
 
@@ -163,6 +167,29 @@ describe('the sheet editor', () => {
       screen.getByText('A formula can be up to 8,192 characters long.'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText(FORMULA_INPUT)).toHaveDisplayValue(formula);
+  });
+
+  it('says in the header that an offline edit is not synced', async () => {
+    const { backend } = await openSheet({ A1: '4' });
+    await enterAirplaneMode(backend);
+
+    pressCell('A1');
+    await typeInto(FORMULA_INPUT, '5');
+    await pressButton('Confirm');
+
+    expect(await screen.findByText('Not synced yet')).toBeOnTheScreen();
+  });
+
+  it('opens a tab that it adds', async () => {
+    await openSheet({ A1: '4' });
+    await pressButton('Budget, Sheet 1');
+
+    await pressButton('Add tab');
+
+    expect(
+      await screen.findByRole('button', { name: 'Budget, Sheet 2' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('A1, empty')).toBeOnTheScreen();
   });
 
   it('pastes a range that was copied in Excel', async () => {

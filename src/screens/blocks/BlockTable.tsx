@@ -58,7 +58,7 @@ export function BlockTable({ rows, sheetTitle }: BlockTableProps) {
                 <View
                   key={columnIndex}
                   role={isHeader ? 'columnheader' : 'cell'}
-                  style={styles.cell}
+                  style={[styles.cell, isHeader && styles.headerCell]}
                 >
                   <Text
                     selectable
@@ -109,6 +109,7 @@ function createStyles({ colors }: Theme) {
       paddingHorizontal: 14,
       paddingVertical: 12,
     },
+    headerCell: { backgroundColor: colors.controlFill },
     numberHeading: { textAlign: 'right' },
     headerText: { fontFamily: fonts.semiBold },
   });

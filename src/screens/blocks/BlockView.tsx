@@ -12,7 +12,10 @@ import type { RenderedImage } from './BlockImage';
 import { BlockTable } from './BlockTable';
 import { ChangeBadge } from './ChangeBadge';
 import { Spans } from './Spans';
+import { useTextScale } from './useTextScale';
 
+const LINE_HEIGHT = 26;
+const CHECKBOX_SIZE = 24;
 const MARKER_WIDTH = 36;
 const NESTED_LIST_INDENT = 24;
 const MAX_INDENT_DEPTH = 6;
@@ -43,12 +46,12 @@ export function BlockView({ block, renderImage }: BlockViewProps) {
         </View>
       )}
       <View style={styles.content}>
+        <BlockContent block={block} renderImage={renderImage} />
         {change && (
           <View style={styles.changeBadge}>
             <ChangeBadge change={change} />
           </View>
         )}
-        <BlockContent block={block} renderImage={renderImage} />
       </View>
     </View>
   );
@@ -91,6 +94,7 @@ function BlockContent({ block, renderImage }: BlockViewProps) {
 
 function ListMarker({ marker }: { marker: Schemas['RenderedMarker'] }) {
   const styles = useStyles(createStyles);
+  const marginTop = (LINE_HEIGHT * useTextScale() - CHECKBOX_SIZE) / 2;
   if (marker.type !== 'checkbox') {
     return (
       <Text color="textSubtle" style={styles.markerText}>
@@ -103,7 +107,11 @@ function ListMarker({ marker }: { marker: Schemas['RenderedMarker'] }) {
       accessible
       role="img"
       aria-label={marker.isChecked ? 'Done' : 'Not done'}
-      style={[styles.checkbox, marker.isChecked && styles.checkedBox]}
+      style={[
+        styles.checkbox,
+        marker.isChecked && styles.checkedBox,
+        { marginTop },
+      ]}
     >
       {marker.isChecked && (
         <Icon name="checkmark" size={16} color="textOnAction" />
@@ -122,13 +130,16 @@ function createStyles({ colors }: Theme) {
       backgroundColor: colors.controlBorder,
     },
     content: { flex: 1 },
-    changeBadge: { alignSelf: 'flex-start', paddingBottom: 6 },
+    changeBadge: { alignSelf: 'flex-start', paddingTop: 4 },
     marker: { minWidth: MARKER_WIDTH },
-    markerText: { lineHeight: 26, paddingRight: 10, textAlign: 'right' },
+    markerText: {
+      lineHeight: LINE_HEIGHT,
+      paddingRight: 10,
+      textAlign: 'right',
+    },
     checkbox: {
-      width: 24,
-      height: 24,
-      marginTop: 1,
+      width: CHECKBOX_SIZE,
+      height: CHECKBOX_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.checkbox,
@@ -143,7 +154,7 @@ function createStyles({ colors }: Theme) {
       color: colors.textMetadata,
       textDecorationLine: 'line-through',
     },
-    paragraph: { minHeight: 26, lineHeight: 26 },
+    paragraph: { minHeight: LINE_HEIGHT, lineHeight: LINE_HEIGHT },
     heading1: {
       ...typography.title,
       fontSize: 26,

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Text } from '../../components/Text';
 import { RecyclingList } from '../../lists/RecyclingList';
-import { gutters } from '../../theme/layout';
+import { gutters, HEADER_FADE_HEIGHT } from '../../theme/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import { ReadOnlySlideList } from '../deck/ReadOnlySlideList';
 import { BlockView, type BlockViewProps } from './BlockView';
 import { SheetView } from './SheetView';
@@ -29,6 +30,7 @@ export function RenderedContentView({
         variant={content.type === 'doc' ? 'largeTitle' : 'title'}
         role="heading"
         selectable
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         numberOfLines={content.type === 'doc' ? undefined : 2}
       >
         {title}
@@ -71,7 +73,7 @@ export function RenderedContentView({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 12, paddingTop: 4, paddingBottom: 8 },
+  header: { gap: 12, paddingTop: HEADER_FADE_HEIGHT, paddingBottom: 8 },
   gutter: { paddingHorizontal: gutters.document },
   document: { paddingHorizontal: gutters.document, paddingBottom: 48 },
 });

@@ -8,11 +8,11 @@ import { RecyclingList } from '../../lists/RecyclingList';
 import { TAP_TARGET_SIZE } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
+import { CELL_PADDING, listSheetColumns } from './listSheetColumns';
 import { Spans } from './Spans';
 import { TabButtons } from './TabButtons';
 import { useTextScale } from './useTextScale';
 
-const COLUMN_WIDTH = 112;
 const ROW_HEADER_WIDTH = 52;
 /** Rows that stay visible above the first change. */
 const CONTEXT_ROW_COUNT = 6;
@@ -58,36 +58,31 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
     styles.rowHeader,
     { width: ROW_HEADER_WIDTH * textScale },
   ];
-  const cellStyle = [styles.cell, { width: COLUMN_WIDTH * textScale }];
-  const columnIndexes = useMemo(
-    () =>
-      [
-        ...new Set(
-          rows.flatMap(row => row.cells.map(cell => cell.columnIndex)),
-        ),
-      ].sort((left, right) => left - right),
-    [rows],
+  const columns = useMemo(
+    () => listSheetColumns(rows, textScale),
+    [rows, textScale],
   );
   return (
     <ScrollView horizontal tabIndex={0} style={styles.grid}>
       <View
         role="table"
         style={{
-          width:
-            (ROW_HEADER_WIDTH + columnIndexes.length * COLUMN_WIDTH) *
-            textScale,
+          width: columns.reduce(
+            (sum, { width }) => sum + width,
+            ROW_HEADER_WIDTH * textScale,
+          ),
         }}
       >
         <View role="row" style={styles.row}>
           <View style={rowHeaderStyle} />
-          {columnIndexes.map(columnIndex => (
+          {columns.map(({ index, width }) => (
             <View
-              key={columnIndex}
+              key={index}
               role="columnheader"
-              style={[cellStyle, styles.header]}
+              style={[styles.cell, styles.header, { width }]}
             >
               <Text variant="caption" color="textMetadata" isCentered>
-                {formatColumnName(columnIndex)}
+                {formatColumnName(index)}
               </Text>
             </View>
           ))}
@@ -111,9 +106,13 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
                     {rowIndex + 1}
                   </Text>
                 </View>
-                {columnIndexes.map(columnIndex => (
-                  <View key={columnIndex} role="cell" style={cellStyle}>
-                    <CellText cell={cellsByColumn.get(columnIndex)} />
+                {columns.map(({ index, width }) => (
+                  <View
+                    key={index}
+                    role="cell"
+                    style={[styles.cell, { width }]}
+                  >
+                    <CellText cell={cellsByColumn.get(index)} />
                   </View>
                 ))}
               </View>
@@ -162,7 +161,7 @@ function createStyles({ colors }: Theme) {
     row: { flexDirection: 'row' },
     cell: {
       minHeight: TAP_TARGET_SIZE,
-      paddingHorizontal: 10,
+      paddingHorizontal: CELL_PADDING,
       paddingVertical: 6,
       justifyContent: 'center',
       borderRightWidth: 1,

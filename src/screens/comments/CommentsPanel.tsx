@@ -4,8 +4,8 @@ import type { Item } from '../../api/types';
 import { SkeletonList } from '../../components/Skeleton';
 import type { Replica } from '../../sync/Replica';
 import { gutters } from '../../theme/layout';
-import { QueryLoadError } from '../connection/QueryLoadError';
 import { ItemPanel } from '../item/ItemPanel';
+import { PanelLoadError } from '../item/PanelLoadError';
 import type { ItemPanelState } from '../item/useItemPanel';
 import { NewThreadComposer } from './NewThreadComposer';
 import { ResolveButton } from './ResolveButton';
@@ -21,7 +21,7 @@ interface CommentsPanelProps {
 
 /** Shows the active thread, or else the list of threads over a composer for a new one. */
 export function CommentsPanel({ item, replica, panel }: CommentsPanelProps) {
-  const { data: threads, isError, isFetching, refetch } = useThreads(item.id);
+  const { data: threads, error, isFetching, refetch } = useThreads(item.id);
   const detachedIds = useDetachedThreadIds(item, replica, threads);
   const thread = threads?.find(({ id }) => id === panel.activeThreadId);
 
@@ -74,11 +74,13 @@ export function CommentsPanel({ item, replica, panel }: CommentsPanelProps) {
             isDrafting={Boolean(draftAnchor)}
             onOpenThread={panel.openThread}
           />
-        ) : isError && !isFetching ? (
-          <QueryLoadError subject="comments" onRetry={refetch} />
         ) : (
-          <View style={styles.skeleton}>
-            <SkeletonList rowCount={3} />
+          <View style={styles.status}>
+            {error && !isFetching ? (
+              <PanelLoadError error={error} onRetry={refetch} />
+            ) : (
+              <SkeletonList rowCount={3} />
+            )}
           </View>
         )}
       </View>
@@ -94,5 +96,5 @@ export function CommentsPanel({ item, replica, panel }: CommentsPanelProps) {
 
 const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden' },
-  skeleton: { paddingHorizontal: gutters.list },
+  status: { paddingHorizontal: gutters.list },
 });

@@ -5,8 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Comment, CommentThread } from '../../api/comments';
 import type { Item } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
+import { MaxFontScaleContext } from '../../components/Text';
 import { RecyclingList } from '../../lists/RecyclingList';
 import { gutters } from '../../theme/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import { CommentRow } from './CommentRow';
 import { EditComposer, ReplyComposer } from './ThreadComposer';
 import { ThreadQuote } from './ThreadQuote';
@@ -61,12 +63,14 @@ export function ThreadView({
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.thread}>
           <View style={styles.quoteRow}>
-            <ThreadQuote
-              itemType={item.type}
-              thread={thread}
-              isDetached={isDetached}
-              numberOfLines={3}
-            />
+            <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+              <ThreadQuote
+                itemType={item.type}
+                thread={thread}
+                isDetached={isDetached}
+                numberOfLines={2}
+              />
+            </MaxFontScaleContext>
             <IconButton
               icon="list"
               label="All comments"
@@ -117,6 +121,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: gutters.document,
     paddingRight: 8,
+    paddingBottom: 4,
   },
   comments: { paddingBottom: 8 },
 });

@@ -1,8 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatCount } from '../../formatting/formatCount';
-import { gutters, MAX_CONTENT_WIDTH } from '../../theme/layout';
+import {
+  gutters,
+  HEADER_FADE_HEIGHT,
+  MAX_CONTENT_WIDTH,
+} from '../../theme/layout';
 
 interface SlideListHeaderProps {
   slideCount: number;
@@ -15,11 +20,15 @@ export function SlideListHeader({
   onReorder,
   onPresent,
 }: SlideListHeaderProps) {
+  // Large text leaves room for the buttons only; each slide shows its number.
+  const hasCount = !useIsLargeText();
   return (
     <View style={styles.row}>
-      <Text variant="label" color="textSubtle" style={styles.count}>
-        {formatCount(slideCount, 'slide')}
-      </Text>
+      {hasCount && (
+        <Text variant="label" color="textSubtle" style={styles.count}>
+          {formatCount(slideCount, 'slide')}
+        </Text>
+      )}
       {slideCount > 1 && (
         <Button label="Reorder" variant="plain" isSmall onPress={onReorder} />
       )}
@@ -42,7 +51,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingTop: 2,
+    justifyContent: 'flex-end',
+    paddingTop: HEADER_FADE_HEIGHT,
     paddingBottom: 8,
     paddingHorizontal: gutters.list,
   },

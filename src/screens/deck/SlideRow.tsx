@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MenuButton } from '../../components/MenuButton';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatDayInSentence } from '../../formatting/formatTime';
 import { gutters, MAX_CONTENT_WIDTH } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
@@ -54,6 +55,7 @@ export function SlideRow({
   onOpenThreads,
 }: SlideRowProps) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const isLinked =
     slide.views.length > 0 && slide.views.every(view => view.status === 'live');
   return (
@@ -78,7 +80,7 @@ export function SlideRow({
         <Text
           variant="secondary"
           color="textMetadata"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.fill}
         >
           {describeSources(slide.views)}

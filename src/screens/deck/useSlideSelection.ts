@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { HEADER_FADE_HEIGHT } from '../../theme/layout';
 import type { LiveSlide } from './live/useDeck';
 
 /** The selected slide. A link's anchor and the open thread's slide are selected and scrolled into view. */
@@ -46,6 +47,7 @@ export function useSlideSelection(
       } else {
         listRef.current?.scrollToIndex({
           index: selectedIndex,
+          viewOffset: -HEADER_FADE_HEIGHT,
           animated,
         });
       }

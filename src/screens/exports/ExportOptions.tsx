@@ -44,7 +44,12 @@ export function ExportOptions({
               subtitle={isActive ? 'Preparing your file…' : subtitle}
               leading={<IconTile icon={icon} tone={tone} />}
               trailing={
-                isActive && <ActivityIndicator color={colors.textMetadata} />
+                isActive && (
+                  <ActivityIndicator
+                    aria-label="Preparing"
+                    color={colors.textMetadata}
+                  />
+                )
               }
               hasChevron={!isActive}
               minHeight={72}

@@ -16,7 +16,7 @@ import { useBottomInset } from '../../components/useBottomInset';
 import { formatDay } from '../../formatting/formatTime';
 import { useGoBack } from '../../hooks/useGoBack';
 import { RecyclingList } from '../../lists/RecyclingList';
-import { gutters } from '../../theme/layout';
+import { gutters, HEADER_FADE_HEIGHT } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { VersionRow } from './VersionRow';
 
@@ -99,4 +99,6 @@ function VersionList({ itemId }: { itemId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { padding: gutters.list } });
+const styles = StyleSheet.create({
+  skeleton: { paddingTop: HEADER_FADE_HEIGHT, paddingHorizontal: gutters.list },
+});

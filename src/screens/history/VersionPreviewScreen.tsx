@@ -13,9 +13,10 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonPage } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { MaxFontScaleContext, Text } from '../../components/Text';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useCurrentUser } from '../../store/hooks';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import { RenderedContentView } from '../blocks/RenderedContentView';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { AgentRunActions } from './AgentRunActions';
@@ -94,29 +95,31 @@ export function VersionPreviewScreen({
         renderImage={image => <ItemImage itemId={itemId} image={image} />}
       />
       <ScreenFooter>
-        {preview.agentRun ? (
-          <AgentRunActions
-            key={versionId}
-            itemId={itemId}
-            runId={versionId}
-            isUndone={preview.agentRun.undoneAt !== null}
-          />
-        ) : (
-          <>
-            <Text variant="secondary" color="textMetadata" isCentered>
-              {listedVersion?.isCurrent
-                ? 'This is the current version.'
-                : 'Your current version stays in the history.'}
-            </Text>
-            <RestoreButton
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+          {preview.agentRun ? (
+            <AgentRunActions
+              key={versionId}
               itemId={itemId}
-              versionId={versionId}
-              label="Restore this version"
-              icon="arrow-undo-outline"
-              isDisabled={listedVersion?.isCurrent}
+              runId={versionId}
+              isUndone={preview.agentRun.undoneAt !== null}
             />
-          </>
-        )}
+          ) : (
+            <>
+              <Text variant="secondary" color="textMetadata" isCentered>
+                {listedVersion?.isCurrent
+                  ? 'This is the current version.'
+                  : 'Your current version stays in the history.'}
+              </Text>
+              <RestoreButton
+                itemId={itemId}
+                versionId={versionId}
+                label="Restore this version"
+                icon="arrow-undo-outline"
+                isDisabled={listedVersion?.isCurrent}
+              />
+            </>
+          )}
+        </MaxFontScaleContext>
       </ScreenFooter>
     </Screen>
   );

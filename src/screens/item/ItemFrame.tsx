@@ -47,6 +47,8 @@ interface ItemFrameProps extends ItemEditorProps {
   headerActions?: ReactNode;
   /** Shows the title in the header; a document has it in its page instead. */
   hasHeaderTitle?: boolean;
+  /** The top of the children does not scroll, such as a grid's column headers. */
+  hasFixedTop?: boolean;
   /** Replaces "Saved" under the title, such as the name of a sheet's tab. */
   subtitle?: HeaderSubtitle;
   /** Floats above the toolbar, such as a sheet's summary bar. */
@@ -67,6 +69,7 @@ export function ItemFrame({
   menuActions,
   headerActions,
   hasHeaderTitle,
+  hasFixedTop,
   subtitle,
   toolbarAccessory,
   children,
@@ -154,7 +157,12 @@ export function ItemFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.columns}>
-        <Screen background={background} isFullWidth header={header}>
+        <Screen
+          background={background}
+          isFullWidth
+          hasFixedTop={hasFixedTop}
+          header={header}
+        >
           <View style={[styles.fill, { marginBottom }]}>{children}</View>
           {!isEditing && !isSheetVisible && (
             <ToolbarOverlay background={background}>

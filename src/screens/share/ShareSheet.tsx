@@ -1,14 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/errors';
+import { View } from 'react-native';
 import { useItem } from '../../api/items';
 import { useSharing } from '../../api/sharing';
 import type { Item } from '../../api/types';
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/Skeleton';
 import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
-import { CARD_GAP } from '../../theme/layout';
+import { PanelLoadError } from '../item/PanelLoadError';
 import { GuestLinkSection } from './GuestLinkSection';
 import { TeammatesSection } from './TeammatesSection';
 import { VisibilitySection } from './VisibilitySection';
@@ -47,15 +44,7 @@ export function ShareSheet({
       );
     }
     return error ? (
-      <View style={styles.error}>
-        <Notice tone="error" message={describeError(error)} />
-        <Button
-          label="Try again"
-          icon="refresh"
-          variant="outline"
-          onPress={refetch}
-        />
-      </View>
+      <PanelLoadError error={error} onRetry={refetch} />
     ) : (
       <SkeletonList rowCount={6} />
     );
@@ -67,5 +56,3 @@ export function ShareSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ error: { gap: CARD_GAP } });

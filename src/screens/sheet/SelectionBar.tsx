@@ -5,6 +5,7 @@ import type { CalculatedSheet } from '#content/sheet/calculated-sheet';
 import { Badge } from '../../components/Badge';
 import { ButtonGroup } from '../../components/ButtonGroup';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { describeCellProblem } from './displayCell';
 import { formatSelectionName } from './formatSelectionName';
 import type { SheetSelection } from './useSheetSelection';
@@ -33,6 +34,7 @@ export function SelectionBar({
     countRangeCells(range) > 1
       ? sheet.summarizeRange(anchor.tabId, range)
       : null;
+  const isStacked = useIsLargeText();
   const name = formatSelectionName(selection);
   const cell = sheet.getCell(anchor);
   const problem = describeCellProblem(cell);
@@ -47,9 +49,13 @@ export function SelectionBar({
         <Badge label={name} icon="close" tone="spreadsheet" />
       </Pressable>
       {summary ? (
-        <View style={styles.summary}>
-          <SummaryValue label="Sum" value={summary.sum} />
-          <SummaryValue label="Average" value={summary.average} />
+        <View style={[styles.summary, !isStacked && styles.summaryRow]}>
+          <SummaryValue label="Sum" value={summary.sum} isInline={isStacked} />
+          <SummaryValue
+            label="Average"
+            value={summary.average}
+            isInline={isStacked}
+          />
         </View>
       ) : (
         <Pressable
@@ -84,18 +90,26 @@ export function EmptyTabHint() {
   );
 }
 
-function SummaryValue({ label, value }: { label: string; value: string }) {
+function SummaryValue({
+  label,
+  value,
+  isInline,
+}: {
+  label: string;
+  value: string;
+  isInline: boolean;
+}) {
   return (
     <View
       accessible
       role="status"
       aria-label={`${label} ${value}`}
-      style={styles.value}
+      style={[styles.value, isInline && styles.inlineValue]}
     >
       <Text variant="caption" color="textMetadata">
         {label}
       </Text>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={1} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -106,7 +120,9 @@ const styles = StyleSheet.create({
   bar: { minHeight: SELECTION_BAR_HEIGHT, paddingRight: 2 },
   name: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 14 },
   hint: { justifyContent: 'center', padding: 12 },
-  summary: { flex: 1, flexDirection: 'row', gap: 16, paddingLeft: 12 },
+  summary: { flex: 1, paddingLeft: 12 },
+  summaryRow: { flexDirection: 'row', gap: 16 },
+  inlineValue: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   value: { flexShrink: 1 },
   cellText: {
     flex: 1,

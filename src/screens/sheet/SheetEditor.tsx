@@ -151,6 +151,7 @@ function CalculatedSheetEditor({
       {...props}
       panel={panel}
       hasHeaderTitle
+      hasFixedTop
       subtitle={{
         label: tab.name,
         onPress: tabsAction.onPress,

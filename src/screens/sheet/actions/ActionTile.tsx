@@ -46,16 +46,17 @@ function createStyles({ colors, shadows }: Theme) {
     tile: {
       flex: 1,
       minHeight: 64,
-      padding: 4,
+      paddingHorizontal: 4,
+      paddingVertical: 11,
       gap: 2,
       alignItems: 'center',
-      justifyContent: 'center',
+
       borderRadius: radii.input,
       borderCurve: 'continuous',
       backgroundColor: colors.surface,
       ...shadows.card,
     },
-    wideTile: { minWidth: '40%', paddingVertical: 10 },
+    wideTile: { minWidth: '40%' },
     pressed: { backgroundColor: colors.controlFill },
   });
 }

@@ -91,7 +91,7 @@ function EditActions({ selection, commands, onClose }: CellActionsSheetProps) {
     if (text !== undefined) {
       copyText(
         text,
-        `${isCut ? 'Cut' : 'Copied'} ${formatSelectionName(selection)}`,
+        `${isCut ? 'Paste to move' : 'Copied'} ${formatSelectionName(selection)}`,
       );
     }
   }

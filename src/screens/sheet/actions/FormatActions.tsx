@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { MAX_COLUMN_WIDTH, MIN_COLUMN_WIDTH } from '#content/sheet/line-edits';
 import { NUMBER_FORMATS } from '#content/sheet/number-formats';
 import type { SheetCell } from '#content/sheet/sheet-cell';
@@ -76,7 +77,7 @@ function WidthStepper({
   onChange(width: number): void;
 }) {
   return (
-    <>
+    <View style={styles.stepper}>
       <IconButton
         icon="remove-circle-outline"
         label="Narrower"
@@ -96,6 +97,10 @@ function WidthStepper({
           onChange(Math.min(MAX_COLUMN_WIDTH, width + COLUMN_WIDTH_STEP))
         }
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});
