@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../../src/components/Toast';
 import {
@@ -6,6 +6,8 @@ import {
   renderApp,
   renderSignedInApp,
 } from '../support/renderApp';
+import { createPage } from '../support/testBackend';
+import { createTestItem } from '../support/testData';
 
 const EMPTY_HOME_TITLE = 'Create your first document';
 
@@ -98,6 +100,21 @@ describe('the reading order', () => {
 
     expect(listReadingOrder()).toEqual(expectedOrder);
   });
+});
+
+it('a screen reader opens a row’s menu with an action', async () => {
+  await renderSignedInApp({
+    routes: { 'GET /items': createPage([createTestItem()]) },
+  });
+  const [row] = await screen.findAllByRole('button', { name: /Move plan/ });
+
+  fireEvent(row, 'accessibilityAction', {
+    nativeEvent: { actionName: 'longpress' },
+  });
+
+  expect(
+    await screen.findByRole('menuitem', { name: 'Rename' }),
+  ).toBeOnTheScreen();
 });
 
 describe('the screen reader announces', () => {

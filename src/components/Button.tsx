@@ -11,6 +11,7 @@ import type { Theme } from '../theme/theme';
 import { useStyles, useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useHover } from './useHover';
 
 const LABEL_COLORS = {
   primary: 'textOnAction',
@@ -46,6 +47,8 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const color = LABEL_COLORS[variant];
+  const { isHovered, hoverProps } = useHover();
+  const isFilled = variant === 'primary' || variant === 'destructive';
   return (
     <Pressable
       role="button"
@@ -53,10 +56,12 @@ export function Button({
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={() => onPress()}
+      {...hoverProps}
       style={({ pressed }) => [
         styles.button,
         styles[variant],
         isSmall && styles.small,
+        isHovered && (isFilled ? styles.hoveredFilled : styles.hovered),
         pressed && styles.pressed,
         isDisabled && styles.disabled,
         style,
@@ -101,6 +106,8 @@ function createStyles({ colors, shadows }: Theme) {
     tonal: { backgroundColor: colors.controlFill },
     plain: {},
     destructive: { backgroundColor: colors.error },
+    hovered: { backgroundColor: colors.selectedFill },
+    hoveredFilled: { opacity: 0.88 },
     pressed: { opacity: 0.75, transform: [{ scale: 0.985 }] },
     disabled: { opacity: 0.4 },
     label: { flexShrink: 1 },

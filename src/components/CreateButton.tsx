@@ -1,12 +1,11 @@
-import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gutters, radii } from '../theme/layout';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
 import { ContextMenu, type MenuAction } from './ContextMenu';
 import { Icon } from './Icon';
-import { measureView, type MenuAnchor } from './MenuPressable';
 import { ScalePressable } from './ScalePressable';
+import { useMenuAnchor } from './useMenuAnchor';
 import { useResponsiveLayout } from './useResponsiveLayout';
 
 interface CreateButtonProps {
@@ -16,8 +15,7 @@ interface CreateButtonProps {
 
 export function CreateButton({ actions, bottomOffset }: CreateButtonProps) {
   const styles = useStyles(createStyles);
-  const viewRef = useRef<View>(null);
-  const [anchor, setAnchor] = useState<MenuAnchor>();
+  const { viewRef, anchor, openMenu, closeMenu } = useMenuAnchor();
   // The sidebar has this button instead.
   if (useResponsiveLayout().hasSidebar) {
     return null;
@@ -28,11 +26,15 @@ export function CreateButton({ actions, bottomOffset }: CreateButtonProps) {
     </View>
   );
   return (
-    <View ref={viewRef} style={[styles.container, { bottom: bottomOffset }]}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      style={[styles.container, { bottom: bottomOffset }]}
+    >
       <ScalePressable
         aria-label="Create"
         style={styles.button}
-        onPress={() => setAnchor(measureView(viewRef.current))}
+        onPress={openMenu}
       >
         <Icon name="add" size={28} color="textOnAction" />
       </ScalePressable>
@@ -41,7 +43,7 @@ export function CreateButton({ actions, bottomOffset }: CreateButtonProps) {
           anchor={anchor}
           actions={actions}
           preview={closeIcon}
-          onClose={() => setAnchor(undefined)}
+          onClose={closeMenu}
         />
       )}
     </View>

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CARD_GAP, gutters, MAX_FORM_WIDTH } from '../theme/layout';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
+
+/** Keeps the rest of the focused field, and the error or button under it, above the keyboard. */
+const CARET_KEYBOARD_GAP = 88;
 
 interface FormScreenProps {
   title: string;
@@ -27,29 +30,28 @@ export function FormScreen({
 }: FormScreenProps) {
   const paddingBottom = useBottomInset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen header={<ScreenHeader onBack={onBack} />}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          {illustration}
-          <View style={styles.introduction}>
-            <Text variant="largeTitle" role="heading">
-              {title}
-            </Text>
-            <Text color="textMetadata">{description}</Text>
-          </View>
-          {children}
-          <View style={styles.footer}>{footer}</View>
-        </ScrollView>
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen header={<ScreenHeader onBack={onBack} />}>
+      <KeyboardAwareScrollView
+        mode="layout"
+        bottomOffset={CARET_KEYBOARD_GAP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {illustration}
+        <View style={styles.introduction}>
+          <Text variant="largeTitle" role="heading">
+            {title}
+          </Text>
+          <Text color="textMetadata">{description}</Text>
+        </View>
+        {children}
+        <View style={styles.footer}>{footer}</View>
+      </KeyboardAwareScrollView>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   content: {
     flexGrow: 1,
     width: '100%',

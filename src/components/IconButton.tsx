@@ -6,6 +6,7 @@ import { useStyles } from '../theme/ThemeProvider';
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable } from './ScalePressable';
+import { useHover } from './useHover';
 
 interface IconButtonProps {
   icon: IconName;
@@ -30,14 +31,23 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps) {
   const styles = useStyles(createStyles);
+  const { isHovered, hoverProps } = useHover();
   return (
     <ScalePressable
       aria-label={label}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      accessibilityValue={
+        badgeCount > 0 ? { text: String(badgeCount) } : undefined
+      }
       disabled={isDisabled}
       onPress={onPress}
+      {...hoverProps}
       style={[
         styles.button,
         styles[variant],
+        isHovered &&
+          (variant === 'primary' ? styles.hoveredPrimary : styles.hovered),
         isSelected && styles.selected,
         isDisabled && styles.disabled,
       ]}
@@ -67,6 +77,8 @@ function createStyles({ colors, shadows }: Theme) {
     floating: { backgroundColor: colors.surfaceElevated, ...shadows.floating },
     plain: {},
     primary: { backgroundColor: colors.actionBackground },
+    hovered: { backgroundColor: colors.controlFill },
+    hoveredPrimary: { opacity: 0.88 },
     selected: { backgroundColor: colors.selectedFill },
     disabled: { opacity: 0.4 },
     badge: { position: 'absolute', top: 0, right: -2 },

@@ -1,9 +1,8 @@
-import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ContextMenu, type MenuAction } from './ContextMenu';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { measureView, type MenuAnchor } from './MenuPressable';
+import { useMenuAnchor } from './useMenuAnchor';
 
 interface MenuButtonProps {
   label: string;
@@ -18,22 +17,17 @@ export function MenuButton({
   icon = 'ellipsis-horizontal',
   variant,
 }: MenuButtonProps) {
-  const viewRef = useRef<View>(null);
-  const [anchor, setAnchor] = useState<MenuAnchor>();
+  const { viewRef, anchor, openMenu, closeMenu } = useMenuAnchor();
   return (
     <View ref={viewRef} collapsable={false}>
       <IconButton
         icon={icon}
         label={label}
         variant={variant}
-        onPress={() => setAnchor(measureView(viewRef.current))}
+        onPress={openMenu}
       />
       {anchor && (
-        <ContextMenu
-          anchor={anchor}
-          actions={actions}
-          onClose={() => setAnchor(undefined)}
-        />
+        <ContextMenu anchor={anchor} actions={actions} onClose={closeMenu} />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import {
   type LayoutRectangle,
   Platform,
@@ -10,8 +10,12 @@ import {
 } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { useTheme } from '../theme/ThemeProvider';
+import { useHover } from './useHover';
 
 const LONG_PRESS_DELAY_MS = 350;
+const MENU_ACCESSIBILITY_ACTIONS = [
+  { name: 'longpress', label: 'More options' },
+];
 
 /** The window rectangle beside which a menu opens. */
 export type MenuAnchor = LayoutRectangle;
@@ -32,18 +36,19 @@ export function MenuPressable({
   const { colors } = useTheme();
   const { triggerHaptic } = useServices();
   const viewRef = useRef<View>(null);
-  const [isHovered, setIsHovered] = useState(false);
+  const { isHovered, hoverProps } = useHover();
 
   function openMenu(event: { preventDefault?(): void }) {
     event.preventDefault?.();
     triggerHaptic('impactMedium');
-    const { x, y, width, height } = measureView(viewRef.current);
-    onOpenMenu?.({ x, y, width, height });
+    onOpenMenu?.(measureView(viewRef.current));
   }
 
   const menuProps = onOpenMenu && {
     onLongPress: openMenu,
     delayLongPress: LONG_PRESS_DELAY_MS,
+    accessibilityActions: MENU_ACCESSIBILITY_ACTIONS,
+    onAccessibilityAction: openMenu,
     ...(Platform.OS === 'web' && { onContextMenu: openMenu }),
   };
   return (
@@ -51,12 +56,11 @@ export function MenuPressable({
       ref={viewRef}
       role="button"
       onPress={() => onPress?.()}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
         style,
         (pressed || isHovered) && { backgroundColor: colors.controlFill },
       ]}
+      {...hoverProps}
       {...menuProps}
       {...props}
     />

@@ -10,6 +10,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
+const PRESSED_SCALE = 1.12;
 const PRESS_SPRING = { mass: 0.3, stiffness: 600, damping: 20 };
 const RELEASE_SPRING = { mass: 1, stiffness: 220, damping: 14 };
 
@@ -20,15 +21,10 @@ interface ScalePressableProps extends Omit<
   'style' | 'onPressIn' | 'onPressOut'
 > {
   style?: StyleProp<ViewStyle>;
-  pressedScale?: number;
 }
 
 /** The press feedback of floating controls. */
-export function ScalePressable({
-  style,
-  pressedScale = 1.12,
-  ...props
-}: ScalePressableProps) {
+export function ScalePressable({ style, ...props }: ScalePressableProps) {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
@@ -36,7 +32,7 @@ export function ScalePressable({
   return (
     <AnimatedPressable
       role="button"
-      onPressIn={() => scale.set(withSpring(pressedScale, PRESS_SPRING))}
+      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
       onPressOut={() => scale.set(withSpring(1, RELEASE_SPRING))}
       style={[style, animatedStyle]}
       {...props}

@@ -5,6 +5,10 @@ import type { ColorName } from '../theme/colors';
 import { HEADER_FADE_HEIGHT, MAX_CONTENT_WIDTH } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
 import { Gradient } from './Gradient';
+import { useResponsiveLayout } from './useResponsiveLayout';
+
+/** With a list's own gutter, 40 points. */
+const WIDE_MARGIN = 24;
 
 /** Shown under the header of every screen. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -29,10 +33,11 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
+  const margin = useResponsiveLayout().isWide && !isFullWidth ? WIDE_MARGIN : 0;
   const padding = {
     paddingTop: Math.max(insets.top, 8),
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingLeft: insets.left + margin,
+    paddingRight: insets.right + margin,
   };
   return (
     <View

@@ -11,7 +11,7 @@ import { BottomFade } from './BottomFade';
 import { ButtonGroup } from './ButtonGroup';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { useBottomInset } from './useBottomInset';
+import { useTabBarOffset } from './useBottomInset';
 
 const BAR_PADDING = 4;
 
@@ -30,7 +30,7 @@ export function getTabAccessibilityLabel({ label, badgeCount }: Tab): string {
 
 export function TabBar({ tabs }: { tabs: Tab[] }) {
   const styles = useStyles(createStyles);
-  const bottom = useBottomInset();
+  const bottom = useTabBarOffset();
   const [widthsByLabel, setWidthsByLabel] = useState<Record<string, number>>(
     {},
   );

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
@@ -15,8 +16,8 @@ import { useAnnouncement } from './useAnnouncement';
 import { useTabBarClearance } from './useBottomInset';
 
 const VISIBILITY_MS = 4000;
-/** Also clears a footer of two buttons. */
-const CREATE_BUTTON_CLEARANCE = 64;
+/** For the create button, a footer, or a toolbar on the keyboard. */
+const CONTROL_CLEARANCE = 64;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastContent {
@@ -41,7 +42,10 @@ export function hideToast(): void {
 }
 
 export function ToastHost() {
-  const bottomOffset = useTabBarClearance() + CREATE_BUTTON_CLEARANCE;
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const bottomOffset =
+    Math.max(useTabBarClearance(), keyboardHeight) + CONTROL_CLEARANCE;
   const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
   return (
     <Toast

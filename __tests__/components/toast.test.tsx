@@ -1,0 +1,16 @@
+import { render, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Toast from 'react-native-toast-message';
+import { ToastHost } from '../../src/components/Toast';
+
+it('a toast stays above the keyboard', () => {
+  useKeyboardState.mockImplementation(selectState =>
+    selectState({ height: 300 }),
+  );
+
+  render(<ToastHost />);
+
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(
+    300,
+  );
+});
