@@ -13,6 +13,7 @@ import { RepeatingTask } from '../jobs/repeating-task.ts';
 import { describeError } from '../logging/describe-error.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
+import { FailureBackoff } from './failure-backoff.ts';
 import { mergeContentTask } from './merge-content.task.ts';
 import {
   getContentLockKey,
@@ -22,6 +23,7 @@ import {
 import { itemStates, itemUpdates, quarantinedUpdates } from './sync.tables.ts';
 
 const SWEEP_INTERVAL_MS = 500;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 const SWEEP_CONCURRENCY = 2;
 const MAX_IDLE_ITEMS_PER_SWEEP = 200;
 // Bounds the cost of items in continuous use; with more of them, each waits longer.
@@ -46,6 +48,10 @@ export class CompactionService
   readonly contentChanged = new EventHook<ContentChange>();
 
   private readonly logger = new Logger(CompactionService.name);
+  private readonly backoff = new FailureBackoff(
+    SWEEP_INTERVAL_MS,
+    MAX_RETRY_DELAY_MS,
+  );
   private readonly sweep = new RepeatingTask(SWEEP_INTERVAL_MS, () =>
     this.compactDueItems(),
   );
@@ -125,7 +131,8 @@ export class CompactionService
     const { rows } = await this.database.execute<{ itemId: string }>(sql`
       with pending as (
         select item_id as "itemId", min(created_at) as first_at, max(created_at) as last_at
-        from ${itemUpdates} group by item_id)
+        from ${itemUpdates} group by item_id
+        having item_id <> all(${sql.param(this.backoff.listDelayedKeys())}::uuid[]))
       (select "itemId" from pending where last_at < ${IDLE_THRESHOLD}
         order by last_at desc limit ${MAX_IDLE_ITEMS_PER_SWEEP})
       union all
@@ -140,9 +147,9 @@ export class CompactionService
     const sharedIterator = dueRows.values();
     const compactRemainingItems = async () => {
       for (const { itemId } of sharedIterator) {
-        const item = await this.compactItem(itemId).catch((error: unknown) =>
-          this.logFailure(itemId, error),
-        );
+        const item = await this.backoff
+          .runAttempt(itemId, () => this.compactItem(itemId))
+          .catch((error: unknown) => this.logFailure(itemId, error));
         if (item) {
           changedWorkspaceIds.add(item.workspaceId);
         }
