@@ -1,15 +1,13 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
 import type { Socket } from 'socket.io-client';
 import * as Y from 'yjs';
-import { MAX_UPDATE_BYTES } from '#content/limits';
-import { ApiError, hasErrorCode, isTransientError } from '../api/errors';
-import type { Schemas } from '../api/types';
+import { hasErrorCode, isTransientError } from '../api/errors';
 import { createSerialTask } from './createSerialTask';
 import { CursorSender } from './CursorSender';
 import { ItemLog, type RecoveryState } from './ItemLog';
+import { requestJoin, sendUpdate } from './itemRequests';
 import { ObservableValue } from './ObservableValue';
 import { type PresenceEntry, PresenceTracker } from './PresenceTracker';
-import { emitRequest } from './socket';
 import {
   getConfirmedClocks,
   isServerBehind,
@@ -181,27 +179,20 @@ export class Replica {
   private async joinItem(): Promise<void> {
     // Read before the request: a broadcast that arrives during it may be newer than the reply.
     const confirmedClocks = getConfirmedClocks(this.doc, this.log.queue);
-    const result = await emitRequest<Schemas['JoinItemResult']>(
+    const { update, serverStateVector } = await requestJoin(
       this.environment.socket,
-      'join',
-      {
-        itemId: this.itemId,
-        stateVector:
-          confirmedClocks.size > 0
-            ? fromByteArray(Y.encodeStateVector(this.doc))
-            : undefined,
-      },
+      this.itemId,
+      confirmedClocks.size > 0 ? Y.encodeStateVector(this.doc) : undefined,
     );
     if (this.doc.isDestroyed) {
       return;
     }
-    const serverStateVector = toByteArray(result.stateVector);
     if (isServerBehind(confirmedClocks, serverStateVector)) {
       this.log.enqueueUpdate(
         Y.encodeStateAsUpdate(this.doc, serverStateVector),
       );
     }
-    this.applyServerUpdate(toByteArray(result.update));
+    this.applyServerUpdate(update);
     if (
       !this.log.hasState ||
       this.log.contentRecordCount > MAX_CONTENT_RECORD_COUNT
@@ -249,24 +240,11 @@ export class Replica {
 
   private async sendNextBatch(): Promise<void> {
     const batch = this.log.mergeNextBatch();
-    const { byteLength } = batch.update;
-    // The server closes the socket for a message far above the limit.
-    if (byteLength > MAX_UPDATE_BYTES) {
-      throw new ApiError({
-        code: 'payload_too_large',
-        message: `update size ${byteLength} exceeds MAX_UPDATE_BYTES (${MAX_UPDATE_BYTES})`,
-      });
-    }
-    const request: Schemas['UpdateRequest'] = {
-      itemId: this.itemId,
-      update: fromByteArray(batch.update),
-      presence: this.cursorSender.takePresence(),
-    };
-    await emitRequest(
+    await sendUpdate(
       this.environment.socket,
-      'crdt:update',
-      request,
-      byteLength,
+      this.itemId,
+      batch.update,
+      this.cursorSender.takePresence(),
     );
     this.log.acknowledgeBatch(batch);
   }
