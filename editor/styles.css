@@ -24,7 +24,7 @@ body {
   box-sizing: border-box;
   max-width: 720px;
   margin: 0 auto;
-  padding: 8px 20px 0;
+  padding: 12px 20px 0;
 }
 
 #title {

@@ -43,6 +43,7 @@ export class LiveTableView {
     const header = createElement('div', 'live-table-header');
     header.append(this.titleButton, this.openButton);
     const scrollArea = createElement('div', 'live-table-scroll');
+    scrollArea.tabIndex = 0;
     scrollArea.append(this.table);
     this.openButton.setAttribute('aria-label', 'Live: open the sheet');
     this.titleButton.setAttribute('aria-haspopup', 'dialog');

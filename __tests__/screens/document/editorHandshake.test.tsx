@@ -6,9 +6,10 @@ import { renderOpenItem } from '../../support/renderApp';
 import { createTestItem } from '../../support/testData';
 import { createTestEditorPage } from '../../support/testServices';
 
-async function openDocument() {
+async function openDocument(events = {}) {
   const page = createTestEditorPage();
   const { backend } = await renderOpenItem({
+    events,
     services: { EditorHost: page.EditorHost },
   });
   await waitFor(() => expect(page.props).toBeDefined());
@@ -34,6 +35,20 @@ describe('the editor handshake', () => {
         createDocFromState(toByteArray(update)).getText('text').toJSON(),
       ).toBe('early');
     });
+  });
+
+  it('sends the content to a page that started before the content arrived', async () => {
+    let answerJoin;
+    const joinAnswer = new Promise(resolve => (answerJoin = resolve));
+    const { page } = await openDocument({ join: () => joinAnswer });
+    act(() => page.sendMessage({ type: 'ready' }));
+    expect(page.messages).toEqual([]);
+
+    answerJoin();
+
+    await waitFor(() =>
+      expect(page.messages.map(message => message.type)).toContain('sync'),
+    );
   });
 
   it('covers the page until it has the content', async () => {
