@@ -15,19 +15,19 @@ afterEach(() => jest.clearAllTimers());
 
 async function startMonitor({ isHealthy = false, hasNetwork = true } = {}) {
   const store = createStore();
-  const world = { isHealthy, hasNetwork };
+  const environment = { isHealthy, hasNetwork };
   const checkTimes = [];
   const monitor = new ConnectionMonitor(store, {
     isServerHealthy: async () => {
       checkTimes.push(Date.now());
-      return world.isHealthy;
+      return environment.isHealthy;
     },
-    hasNetwork: async () => world.hasNetwork,
+    hasNetwork: async () => environment.hasNetwork,
   });
   await monitor.checkConnection();
   return {
     store,
-    world,
+    environment,
     checkTimes,
     monitor,
     getProblem: () => selectConnectionProblem(store.getState()),
@@ -70,10 +70,10 @@ describe('an unreachable server', () => {
   });
 
   it('is noticed again by itself when it answers', async () => {
-    const { store, world } = await startMonitor();
+    const { store, environment } = await startMonitor();
     await jest.advanceTimersByTimeAsync(60_000);
 
-    world.isHealthy = true;
+    environment.isHealthy = true;
     await jest.advanceTimersByTimeAsync(9000);
 
     expect(selectIsOffline(store.getState())).toBe(false);
@@ -91,12 +91,12 @@ describe('an unreachable server', () => {
   });
 
   it('gets its retries when the network returns', async () => {
-    const { world, monitor, getProblem } = await startMonitor({
+    const { environment, monitor, getProblem } = await startMonitor({
       hasNetwork: false,
     });
     await jest.advanceTimersByTimeAsync(60_000);
 
-    world.hasNetwork = true;
+    environment.hasNetwork = true;
     await monitor.checkConnection();
 
     expect(getProblem()).toBeNull();
@@ -126,6 +126,33 @@ describe('a device that reports no network', () => {
     const { monitor } = await startMonitor({ hasNetwork: false });
 
     expect(await monitor.waitForRetry(0)).toBe(false);
+  });
+});
+
+describe('a network that is lost', () => {
+  it('is noticed when a running check still succeeds', async () => {
+    const { environment, monitor, getProblem } = await startMonitor({
+      isHealthy: true,
+    });
+    monitor.checkConnection();
+    Object.assign(environment, { isHealthy: false, hasNetwork: false });
+
+    await monitor.reportNetworkChange();
+
+    expect(getProblem()).toBe('noNetwork');
+  });
+
+  it('is noticed when an earlier response arrives during the check', async () => {
+    const { environment, monitor, getProblem } = await startMonitor({
+      isHealthy: true,
+    });
+    Object.assign(environment, { isHealthy: false, hasNetwork: false });
+
+    monitor.checkConnection();
+    monitor.reportResponse();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getProblem()).toBe('noNetwork');
   });
 });
 

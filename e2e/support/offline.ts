@@ -3,7 +3,8 @@ import { expect, type Page } from '@playwright/test';
 export function getOfflineBanner(page: Page) {
   return page
     .getByText('Offline – changes will sync')
-    .filter({ visible: true });
+    .filter({ visible: true })
+    .last();
 }
 
 export async function enterAirplaneMode(page: Page) {

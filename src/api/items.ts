@@ -114,6 +114,3 @@ export function useRecordItemView() {
       ),
   });
 }
-
-export { useCreateItem, useUpdateItem } from './itemMutations';
-export { getItemKey };

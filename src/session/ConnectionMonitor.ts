@@ -37,6 +37,12 @@ export class ConnectionMonitor implements ConnectionListener {
     return this.runningCheck;
   };
 
+  /** A check that is running began on the previous network, so another follows it. */
+  async reportNetworkChange(): Promise<void> {
+    await this.runningCheck;
+    await this.checkConnection();
+  }
+
   reportResponse(): void {
     this.responseCount += 1;
     this.failureCount = 0;
@@ -85,12 +91,16 @@ export class ConnectionMonitor implements ConnectionListener {
       return;
     }
     const hasNetwork = await this.probes.hasNetwork();
-    if (this.isStopped || this.responseCount !== previousResponseCount) {
+    if (this.isStopped) {
+      return;
+    }
+    if (this.responseCount !== previousResponseCount) {
+      // The response may have been sent before the connection failed.
+      this.scheduleCheck(RETRY_DELAYS_MS[0]);
       return;
     }
     this.failureCount = hasNetwork ? this.failureCount + 1 : 0;
-    this.checkTimer = setTimeout(
-      this.checkConnection,
+    this.scheduleCheck(
       RETRY_DELAYS_MS[this.failureCount - 1] ?? POLL_INTERVAL_MS,
     );
     if (hasNetwork) {
@@ -102,6 +112,11 @@ export class ConnectionMonitor implements ConnectionListener {
     } else {
       this.setReachability('noNetwork');
     }
+  }
+
+  private scheduleCheck(delayMs: number): void {
+    this.cancelScheduledCheck();
+    this.checkTimer = setTimeout(this.checkConnection, delayMs);
   }
 
   private cancelScheduledCheck(): void {

@@ -35,7 +35,7 @@ export function startConnectionMonitor(store: AppStore, serverUrl: string) {
       // NetInfo also reports the initial state and changes of signal strength.
       const network = `${type} ${isConnected}`;
       if (previousNetwork !== undefined && network !== previousNetwork) {
-        monitor.checkConnection();
+        monitor.reportNetworkChange();
       }
       previousNetwork = network;
     },

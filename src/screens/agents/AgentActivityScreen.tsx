@@ -18,6 +18,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
 import { useBottomInset } from '../../components/useBottomInset';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatClockTime, formatDay } from '../../formatting/formatTime';
 import { useGoBack } from '../../hooks/useGoBack';
 import { RecyclingList } from '../../lists/RecyclingList';
@@ -35,6 +36,7 @@ export function AgentActivityScreen({
   const { displayName, isAgent } = useParticipants().getParticipant(agentId);
   return (
     <Screen
+      hasFixedTop
       header={
         <ScreenHeader
           title="Activity"
@@ -126,6 +128,7 @@ function ActivityRow({ entry }: { entry: AgentActivity }) {
   const { title, icon } = describeAction(entry);
   const { itemId, itemTitle } = entry;
   const isRefused = entry.outcome === 'refused';
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       title={title}
@@ -140,7 +143,7 @@ function ActivityRow({ entry }: { entry: AgentActivity }) {
       }
       minHeight={64}
       trailing={
-        <View style={styles.trailing}>
+        <View style={isLargeText ? styles.trailingRow : styles.trailingColumn}>
           <Text variant="caption" color="textMetadata">
             {formatClockTime(entry.createdAt)}
           </Text>
@@ -156,5 +159,6 @@ function ActivityRow({ entry }: { entry: AgentActivity }) {
 
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: gutters.list, paddingTop: 4 },
-  trailing: { alignItems: 'flex-end', gap: 4 },
+  trailingRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  trailingColumn: { alignItems: 'flex-end', gap: 4 },
 });

@@ -16,7 +16,12 @@ import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../services/ServicesContext';
-import { CARD_GAP, gutters, radii } from '../../theme/layout';
+import {
+  CARD_GAP,
+  gutters,
+  HEADER_FADE_HEIGHT,
+  radii,
+} from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
@@ -159,6 +164,7 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     content: {
       gap: CARD_GAP,
+      paddingTop: HEADER_FADE_HEIGHT,
       paddingHorizontal: gutters.list,
       paddingBottom: gutters.list,
     },

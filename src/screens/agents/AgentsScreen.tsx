@@ -12,7 +12,7 @@ import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { useGoBack } from '../../hooks/useGoBack';
-import { CARD_GAP, gutters } from '../../theme/layout';
+import { CARD_GAP, gutters, HEADER_FADE_HEIGHT } from '../../theme/layout';
 import { QueryLoadError } from '../connection/QueryLoadError';
 import { AdminOnlyState } from '../settings/AdminOnlyState';
 import { AddAgentSheet } from './AddAgentSheet';
@@ -96,6 +96,10 @@ function AgentList({ onAddAgent }: { onAddAgent(): void }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: CARD_GAP, padding: gutters.list, paddingTop: 4 },
+  content: {
+    gap: CARD_GAP,
+    padding: gutters.list,
+    paddingTop: HEADER_FADE_HEIGHT,
+  },
   introduction: { paddingHorizontal: 4 },
 });

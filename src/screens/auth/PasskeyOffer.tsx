@@ -1,12 +1,11 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Illustration } from '../../components/Illustration';
+import { Introduction } from '../../components/Introduction';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { useDismissHandler } from '../../components/useDismissHandler';
 import { gutters } from '../../theme/layout';
 import { AddPasskeyButton } from './AddPasskeyButton';
@@ -27,16 +26,12 @@ export function PasskeyOffer({
   return (
     <Screen header={<ScreenHeader onBack={onBack} />}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.introduction}>
-          <Illustration icon="finger-print" tone="document" />
-          <Text variant="title" role="heading" isCentered style={styles.title}>
-            Skip the code next time
-          </Text>
-          <Text color="textMetadata" isCentered>
-            Add a passkey and sign in with your face, fingerprint or screen
-            lock.
-          </Text>
-        </View>
+        <Introduction
+          icon="finger-print"
+          tone="document"
+          title="Skip the code next time"
+          message="Add a passkey and sign in with your face, fingerprint or screen lock."
+        />
         <Card>
           <ListRow icon="flash-outline" title="Sign in with one tap" />
           <ListRow icon="lock-closed-outline" title="Nothing to remember" />
@@ -63,11 +58,4 @@ const styles = StyleSheet.create({
     padding: gutters.list,
     gap: 28,
   },
-  introduction: {
-    maxWidth: 320,
-    alignSelf: 'center',
-    alignItems: 'center',
-    gap: 8,
-  },
-  title: { paddingTop: 8 },
 });

@@ -157,7 +157,7 @@ function createStyles({ colors }: Theme) {
     },
     separatedBody: { borderTopWidth: 1, borderTopColor: colors.separator },
     line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 8 },
-    label: { flex: 1 },
+    label: { flex: 1, minWidth: 0 },
     unreadName: { fontFamily: fonts.bold },
   });
 }

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useAppSelector, useWorkspaceId } from '../../store/hooks';
 import { selectOutboxEntries } from '../../store/outboxSlice';
-import { gutters } from '../../theme/layout';
+import { gutters, HEADER_FADE_HEIGHT } from '../../theme/layout';
 
 /** The refused messages, whose rooms may no longer be in the chat list. */
 export function UnsentMessages() {
@@ -37,5 +37,5 @@ export function UnsentMessages() {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: gutters.list, marginTop: 4 },
+  card: { marginHorizontal: gutters.list, marginTop: HEADER_FADE_HEIGHT },
 });

@@ -5,11 +5,10 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
-import { Illustration } from '../../components/Illustration';
+import { Introduction } from '../../components/Introduction';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
-import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { sessionClosed } from '../../store/authSlice';
 import {
@@ -64,23 +63,13 @@ export function ConnectionProblemScreen({
     <Screen>
       <View style={styles.column}>
         <ScrollView contentContainerStyle={styles.content}>
-          <View role="alert" style={styles.summary}>
-            <Illustration
-              icon={icon}
-              tone={problem === 'accountRefused' ? 'error' : 'warning'}
-            />
-            <Text
-              variant="title"
-              role="heading"
-              isCentered
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <Text color="textMetadata" isCentered>
-              {message}
-            </Text>
-          </View>
+          <Introduction
+            role="alert"
+            icon={icon}
+            tone={problem === 'accountRefused' ? 'error' : 'warning'}
+            title={title}
+            message={message}
+          />
           {isOutage ? (
             <StatusCard hasNetwork={problem !== 'noNetwork'} />
           ) : (
@@ -185,6 +174,4 @@ const styles = StyleSheet.create({
     paddingBottom: 48,
     gap: 28,
   },
-  summary: { maxWidth: 320, alignSelf: 'center', alignItems: 'center', gap: 8 },
-  title: { paddingTop: 8 },
 });

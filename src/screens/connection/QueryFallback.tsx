@@ -4,7 +4,7 @@ import { hasErrorCode } from '../../api/errors';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
-import { gutters } from '../../theme/layout';
+import { gutters, HEADER_FADE_HEIGHT } from '../../theme/layout';
 import { QueryLoadError } from './QueryLoadError';
 
 interface QueryFallbackProps {
@@ -46,5 +46,5 @@ export function QueryFallback({
 
 const styles = StyleSheet.create({
   skeleton: { paddingHorizontal: gutters.list },
-  untitledSkeleton: { paddingTop: 4 },
+  untitledSkeleton: { paddingTop: HEADER_FADE_HEIGHT },
 });

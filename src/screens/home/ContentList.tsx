@@ -5,7 +5,12 @@ import type { Item } from '../../api/types';
 import { CardSegment } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { RecyclingList } from '../../lists/RecyclingList';
-import { CARD_GAP, gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
+import {
+  CARD_GAP,
+  gutters,
+  HEADER_FADE_HEIGHT,
+  LIST_BOTTOM_PADDING,
+} from '../../theme/layout';
 import { FolderRow } from './FolderRow';
 import { ItemRow } from './ItemRow';
 import { useItemsRefreshControl } from './useItemsRefreshControl';
@@ -77,7 +82,7 @@ export function ContentList({
       // An updated item moves to the top, where it should be seen instead of scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
-      ListHeaderComponent={header}
+      ListHeaderComponent={header ?? <View style={styles.topSpacer} />}
       contentContainerStyle={styles.content}
       refreshControl={useItemsRefreshControl()}
       onEndReached={onEndReached}
@@ -89,5 +94,6 @@ export function ContentList({
 const styles = StyleSheet.create({
   content: { paddingBottom: LIST_BOTTOM_PADDING },
   row: { paddingHorizontal: gutters.list },
+  topSpacer: { height: HEADER_FADE_HEIGHT },
   gap: { height: CARD_GAP },
 });

@@ -17,7 +17,11 @@ import { showToast } from '../../components/Toast';
 import { formatCount } from '../../formatting/formatCount';
 import { useGoBack } from '../../hooks/useGoBack';
 import { RecyclingList } from '../../lists/RecyclingList';
-import { gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
+import {
+  gutters,
+  HEADER_FADE_HEIGHT,
+  LIST_BOTTOM_PADDING,
+} from '../../theme/layout';
 import { QueryFallback } from '../connection/QueryFallback';
 import { quoteTitle } from './useItemActions';
 import { useItemsRefreshControl } from './useItemsRefreshControl';
@@ -107,5 +111,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: gutters.list,
     paddingBottom: LIST_BOTTOM_PADDING,
   },
-  introduction: { paddingTop: 4, paddingBottom: 16, paddingHorizontal: 4 },
+  introduction: {
+    paddingTop: HEADER_FADE_HEIGHT,
+    paddingBottom: 16,
+    paddingHorizontal: 4,
+  },
 });

@@ -30,7 +30,12 @@ export function ImportProgress({
   const closeSheet = () => setIsConfirmingCancel(false);
   return (
     <>
-      <ScrollView contentContainerStyle={importStyles.content}>
+      <ScrollView
+        contentContainerStyle={[
+          importStyles.content,
+          importStyles.progressContent,
+        ]}
+      >
         <ProgressRing
           fraction={job.total ? countProcessedEntries(job) / job.total : 0}
           caption={formatJobProgress(job) ?? 'Getting ready'}
@@ -52,11 +57,16 @@ export function ImportProgress({
             </Card>
           )}
         </View>
-      </ScrollView>
-      <ScreenFooter>
-        <Text variant="secondary" color="textMetadata" isCentered>
+        <Text
+          variant="secondary"
+          color="textMetadata"
+          isCentered
+          style={importStyles.bottomNote}
+        >
           The import keeps going if you leave.
         </Text>
+      </ScrollView>
+      <ScreenFooter>
         <Button label="Back to Home" variant="outline" onPress={onOpenHome} />
         <Button
           label="Cancel import"

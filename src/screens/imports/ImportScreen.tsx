@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Illustration } from '../../components/Illustration';
+import { Introduction } from '../../components/Introduction';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
 import { showToast } from '../../components/Toast';
 import { useBottomInset } from '../../components/useBottomInset';
@@ -65,16 +64,13 @@ function Sources({ onPickFile }: { onPickFile(): void }) {
     <ScrollView
       contentContainerStyle={[importStyles.content, { paddingBottom }]}
     >
-      <View style={importStyles.introduction}>
-        <Illustration icon="download-outline" tone="document" />
-        <Text variant="title" role="heading" isCentered>
-          Bring your work with you
-        </Text>
-        <Text color="textMetadata" isCentered>
-          Move docs, sheets and folders over from Quip or your files, on any
-          plan.
-        </Text>
-      </View>
+      <Introduction
+        icon="download-outline"
+        tone="document"
+        title="Bring your work with you"
+        message="Move docs, sheets and folders over from Quip or your files, on any plan."
+        style={styles.introduction}
+      />
       <Card>
         <ListRow
           title="Upload an export"
@@ -97,3 +93,5 @@ function Sources({ onPickFile }: { onPickFile(): void }) {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { paddingBottom: 24 } });

@@ -4,7 +4,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
-import { importStyles } from './importStyles';
 
 const RING_SIZE = 200;
 const STROKE_WIDTH = 14;
@@ -28,7 +27,7 @@ export function ProgressRing({
   const isMotionReduced = useReducedMotion();
   const percentage = Math.min(100, Math.floor(fraction * 100));
   return (
-    <View style={importStyles.introduction}>
+    <View style={styles.container}>
       <View
         accessible
         role="progressbar"
@@ -76,6 +75,12 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    paddingBottom: 24,
+    paddingHorizontal: 16,
+    gap: 8,
+  },
   ring: { marginTop: 12, marginBottom: 16 },
   labels: {
     ...StyleSheet.absoluteFill,

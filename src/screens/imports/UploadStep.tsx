@@ -60,18 +60,28 @@ export function UploadStep({
   if (upload.isPending) {
     return (
       <Screen header={header}>
-        <ScrollView contentContainerStyle={importStyles.content}>
+        <ScrollView
+          contentContainerStyle={[
+            importStyles.content,
+            importStyles.progressContent,
+          ]}
+        >
           <ProgressRing
             fraction={sentFraction}
             caption={size ? `of ${size}` : 'uploaded'}
             title="Uploading your file"
             sourceName={file.name}
           />
-        </ScrollView>
-        <ScreenFooter>
-          <Text variant="secondary" color="textMetadata" isCentered>
+          <Text
+            variant="secondary"
+            color="textMetadata"
+            isCentered
+            style={importStyles.bottomNote}
+          >
             Stay on this screen until the upload ends.
           </Text>
+        </ScrollView>
+        <ScreenFooter>
           <Button
             label="Cancel upload"
             variant="outline"

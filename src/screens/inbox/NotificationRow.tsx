@@ -140,7 +140,9 @@ function NotificationContent({ notification }: { notification: Notification }) {
               {notification.kind === 'agent_edit' ? excerpt : `“${excerpt}”`}
             </Text>
           )}
-          <View style={styles.metadata}>
+          <View
+            style={[styles.metadata, isLargeText && styles.wrappingMetadata]}
+          >
             <Icon
               name={KIND_ICONS[notification.kind]}
               size={14}
@@ -158,9 +160,10 @@ function NotificationContent({ notification }: { notification: Notification }) {
               variant="caption"
               color="textMetadata"
               numberOfLines={1}
-              style={styles.time}
+              style={isLargeText ? styles.timeLine : styles.time}
             >
-              · {formatRelativeTime(notification.createdAt)}
+              {!isLargeText && '· '}
+              {formatRelativeTime(notification.createdAt)}
             </Text>
           </View>
         </View>
@@ -198,8 +201,10 @@ function createStyles({ colors }: Theme) {
       gap: 4,
       paddingTop: 3,
     },
-    source: { flexShrink: 1 },
+    wrappingMetadata: { flexWrap: 'wrap' },
+    source: { flexShrink: 1, maxWidth: '90%' },
     time: { flexShrink: 0 },
+    timeLine: { width: '100%' },
     unreadDot: {
       width: 10,
       height: 10,

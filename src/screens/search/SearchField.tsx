@@ -5,6 +5,7 @@ import { MAX_TITLE_LENGTH } from '#content/limits';
 import { ButtonGroup } from '../../components/ButtonGroup';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { gutters } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { fonts, MAX_FONT_SCALE, typography } from '../../theme/typography';
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChange }: SearchFieldProps) {
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const isEmpty = value === '';
   // Returning from a result leaves the keyboard closed, so that the other results stay in view.
@@ -35,7 +37,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         value={value}
         onChangeText={onChange}
         maxLength={MAX_TITLE_LENGTH}
-        placeholder="Search docs, messages, people"
+        placeholder={isLargeText ? 'Search' : 'Search docs, messages, people'}
         placeholderTextColor={colors.textMetadata}
         selectionColor={colors.document}
         keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -60,7 +62,6 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
 const styles = StyleSheet.create({
   field: {
     marginTop: 2,
-    marginBottom: 6,
     marginHorizontal: gutters.list,
     paddingLeft: 16,
     paddingRight: 2,

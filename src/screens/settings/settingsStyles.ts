@@ -1,9 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { CARD_GAP, gutters, LIST_BOTTOM_PADDING } from '../../theme/layout';
+import {
+  CARD_GAP,
+  gutters,
+  HEADER_FADE_HEIGHT,
+  LIST_BOTTOM_PADDING,
+} from '../../theme/layout';
 
 export const settingsStyles = StyleSheet.create({
   content: {
-    paddingTop: 4,
+    paddingTop: HEADER_FADE_HEIGHT,
     paddingHorizontal: gutters.list,
     paddingBottom: LIST_BOTTOM_PADDING,
   },
