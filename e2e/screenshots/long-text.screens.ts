@@ -1,14 +1,12 @@
 import { createRoom, postMessage } from '../../dev/seed/chatRequests';
 import { createAgent } from '../../dev/seed/seedAgents';
-import {
-  MAX_NAME_LENGTH,
-  MAX_TITLE_LENGTH,
-} from '../../server/src/content/limits.ts';
+import { MAX_TITLE_LENGTH } from '../../server/src/content/limits.ts';
 import { unwrapResponse } from '../../src/api/unwrapResponse';
 import { getDocumentText } from '../support/editor';
 import { createItem, expect, test } from '../support/fixtures';
 import { clickButton } from '../support/home';
 import { chooseImportFile, startImportForEveryone } from '../support/imports';
+import { LONG_NAME, LONG_TITLE } from '../support/longText';
 import { captureScreen } from '../support/screenshots';
 import { requestCode } from '../support/signIn';
 import {
@@ -16,16 +14,6 @@ import {
   chooseMenuAction,
   closeSheet,
 } from '../support/states';
-
-const LONG_NAME = createLongText(MAX_NAME_LENGTH);
-const LONG_TITLE = createLongText(MAX_TITLE_LENGTH);
-
-function createLongText(length: number) {
-  return 'Quarterly Warehousing Donaudampfschifffahrtsgesellschaft '
-    .repeat(4)
-    .slice(0, length)
-    .trim();
-}
 
 async function createLongContent(serverUrl, { maya, sam, workspaceId }) {
   const name = LONG_NAME;
