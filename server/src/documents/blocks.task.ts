@@ -32,6 +32,13 @@ interface EditInput {
 type EditResult =
   { update: Uint8Array | null; blocks: MarkdownBlock[] } | { error: ErrorBody };
 
+/** An operation replaced `deletedCount` top-level nodes at `index` with `nodes`. */
+interface Splice {
+  index: number;
+  deletedCount: number;
+  nodes: unknown[];
+}
+
 /** `body.message` begins with the name of the operation's parameter. */
 class OperationError extends Error {
   constructor(readonly body: ErrorBody) {
@@ -51,13 +58,22 @@ export function applyOperations({
   const doc = createDocFromState(state);
   const body = getDocumentBody(doc);
   const writtenNodes = new Set<unknown>();
+  // Kept parallel to `body`, because reading every block's id for each operation takes seconds in a long document.
+  let blockIds = body.toArray().map(getNodeId);
   let operationIndex = 0;
   try {
     const update = captureUpdate(doc, () => {
       for (; operationIndex < operations.length; operationIndex++) {
-        applyOperation(body, operations[operationIndex], agentIds).forEach(
-          node => writtenNodes.add(node),
+        const { index, deletedCount, nodes } = applyOperation(
+          body,
+          blockIds,
+          operations[operationIndex],
+          agentIds,
         );
+        blockIds = blockIds
+          .slice(0, index)
+          .concat(nodes.map(getNodeId), blockIds.slice(index + deletedCount));
+        nodes.forEach(node => writtenNodes.add(node));
       }
     });
     return {
@@ -94,25 +110,30 @@ export const applyOperationsTask = defineWorkerTask(
   applyOperations,
 );
 
-/** Returns the top-level nodes that it wrote. */
 function applyOperation(
   body: Y.XmlFragment,
+  blockIds: string[],
   operation: BlockOperation,
   agentIds: string[],
-): unknown[] {
+): Splice {
   if (operation.type === 'delete') {
-    body.delete(findUnchangedIndex(body, operation));
-    return [];
+    const index = findUnchangedIndex(body, blockIds, operation);
+    body.delete(index);
+    return { index, deletedCount: 1, nodes: [] };
   }
   const blocks = parseMarkdown(operation.markdown, agentIds);
   if (operation.type === 'replace') {
-    const index = findUnchangedIndex(body, operation);
+    const index = findUnchangedIndex(body, blockIds, operation);
     const replacements: Block[] =
       blocks.length > 0
         ? blocks
         : [{ type: 'paragraph', id: randomUUID(), inlines: [] }];
     replaceBlock(body, index, replacements);
-    return body.slice(index, index + replacements.length);
+    return {
+      index,
+      deletedCount: 1,
+      nodes: body.slice(index, index + replacements.length),
+    };
   }
   if (blocks.length === 0) {
     throw new MarkdownError('expected at least one block');
@@ -120,21 +141,25 @@ function applyOperation(
   const index =
     operation.type === 'append'
       ? body.length
-      : findIndex(body, 'afterBlockId', operation.afterBlockId) + 1;
+      : findBlockIndex(blockIds, 'afterBlockId', operation.afterBlockId) + 1;
   insertBlocks(body, index, blocks);
-  return body.slice(index, index + blocks.length);
+  return {
+    index,
+    deletedCount: 0,
+    nodes: body.slice(index, index + blocks.length),
+  };
 }
 
-function findIndex(
-  body: Y.XmlFragment,
+function getNodeId(node: unknown): string {
+  return node instanceof Y.XmlElement ? getBlockId(node) : '';
+}
+
+function findBlockIndex(
+  blockIds: string[],
   parameterName: string,
   blockId: string,
 ): number {
-  const index = body
-    .toArray()
-    .findIndex(
-      node => node instanceof Y.XmlElement && getBlockId(node) === blockId,
-    );
+  const index = blockIds.indexOf(blockId);
   if (index === -1) {
     throw new OperationError({
       code: 'stale_block',
@@ -147,9 +172,10 @@ function findIndex(
 
 function findUnchangedIndex(
   body: Y.XmlFragment,
+  blockIds: string[],
   { blockId, expectedHash }: { blockId: string; expectedHash: string },
 ): number {
-  const index = findIndex(body, 'blockId', blockId);
+  const index = findBlockIndex(blockIds, 'blockId', blockId);
   const block = readMarkdownBlock(body.get(index)) ?? null;
   if (block?.hash !== expectedHash) {
     throw new OperationError({

@@ -69,15 +69,16 @@ export class ContentTools {
           cursor: cursorSchema,
         }),
         runTool: async (agent, { itemId, cursor, ...query }) => {
-          const { cells } = await this.cells.listCells(agent, itemId, query);
+          const [{ cells }, tabPage] = await Promise.all([
+            this.cells.listCells(agent, itemId, query),
+            cursor ? undefined : this.cells.listTabs(agent, itemId),
+          ]);
           const { data, nextCursor } = slicePage(
             cells,
             cell => cell.ref,
             cursor,
           );
-          const tabPage = cursor
-            ? undefined
-            : await this.cells.listTabs(agent, itemId);
+
           return {
             tabs: tabPage?.data.map(({ name, usedRange }) => ({
               name,

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import * as Y from 'yjs';
 import { diffSequences } from '../content/diff-sequences.ts';
+import { groupAdjacent } from '../content/document/inlines.ts';
 import { readTextRuns } from '../content/document/read-inlines.ts';
 import { updateText } from '../content/document/update-text.ts';
 
-type XmlNode = Y.XmlElement | Y.XmlText;
+export type XmlNode = Y.XmlElement | Y.XmlText;
 
 /**
  * Makes `fragment` equal to `source` and keeps every node and word that they share, so that carets,
@@ -14,22 +15,40 @@ export function restoreFragment(
   fragment: Y.XmlFragment,
   source: Y.XmlFragment,
 ): void {
-  let index = 0;
-  for (const entry of diffSequences(
+  const entries = diffSequences(
     listNodes(fragment),
     listNodes(source),
     getNodeKey,
-  )) {
-    if (entry.change === 'deleted') {
-      fragment.delete(index);
-      continue;
-    }
-    const node =
+  );
+  deleteNodes(
+    fragment,
+    entries.flatMap(entry =>
+      entry.change === 'deleted' ? [entry.previous] : [],
+    ),
+  );
+  let previousSibling: XmlNode | null = null;
+  for (const entry of entries.filter(entry => entry.change !== 'deleted')) {
+    const node: XmlNode =
       entry.change === 'unchanged'
         ? entry.previous
-        : insertEmptyCopy(fragment, index, entry.next);
+        : insertEmptyCopy(fragment, previousSibling, entry.next);
     restoreNode(node, entry.next);
-    index++;
+    previousSibling = node;
+  }
+}
+
+/** Deletes each run of neighbours at once, because Yjs finds an index by walking from the first child. */
+export function deleteNodes(fragment: Y.XmlFragment, nodes: XmlNode[]): void {
+  const nodeSet = new Set<unknown>(nodes);
+  let index = 0;
+  for (const run of groupAdjacent(fragment.toArray(), node =>
+    nodeSet.has(node),
+  )) {
+    if (nodeSet.has(run[0])) {
+      fragment.delete(index, run.length);
+    } else {
+      index += run.length;
+    }
   }
 }
 
@@ -45,16 +64,17 @@ function getNodeKey(node: XmlNode): string {
     : '#text';
 }
 
+/** Inserts after `previousSibling`, or at the start when it is null. */
 export function insertEmptyCopy(
   fragment: Y.XmlFragment,
-  index: number,
+  previousSibling: XmlNode | null,
   source: XmlNode,
 ): XmlNode {
   const node =
     source instanceof Y.XmlElement
       ? new Y.XmlElement(source.nodeName)
       : new Y.XmlText();
-  fragment.insert(index, [node]);
+  fragment.insertAfter(previousSibling, [node]);
   return node;
 }
 

@@ -7,9 +7,11 @@ import {
   readBlock,
 } from '../content/document/blocks.ts';
 import {
+  deleteNodes,
   insertEmptyCopy,
   restoreAttributes,
   restoreNode,
+  type XmlNode,
 } from './restore-fragment.ts';
 
 const CONTAINER_TYPES = [
@@ -46,6 +48,7 @@ export function revertBlocks(
   const beforeById = indexElements(before);
   const afterById = indexElements(after);
   const currentById = indexElements(current);
+  const deletedElements: Y.XmlElement[] = [];
   for (const [id, afterElement] of afterById) {
     const beforeElement = beforeById.get(id);
     const element = currentById.get(id);
@@ -64,12 +67,23 @@ export function revertBlocks(
       continue;
     }
     report.changeCount++;
-    if (element && areEqual(element, afterElement)) {
-      replaceElement(current, element, beforeElement);
-    } else if (!areEqual(element, beforeElement)) {
-      report.conflicts.set(id, getElementText(element ?? afterElement));
+    if (!element || !areEqual(element, afterElement)) {
+      if (!areEqual(element, beforeElement)) {
+        report.conflicts.set(id, getElementText(element ?? afterElement));
+      }
+    } else if (beforeElement?.nodeName === element.nodeName) {
+      restoreNode(element, beforeElement);
+    } else {
+      deletedElements.push(element);
+      if (beforeElement) {
+        restoreNode(
+          insertEmptyCopy(current, element, beforeElement),
+          beforeElement,
+        );
+      }
     }
   }
+  deleteNodes(current, deletedElements);
   reinsertElements(current, beforeById, afterById, report);
 }
 
@@ -87,23 +101,6 @@ function revertContainer(
   revertBlocks(revisions, report);
 }
 
-/** Deletes `element` when `source` is undefined. */
-function replaceElement(
-  parent: Y.XmlFragment,
-  element: Y.XmlElement,
-  source: Y.XmlElement | undefined,
-): void {
-  if (source?.nodeName === element.nodeName) {
-    restoreNode(element, source);
-    return;
-  }
-  const index = parent.toArray().indexOf(element);
-  parent.delete(index);
-  if (source) {
-    restoreNode(insertEmptyCopy(parent, index, source), source);
-  }
-}
-
 /** Puts each deleted element back after the nearest of its earlier siblings that still exists. */
 function reinsertElements(
   parent: Y.XmlFragment,
@@ -113,7 +110,7 @@ function reinsertElements(
 ): void {
   const currentById = indexElements(parent);
   const usedIds = new Set(listDescendantIds(parent));
-  let previousSibling: Y.XmlElement | Y.XmlText | undefined;
+  let previousSibling: XmlNode | null = null;
   for (const [id, element] of beforeById) {
     previousSibling = currentById.get(id) ?? previousSibling;
     if (afterById.has(id) || currentById.has(id)) {
@@ -127,10 +124,7 @@ function reinsertElements(
       report.conflicts.set(id, getElementText(element));
       continue;
     }
-    const index = previousSibling
-      ? parent.toArray().indexOf(previousSibling) + 1
-      : 0;
-    previousSibling = insertEmptyCopy(parent, index, element);
+    previousSibling = insertEmptyCopy(parent, previousSibling, element);
     restoreNode(previousSibling, element);
   }
 }

@@ -79,6 +79,27 @@ describe('editing blocks', () => {
     ]);
   });
 
+  it('finds a block after earlier operations have moved it', async () => {
+    const { blocks, editBlocks, listMarkdown } = await createDocument(
+      'One\n\nTwo\n\nThree',
+    );
+
+    await editBlocks(
+      { type: 'delete', blockId: blocks[0].id, expectedHash: blocks[0].hash },
+      createReplace(blocks[1], '# Heading\n\nTwo\n\n- Item'),
+      { type: 'insert', afterBlockId: blocks[1].id, markdown: 'After two' },
+      createReplace(blocks[2], 'Last'),
+    ).expect(200);
+
+    expect(await listMarkdown()).toEqual([
+      '# Heading',
+      'Two',
+      'After two',
+      '- Item',
+      'Last',
+    ]);
+  });
+
   it('shows an agent’s edit in an open editor, with the changed block as its cursor', async () => {
     const { item, socket, editBlocks } = await createDocument('One');
     const { doc } = await openReplica(socket, item.id);
