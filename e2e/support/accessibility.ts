@@ -28,14 +28,40 @@ function listSmallTargets(frame: Frame) {
   );
 }
 
+/** The caret scrolls a region inside the editor, where a `tabindex` would take the focus on every tap. */
+async function omitEditableNodes(page: Page, nodes) {
+  const editableFlags = await Promise.all(
+    nodes.map(
+      ({ target: [frameSelector, selector] }) =>
+        selector !== undefined &&
+        page
+          .frameLocator(frameSelector)
+          .locator(selector)
+          .evaluate(element => element.isContentEditable),
+    ),
+  );
+  return nodes.filter((_node, index) => !editableFlags[index]);
+}
+
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     // The legacy mode is faster, but cannot enter the editor's sandboxed frame.
     .setLegacyMode(page.frames().length === 1)
     .options({ resultTypes: ['violations'] })
     .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+  const seriousViolations = await Promise.all(
+    violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(async ({ id, nodes }) => ({
+        id,
+        nodes:
+          id === 'scrollable-region-focusable'
+            ? await omitEditableNodes(page, nodes)
+            : nodes,
+      })),
+  );
+  return seriousViolations
+    .filter(({ nodes }) => nodes.length > 0)
     .map(
       ({ id, nodes }) =>
         `${id} (${nodes.length}): ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,

@@ -1,3 +1,4 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
@@ -27,14 +28,18 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps) {
-  const paddingBottom = useTabBarClearance();
+  const tabBarClearance = useTabBarClearance();
+  const isInSheet = useBottomSheetInternal(true) !== null;
   // Large text needs the illustration's space.
   const hasIllustration = !useIsLargeText();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.container, { paddingBottom }]}
+      contentContainerStyle={[
+        styles.container,
+        !isInSheet && { paddingBottom: tabBarClearance },
+      ]}
     >
       {hasIllustration &&
         (icon ? <Illustration icon={icon} tone={tone} /> : illustration)}
@@ -57,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 24,
-    paddingTop: 16,
+    paddingVertical: 16,
   },
   labels: { maxWidth: 320, paddingTop: 16, gap: 8 },
   actions: { minWidth: 180, maxWidth: '100%', paddingTop: 28, gap: 10 },

@@ -8,6 +8,7 @@ import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import {
   MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
   type TextVariant,
   typography,
 } from '../theme/typography';
@@ -28,7 +29,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const inheritedMaxFontScale = useContext(MaxFontScaleContext);
+  // At 200%, one word of a large title is wider than a phone.
+  const maxFontScale =
+    variant === 'largeTitle' ? MAX_HEADER_FONT_SCALE : inheritedMaxFontScale;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}

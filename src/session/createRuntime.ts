@@ -37,11 +37,14 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     getToken,
     onAuthFailure: failure => store.dispatch(authFailed(failure)),
   });
-  const queryClient = createQueryClient(error =>
-    hasErrorCode(error, 'item_limit_reached')
-      ? showUpgradeSheet('itemLimit')
-      : showToast(describeError(error)),
-  );
+  const queryClient = createQueryClient(error => {
+    services.triggerHaptic('notificationError');
+    if (hasErrorCode(error, 'item_limit_reached')) {
+      showUpgradeSheet('itemLimit');
+    } else {
+      showToast(describeError(error));
+    }
+  });
   const userSession = new ObservableValue<UserSession | null>(null);
 
   async function replaceUserSession() {
