@@ -26,7 +26,7 @@ import {
   type ExportReferences,
 } from './convert/portable-blocks.ts';
 
-export interface MarkdownOptions {
+interface MarkdownOptions {
   participantNames: Map<string, string>;
   /** Returns what follows `![alt]`. */
   formatImageTarget(image: StoredFile, imageIndex: number): string;

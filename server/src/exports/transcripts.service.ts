@@ -30,7 +30,7 @@ export interface TranscriptContext {
   itemTitles: Map<string, string>;
 }
 
-export interface Transcript {
+interface Transcript {
   directoryName: string;
   title: string;
   /** Reads the database only when it is iterated. */

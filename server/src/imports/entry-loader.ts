@@ -22,7 +22,7 @@ import { getBlobPath } from './quip/addresses.ts';
 const MAX_LABEL_LENGTH = 80;
 
 /** An image on disk, so that a document's images are never in memory together. */
-export interface StagedImage {
+interface StagedImage {
   address: string;
   contentType: string;
   filePath: string;

@@ -209,7 +209,7 @@ export class ImportJobStore {
 
   /** An upload has no job when its process died first, or when its uploader deleted their account. */
   async deleteUnusedUploads(): Promise<void> {
-    const holders = this.database
+    const referencingJobs = this.database
       .select()
       .from(importJobs)
       .where(eq(importJobs.fileId, files.id));
@@ -219,7 +219,7 @@ export class ImportJobStore {
         and(
           eq(files.purpose, 'import'),
           lte(files.createdAt, sql`now() - interval '1 hour'`),
-          notExists(holders),
+          notExists(referencingJobs),
         ),
       );
   }

@@ -62,12 +62,9 @@ export async function planEntries(
       : commonId;
     const isRestricted = isPrivate || job.visibility === 'restricted';
     const item = itemsById.get(targetId);
+    const existingOutcome = item?.deletedAt ? IN_TRASH : ALREADY_IMPORTED;
     const previousOutcome =
-      item || roomIds.has(targetId)
-        ? item?.deletedAt
-          ? IN_TRASH
-          : ALREADY_IMPORTED
-        : undefined;
+      item || roomIds.has(targetId) ? existingOutcome : undefined;
     // Every member can open a team room, so a private chat becomes the chat of a restricted document.
     const isRoom =
       roomIds.has(targetId) ||

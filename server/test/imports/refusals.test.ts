@@ -21,9 +21,9 @@ const END_RECORD_BYTES = 22;
 
 const server = useTestServer();
 
-async function createAlteredZip(alter: (zip: Buffer) => void) {
+async function createAlteredZip(mutateZip: (zip: Buffer) => void) {
   const zip = await createZip({ 'aa/Note.md': 'Text' });
-  alter(zip);
+  mutateZip(zip);
   return zip;
 }
 

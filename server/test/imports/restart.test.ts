@@ -19,7 +19,7 @@ it('resumes without duplicates after its process is killed', async () => {
   const [server, otherServer] = cluster.servers;
   await otherServer.stop();
   await runQuery(cluster, "update workspaces set plan = 'team'");
-  const unblock = await blockFolderCreation(cluster.database.url);
+  const releaseLock = await blockFolderCreation(cluster.database.url);
   const { body } = await sendUpload(
     server,
     owner,
@@ -30,7 +30,7 @@ it('resumes without duplicates after its process is killed', async () => {
   await waitForJob(owner, body.id, job => job.imported === 3);
 
   await server.stop('SIGKILL');
-  await unblock();
+  await releaseLock();
   await server.start();
   const job = await waitForJob(owner, body.id);
 

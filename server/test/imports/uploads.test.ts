@@ -198,7 +198,7 @@ describe('a zip of ordinary files', () => {
 
   it('keeps what it imported when cancelled, and imports no more', async () => {
     const { owner, workspace } = await createImportWorkspace(server);
-    const unblock = await blockFolderCreation(server.databaseUrl);
+    const releaseLock = await blockFolderCreation(server.databaseUrl);
     const { body } = await sendUpload(
       server,
       owner,
@@ -213,7 +213,7 @@ describe('a zip of ordinary files', () => {
     await waitForJob(owner, body.id, job => job.imported === 3);
 
     const { body: job } = await owner.post(`/imports/${body.id}/cancel`);
-    await unblock();
+    await releaseLock();
 
     expect(job).toMatchObject({
       status: 'cancelled',

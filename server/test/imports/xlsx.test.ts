@@ -6,18 +6,18 @@ import { convertSource } from './conversion.ts';
 
 async function createXlsx(
   rowsByTab,
-  alter?: (workbook: ExcelJS.Workbook) => void,
+  mutateWorkbook?: (workbook: ExcelJS.Workbook) => void,
 ) {
   const workbook = new ExcelJS.Workbook();
   Object.entries(rowsByTab).forEach(([name, rows]) =>
     workbook.addWorksheet(name).addRows(rows),
   );
-  alter?.(workbook);
+  mutateWorkbook?.(workbook);
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
-async function convertWorkbook(rowsByTab, alter?) {
-  return convertSource('xlsx', await createXlsx(rowsByTab, alter));
+async function convertWorkbook(rowsByTab, mutateWorkbook?) {
+  return convertSource('xlsx', await createXlsx(rowsByTab, mutateWorkbook));
 }
 
 /** A workbook of one cell, in which `parts` are added or replaced. */
@@ -165,9 +165,9 @@ describe('xlsx', () => {
           formulae: ['"a,b"'],
         }),
     ],
-  ])('reports: %s', async (expectedNote, alterWorksheet) => {
+  ])('reports: %s', async (expectedNote, mutateWorksheet) => {
     const { notes } = await convertWorkbook({ A: [['a']] }, workbook =>
-      alterWorksheet(workbook.worksheets[0]),
+      mutateWorksheet(workbook.worksheets[0]),
     );
 
     expect(notes).toContain(expectedNote);

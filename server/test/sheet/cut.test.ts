@@ -18,7 +18,7 @@ function createCutSheet(cells: Record<string, string>, sourceName: string) {
   );
   return {
     ...testSheet,
-    pasteAt: (targetName: string, tabId = TAB_ID, model = testSheet.model) =>
+    pasteCells: (targetName: string, tabId = TAB_ID, model = testSheet.model) =>
       clipboard.pasteText(model, tabId, getRange(targetName), text),
   };
 }
@@ -29,13 +29,13 @@ describe('cut and paste', () => {
   });
 
   it('moves text and formats, also onto the source itself', () => {
-    const { model, pasteAt, readTexts } = createCutSheet(
+    const { model, pasteCells, readTexts } = createCutSheet(
       { A1: '1', A2: '2', A4: 'old' },
       'A1:A3',
     );
     formatRange(model, TAB_ID, getRange('A1'), { numberFormat: '0.0' });
 
-    pasteAt('A2');
+    pasteCells('A2');
 
     expect(readTexts('A1:A4')).toEqual(['', '1.0', '2', '']);
   });
@@ -54,33 +54,36 @@ describe('cut and paste', () => {
   ])(
     'adjusts %s when %s moves to %s',
     (formula, sourceName, targetName, expectedFormula) => {
-      const { pasteAt, getCell } = createCutSheet({ H20: formula }, sourceName);
+      const { pasteCells, getCell } = createCutSheet(
+        { H20: formula },
+        sourceName,
+      );
 
-      pasteAt(targetName);
+      pasteCells(targetName);
 
       expect(getCell('H20').raw).toBe(expectedFormula);
     },
   );
 
   it('moves only a cut formula’s references to the cut cells', () => {
-    const { pasteAt, getCell } = createCutSheet(
+    const { pasteCells, getCell } = createCutSheet(
       { B1: '5', B2: '=A1*$B$1' },
       'B1:B2',
     );
 
-    pasteAt('D3');
+    pasteCells('D3');
 
     expect(getCell('D4').raw).toBe('=A1*$D$3');
   });
 
   it('adds tab names to the references that a move to another tab separates', () => {
-    const { model, pasteAt, getCell } = createCutSheet(
+    const { model, pasteCells, getCell } = createCutSheet(
       { B2: '=A1*B1', C1: '=B2' },
       'B1:B2',
     );
     const tabId = addTab(model, 'Rates');
 
-    pasteAt('A1', tabId);
+    pasteCells('A1', tabId);
 
     expect([getCell('A2', tabId).raw, getCell('C1').raw]).toEqual([
       "='Sheet 1'!A1*A1",
@@ -89,35 +92,35 @@ describe('cut and paste', () => {
   });
 
   it('adjusts the formulas of other tabs', () => {
-    const { model, pasteAt, enterCells, getCell } = createCutSheet({}, 'A1');
+    const { model, pasteCells, enterCells, getCell } = createCutSheet({}, 'A1');
     const tabId = addTab(model, 'Rates');
     enterCells({ C1: "='Sheet 1'!A1+A1" }, tabId);
 
-    pasteAt('B2');
+    pasteCells('B2');
 
     expect(getCell('C1', tabId).raw).toBe("='Sheet 1'!B2+A1");
   });
 
   it('moves the cut cells as they are after later edits', () => {
-    const { model, pasteAt, enterCells, readTexts } = createCutSheet(
+    const { model, pasteCells, enterCells, readTexts } = createCutSheet(
       { A1: 'old' },
       'A1',
     );
     insertLines(model, TAB_ID, 'row', 0, 1);
     enterCells({ A1: 'inserted', A2: 'new' });
 
-    pasteAt('A3');
+    pasteCells('A3');
 
     expect(readTexts('A1:A3')).toEqual(['inserted', '', 'new']);
   });
 
   it('is undone in one step', () => {
-    const { model, pasteAt, readTexts } = createCutSheet(
+    const { model, pasteCells, readTexts } = createCutSheet(
       { A1: '5', B1: '=A1' },
       'A1',
     );
     const undoManager = model.createUndoManager();
-    pasteAt('C1');
+    pasteCells('C1');
 
     undoManager.undo();
 
@@ -125,19 +128,19 @@ describe('cut and paste', () => {
   });
 
   it('copies from the second paste on', () => {
-    const { pasteAt, readTexts } = createCutSheet({ A1: '5' }, 'A1');
-    pasteAt('B1');
+    const { pasteCells, readTexts } = createCutSheet({ A1: '5' }, 'A1');
+    pasteCells('B1');
 
-    pasteAt('C1');
+    pasteCells('C1');
 
     expect(readTexts('A1:C1')).toEqual(['', '5', '5']);
   });
 
   it('copies into another sheet', () => {
-    const { pasteAt, getCell } = createCutSheet({ A1: '5' }, 'A1');
+    const { pasteCells, getCell } = createCutSheet({ A1: '5' }, 'A1');
     const otherSheet = createTestSheet({ A1: 'own' });
 
-    pasteAt('B1', TAB_ID, otherSheet.model);
+    pasteCells('B1', TAB_ID, otherSheet.model);
 
     expect([getCell('A1').text, ...otherSheet.readTexts('A1:B1')]).toEqual([
       '5',
@@ -147,12 +150,12 @@ describe('cut and paste', () => {
   });
 
   it('changes nothing when a formula would exceed its limit', () => {
-    const { pasteAt, getCell } = createCutSheet(
+    const { pasteCells, getCell } = createCutSheet(
       { A1: '5', B1: `=${'A1+'.repeat(2700)}1` },
       'A1',
     );
 
-    expect(() => pasteAt('A100')).toThrow('8,192 characters');
+    expect(() => pasteCells('A100')).toThrow('8,192 characters');
     expect(getCell('A1').text).toBe('5');
   });
 });

@@ -35,7 +35,7 @@ import { FormulaError, recoverError } from './values.ts';
 /** Evaluates an expression for the cell in `rowIndex`. An error is returned, never thrown. */
 type Evaluator = (rowIndex: number) => Operand;
 
-export interface FormulaOrigin {
+interface FormulaOrigin {
   column: Column;
   rowIndex: number;
   findTab: (name: string) => Tab | undefined;
@@ -80,7 +80,7 @@ class Compiler {
   }
 
   compileRoot(expression: Expression): CompilerOutput {
-    const evaluateRoot = this.compile(expression, 'value');
+    const evaluateRoot = this.compileExpression(expression, 'value');
     return {
       ...this.traits,
       evaluate: rowIndex => {
@@ -94,7 +94,10 @@ class Compiler {
     };
   }
 
-  private compile(expression: Expression, kind: ParameterKind): Evaluator {
+  private compileExpression(
+    expression: Expression,
+    kind: ParameterKind,
+  ): Evaluator {
     switch (expression.type) {
       case 'literal': {
         const { value } = expression;
@@ -180,7 +183,7 @@ class Compiler {
     first: Expression,
     steps: OperationStep[],
   ): Evaluator {
-    const evaluateFirst = this.compile(first, 'value');
+    const evaluateFirst = this.compileExpression(first, 'value');
     const appliers = steps.map(step => this.compileStep(step));
     return rowIndex => {
       let result = evaluateFirst(rowIndex);
@@ -195,7 +198,7 @@ class Compiler {
     operator: symbol,
     operand,
   }: OperationStep): (left: Operand, rowIndex: number) => Operand {
-    const evaluateRight = this.compile(operand, 'value');
+    const evaluateRight = this.compileExpression(operand, 'value');
     const calculate = ARITHMETIC[symbol];
     const operator = getOperator(symbol);
     const divisor =
@@ -265,7 +268,7 @@ class Compiler {
           firstArg.reference,
         );
       }
-      return this.compile(
+      return this.compileExpression(
         arg,
         kinds[index] === 'branch' ? resultKind : kinds[index],
       );

@@ -61,7 +61,7 @@ export class FormulaEngine {
   /** Sets a cell from typed text. Dependent values change in `recalculate`. */
   setRaw(address: CellAddress, raw: string): void {
     if (isFormula(raw)) {
-      this.setContent(address, this.compile(address, raw), null);
+      this.setContent(address, this.compileCell(address, raw), null);
     } else {
       this.setContent(address, null, parseConstant(raw));
     }
@@ -73,7 +73,7 @@ export class FormulaEngine {
 
   /** False for a formula with invalid syntax or an unknown function, name or tab. */
   isFormulaSupported(address: CellAddress, formula: string): boolean {
-    return this.compile(address, formula).isSupported;
+    return this.compileCell(address, formula).isSupported;
   }
 
   /** Evaluates what the edits since the last call affect, and returns the formula cells whose value changed. */
@@ -151,7 +151,7 @@ export class FormulaEngine {
   }
 
   /** Reuses the column's latest formula when `text` is that formula filled into another row. */
-  private compile(address: CellAddress, text: string): CompilerOutput {
+  private compileCell(address: CellAddress, text: string): CompilerOutput {
     const { rowIndex } = address;
     const column = this.getColumn(address);
     const latest = this.latestFormulas.get(column);

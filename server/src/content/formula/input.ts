@@ -13,7 +13,7 @@ const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const MONTH_NAME_DATE_FORMAT_ID = 15;
 const DAY_AND_MONTH_FORMAT_ID = 16;
 
-export interface ParsedNumber {
+interface ParsedNumber {
   value: number;
   /** The built-in number format that the text implies, as `12%` implies a percentage. */
   formatId?: number;

@@ -3,7 +3,7 @@ import { FUNCTIONS } from './functions/registry.ts';
 import { getReferenceRange } from './references.ts';
 import { type Token, tokenizeFormula } from './tokenizer.ts';
 
-export interface FunctionHelp {
+interface FunctionHelp {
   name: string;
   signature: string;
   description: string;
@@ -16,7 +16,7 @@ export interface TypedReference {
   range: CellRange;
 }
 
-export interface FunctionSuggestions {
+interface FunctionSuggestions {
   /** The span of text that a chosen function replaces. */
   start: number;
   end: number;

@@ -28,7 +28,7 @@ export interface SheetChange {
   cells: CellAddress[];
 }
 
-export interface RangeSummary {
+interface RangeSummary {
   sum: string;
   average: string;
   numberCount: number;

@@ -18,7 +18,7 @@ import { assertWithinLimit } from './sheet-edit-error.ts';
 import type { SheetModel } from './sheet-model.ts';
 import { decodeRaw, encodeRaw } from './stored-formulas.ts';
 
-export interface CellInput {
+interface CellInput {
   /** The text as typed, with A1 references. */
   raw: string;
   /** The last value of an imported formula that the engine cannot evaluate. */

@@ -16,7 +16,7 @@ import {
 import { inferNumberFormat } from './format-inference.ts';
 import type { SheetModel } from './sheet-model.ts';
 
-export interface CellEntry extends CellPosition {
+interface CellEntry extends CellPosition {
   raw: string;
 }
 

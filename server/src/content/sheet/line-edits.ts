@@ -19,7 +19,7 @@ export function insertLines(
 ): void {
   assertLineEdit(model, tabId, axisName, count);
   const maxCount = LINE_COUNTS[axisName];
-  const hasRoom =
+  const fitsInGrid =
     index + count <= maxCount &&
     model.listKeys(
       model.cells,
@@ -27,7 +27,7 @@ export function insertLines(
       getLinesRange(axisName, maxCount - count, count),
     ).length === 0;
   assertWithinLimit(
-    hasRoom,
+    fitsInGrid,
     axisName === 'row' ? 'MAX_ROW_COUNT' : 'MAX_COLUMN_COUNT',
   );
   const ids = model.getAxis(tabId, axisName).createIds(index, count);

@@ -9,7 +9,7 @@ import {
 import type { CellContent, CellFormat } from './cell-content.ts';
 import { formatValue } from './number-formats.ts';
 
-export interface CellError {
+interface CellError {
   code: ErrorCode;
   label: string;
   explanation: string;

@@ -32,7 +32,7 @@ const LIMIT_MESSAGES = {
   MAX_FORMULA_DEPTH: `A formula can be nested up to ${MAX_FORMULA_DEPTH} levels deep.`,
 };
 
-export type LimitName = keyof typeof LIMIT_MESSAGES;
+type LimitName = keyof typeof LIMIT_MESSAGES;
 
 export function assertWithinLimit(
   isWithinLimit: boolean,

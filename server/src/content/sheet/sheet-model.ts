@@ -1,5 +1,4 @@
 import * as Y from 'yjs';
-import { z } from 'zod';
 import {
   type CellRange,
   containsPosition,
@@ -7,12 +6,13 @@ import {
   listRangeRows,
 } from '../formula/address.ts';
 import type { CellAddress, TabInfo } from '../formula/engine.ts';
-import { MAX_FILLED_CELL_COUNT, MAX_NAME_LENGTH } from '../limits.ts';
-import { UniqueNames } from '../unique-names.ts';
+import { MAX_FILLED_CELL_COUNT } from '../limits.ts';
 import { Axis, type AxisName } from './axis.ts';
 import { assertWithinLimit, SheetEditError } from './sheet-edit-error.ts';
+import { FIRST_TAB_ID, readTabs } from './stored-tabs.ts';
 
 export type { CellAddress, TabInfo };
+export { FIRST_TAB_ID };
 
 /** A range by the ids of its corners, which follows inserted and deleted rows and columns. */
 export interface RangeReference {
@@ -22,18 +22,6 @@ export interface RangeReference {
   endRowId: string;
   endColumnId: string;
 }
-
-export const FIRST_TAB_ID = 'main';
-
-const FIRST_TAB = { name: 'Sheet 1', order: 0 };
-const TAB_ID = /^[0-9a-z]+$/;
-const storedTabSchema = z.object({
-  name: z
-    .string()
-    .min(1)
-    .max(MAX_NAME_LENGTH * 2),
-  order: z.number(),
-});
 
 /** Below this many cells, looking up each key is cheaper than scanning a map. */
 const MAX_LOOKUP_CELL_COUNT = 2000;
@@ -152,13 +140,6 @@ export class SheetModel {
     }
   }
 
-  getTabOrder(tabId: string): number {
-    return (
-      storedTabSchema.safeParse(this.tabs.get(tabId)).data?.order ??
-      FIRST_TAB.order
-    );
-  }
-
   getAxis(tabId: string, axisName: AxisName): Axis {
     return (
       this.getStructure().axes.get(tabId)?.[axisName] ?? new Axis(axisName, [])
@@ -209,6 +190,12 @@ export class SheetModel {
     return [...keys].flatMap(key => this.findCell(key) ?? []);
   }
 
+  /** `listUsedCells` for every tab, in one pass. */
+  listAllUsedCells(): CellAddress[] {
+    const keys = new Set(this.cellMaps.flatMap(map => [...map.keys()]));
+    return [...keys].flatMap(key => this.findCell(key) ?? []);
+  }
+
   createRangeReference(tabId: string, range: CellRange): RangeReference {
     const rows = this.getAxis(tabId, 'row');
     const columns = this.getAxis(tabId, 'column');
@@ -245,7 +232,7 @@ export class SheetModel {
 
   private getStructure() {
     if (!this.structure) {
-      const tabs = this.readTabs();
+      const tabs = readTabs(this.tabs, this.deletedTabs);
       const axes = new Map(
         tabs.map(({ id }) => [
           id,
@@ -269,31 +256,6 @@ export class SheetModel {
       }
     });
     return new Axis(axisName, storedLines);
-  }
-
-  private readTabs(): TabInfo[] {
-    const storedTabs = new Map([[FIRST_TAB_ID, FIRST_TAB]]);
-    this.tabs.forEach((stored, id) => {
-      const { data: tab } = storedTabSchema.safeParse(stored);
-      if (tab && TAB_ID.test(id)) {
-        storedTabs.set(id, tab);
-      }
-    });
-    const remainingTabs = [...storedTabs]
-      .filter(([id]) => !this.deletedTabs.has(id))
-      .sort(
-        ([leftId, left], [rightId, right]) =>
-          left.order - right.order || (leftId < rightId ? -1 : 1),
-      );
-    // Concurrent edits can delete every tab or give two tabs one name.
-    if (remainingTabs.length === 0) {
-      return [{ id: FIRST_TAB_ID, name: FIRST_TAB.name }];
-    }
-    const names = new UniqueNames();
-    return remainingTabs.map(([id, { name }]) => ({
-      id,
-      name: names.claimName(suffix => name + suffix),
-    }));
   }
 }
 

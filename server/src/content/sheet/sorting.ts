@@ -20,7 +20,7 @@ import {
 } from './cell-content.ts';
 import type { SheetCell } from './sheet-cell.ts';
 
-export type SortDirection = 'ascending' | 'descending';
+type SortDirection = 'ascending' | 'descending';
 
 /**
  * Reorders the rows of `range` by the values in `columnIndex`, with errors and blanks last.

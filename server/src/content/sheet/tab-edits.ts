@@ -5,6 +5,7 @@ import { clearRange } from './cell-edits.ts';
 import { createRandomId } from './random-id.ts';
 import { assertWithinLimit, SheetEditError } from './sheet-edit-error.ts';
 import type { SheetModel } from './sheet-model.ts';
+import { readTabOrder } from './stored-tabs.ts';
 
 /** Appends a tab and returns its id. */
 export function addTab(
@@ -16,7 +17,7 @@ export function addTab(
   const tabId = createRandomId();
   const tab = {
     name: parseTabName(model, tabId, name),
-    order: Math.max(...tabs.map(({ id }) => model.getTabOrder(id))) + 1,
+    order: Math.max(...tabs.map(({ id }) => readTabOrder(model.tabs, id))) + 1,
   };
   model.editStructure(() => {
     // The first tab is shown despite its deletion while no other remains; this keeps it.
@@ -34,7 +35,7 @@ export function renameTab(
   model.assertTabExists(tabId);
   const tab = {
     name: parseTabName(model, tabId, name),
-    order: model.getTabOrder(tabId),
+    order: readTabOrder(model.tabs, tabId),
   };
   model.editStructure(() => {
     model.deletedTabs.delete(tabId);
@@ -58,9 +59,11 @@ function parseTabName(model: SheetModel, tabId: string, text: string): string {
   if (!result.success) {
     throw new SheetEditError(result.error.issues[0].message);
   }
-  const namesake = model.findTabByName(result.data);
-  if (namesake && namesake.id !== tabId) {
-    throw new SheetEditError(`There’s already a tab named “${namesake.name}”.`);
+  const existingTab = model.findTabByName(result.data);
+  if (existingTab && existingTab.id !== tabId) {
+    throw new SheetEditError(
+      `There’s already a tab named “${existingTab.name}”.`,
+    );
   }
   return result.data;
 }

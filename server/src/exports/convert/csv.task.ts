@@ -1,5 +1,6 @@
 import { format, isDateFormat } from 'numfmt';
 import Papa from 'papaparse';
+import { roundToSignificantDigits } from '../../content/formula/coercion.ts';
 import { getCalculatedSheet } from '../../content/sheet/calculated-sheet.ts';
 import {
   getDisplayFormat,
@@ -15,8 +16,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa's own pattern misses text of several lines, and text after leading spaces. */
 const FORMULA_START = /^(?:\s*[=+\-@]|[\t\r])/;
 
-export type CsvResult =
-  { csv: string } | { failure: 'tab_not_found' | 'too_large' };
+type CsvResult = { csv: string } | { failure: 'tab_not_found' | 'too_large' };
 
 /** The values of one tab; the default is the first. */
 export function writeCsv({
@@ -62,8 +62,7 @@ function convertToField(cell: SheetCell): string | number {
   }
   const numberFormat = getDisplayFormat(cell);
   if (!numberFormat || !isDateFormat(numberFormat) || value < 0) {
-    // Spreadsheets keep 15 significant digits; any further ones are binary rounding noise.
-    return Number(value.toPrecision(15));
+    return roundToSignificantDigits(value);
   }
   const datePattern = Number.isInteger(value)
     ? 'yyyy-mm-dd'

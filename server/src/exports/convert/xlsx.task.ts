@@ -1,6 +1,10 @@
-import ExcelJS, { type CellValue, type Worksheet } from '@protobi/exceljs';
-import { WHOLE_GRID } from '../../content/formula/address.ts';
+import ExcelJS, {
+  type Cell,
+  type CellValue,
+  type Worksheet,
+} from '@protobi/exceljs';
 import { isFormula } from '../../content/formula/input.ts';
+import { groupBy } from '../../content/group-by.ts';
 import {
   type CalculatedSheet,
   getCalculatedSheet,
@@ -41,8 +45,19 @@ export async function writeXlsx({
   const tabNames = new Map(
     tabs.map(({ name, worksheet }) => [name.toLowerCase(), worksheet.name]),
   );
+  const addressesByTabId = groupBy(
+    sheet.model.listAllUsedCells(),
+    address => address.tabId,
+  );
   for (const { id, worksheet } of tabs) {
-    fillWorksheet(worksheet, sheet, id, tabNames);
+    setColumnWidths(worksheet, sheet, id);
+    for (const address of addressesByTabId.get(id) ?? []) {
+      writeCell(
+        worksheet.getCell(address.rowIndex + 1, address.columnIndex + 1),
+        sheet.getCell(address),
+        tabNames,
+      );
+    }
   }
   return new Uint8Array(await workbook.xlsx.writeBuffer());
 }
@@ -56,39 +71,31 @@ function createWorksheetName(tabName: string, suffix: string): string {
   return (sanitizeText(name).replace(/^[' ]+|[' ]+$/g, '') || 'Sheet') + suffix;
 }
 
-function fillWorksheet(
+function setColumnWidths(
   worksheet: Worksheet,
   sheet: CalculatedSheet,
   tabId: string,
-  tabNames: Map<string, string>,
 ): void {
-  const { model } = sheet;
-  for (
-    let columnIndex = 0;
-    columnIndex < sheet.getUsedSize(tabId).columnCount;
-    columnIndex++
-  ) {
+  const { columnCount } = sheet.getUsedSize(tabId);
+  for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
     worksheet.getColumn(columnIndex + 1).width = convertPointsToCharacters(
-      getColumnWidth(model, tabId, columnIndex),
+      getColumnWidth(sheet.model, tabId, columnIndex),
     );
   }
-  const keys = new Set(
-    model.cellMaps.flatMap(map => model.listKeys(map, tabId, WHOLE_GRID)),
-  );
-  for (const address of [...keys].flatMap(key => model.findCell(key) ?? [])) {
-    const cell = sheet.getCell(address);
-    const target = worksheet.getCell(
-      address.rowIndex + 1,
-      address.columnIndex + 1,
-    );
-    const numberFormat = getDisplayFormat(cell);
-    target.value = convertToCellValue(cell, tabNames);
-    if (numberFormat) {
-      target.numFmt = numberFormat;
-    }
-    if (cell.isBold) {
-      target.font = { name: 'Calibri', size: 11, bold: true };
-    }
+}
+
+function writeCell(
+  target: Cell,
+  cell: SheetCell,
+  tabNames: Map<string, string>,
+): void {
+  const numberFormat = getDisplayFormat(cell);
+  target.value = convertToCellValue(cell, tabNames);
+  if (numberFormat) {
+    target.numFmt = numberFormat;
+  }
+  if (cell.isBold) {
+    target.font = { name: 'Calibri', size: 11, bold: true };
   }
 }
 

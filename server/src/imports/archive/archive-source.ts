@@ -193,10 +193,10 @@ function mergeEntries(first: SourceEntry, second: SourceEntry): SourceEntry {
     !second.isStarred &&
     (first.folderPath[0] === 'Starred' ||
       (first.isPrivate && !second.isPrivate));
-  const [kept, other] = prefersSecond ? [second, first] : [first, second];
+  const [preferred, other] = prefersSecond ? [second, first] : [first, second];
   return {
-    ...kept,
-    addresses: [...kept.addresses, ...other.addresses],
+    ...preferred,
+    addresses: [...preferred.addresses, ...other.addresses],
     isStarred: first.isStarred || second.isStarred,
   };
 }

@@ -13,9 +13,9 @@ import { DAMAGED_FILE_MESSAGE, ImportError } from '../import-error.ts';
 import { getFileFormat } from './file-formats.ts';
 
 /** A file is converted in memory. */
-export const MAX_FILE_MEGABYTES = 50;
+const MAX_FILE_MEGABYTES = 50;
 
-export interface ArchiveFile {
+interface ArchiveFile {
   byteCount: number;
   openStream(): Promise<Readable>;
 }

@@ -9,7 +9,7 @@ const IMAGE_SOURCE =
   /<img\b[^<>]{0,2000}?\ssrc=(?:"(?!data:)([^"<]*)"|'(?!data:)([^'<]*)'|(?!data:)([^\s"'<>]+))/gi;
 const ADDRESS_ATTRIBUTE = /\s(?:href|src)=(?:"[^"]*"|'[^']*')/g;
 
-export interface FileSummary {
+interface FileSummary {
   hash: string;
   /** quip-export and baqup repeat a thread in each of its folders, with other relative addresses. */
   isQuipThread: boolean;

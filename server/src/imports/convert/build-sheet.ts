@@ -30,7 +30,7 @@ import { claimAdaptedName, formatCount } from './text.ts';
 const RELATIVE_TOLERANCE = 1e-9;
 const NAMED_CELL_COUNT = 5;
 
-export interface BuiltSheet {
+interface BuiltSheet {
   state: Uint8Array;
   /** By source id. */
   anchors: Map<string, Anchor>;

@@ -13,15 +13,15 @@ import { type ParsedContent, replaceBlocks } from './parsed-content.ts';
 import { adaptTitle, decodeText, foldTitle, isSameTitle } from './text.ts';
 
 const MAX_BLOCK_DEPTH = 80;
-/** Exporters cut long file names, baqup at 64 characters. */
-const MIN_CUT_NAME_BYTES = 60;
+/** Exporters truncate long file names, baqup at 64 characters. */
+const MIN_TRUNCATED_NAME_BYTES = 60;
 
 export interface SourceFile {
   format: FileFormat;
   bytes: Uint8Array;
 }
 
-export interface ConversionInput extends SourceFile {
+interface ConversionInput extends SourceFile {
   /** Used when the content has no title of its own. */
   title: string;
   isSpreadsheet: boolean;
@@ -104,7 +104,7 @@ function completeContent(
   }
   const { exactTitle, title: sourceTitle = input.title } = content;
   const title =
-    exactTitle && isSpelledAs(exactTitle, sourceTitle)
+    exactTitle && matchesFileName(exactTitle, sourceTitle)
       ? exactTitle
       : sourceTitle;
   const titledContent = { ...content, ...separateTitle(content.blocks, title) };
@@ -132,7 +132,7 @@ function separateTitle(
   const first = blocks.at(0);
   const heading =
     first?.type === 'heading' && first.level === 1 ? getBlockText(first) : '';
-  if (!heading || !isSpelledAs(heading, title)) {
+  if (!heading || !matchesFileName(heading, title)) {
     return { title: adaptTitle(title), blocks };
   }
   const isShortened = adaptTitle(heading) !== adaptTitle(heading, Infinity);
@@ -149,9 +149,10 @@ function getDepth(blocks: Block[]): number {
   );
 }
 
-function isSpelledAs(title: string, fileName: string): boolean {
-  const mayBeCut = Buffer.byteLength(fileName) >= MIN_CUT_NAME_BYTES;
-  return mayBeCut
+function matchesFileName(title: string, fileName: string): boolean {
+  const mayBeTruncated =
+    Buffer.byteLength(fileName) >= MIN_TRUNCATED_NAME_BYTES;
+  return mayBeTruncated
     ? foldTitle(title).startsWith(foldTitle(fileName))
     : isSameTitle(title, fileName);
 }

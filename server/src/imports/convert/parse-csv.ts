@@ -18,11 +18,7 @@ const PROTECTED_TEXT = /^'(?=\s*[-=+@\t\n])/;
 const QUOTED_TEXT_FORMULA = /^="([^"]*)"$/;
 
 /** Without `knownDelimiter`, the content decides. */
-export function parseCsv(
-  source: string,
-  knownDelimiter?: string,
-): ParsedContent {
-  const text = source.replace(/\r\n?/g, '\n');
+export function parseCsv(text: string, knownDelimiter?: string): ParsedContent {
   const delimiter =
     DELIMITER_HINT.exec(text)?.[1] ?? knownDelimiter ?? detectDelimiter(text);
   const rows = readRows(

@@ -26,9 +26,8 @@ const CODE_OR_FOOTNOTE =
 const COMMENT =
   /^\*\*(.*?)\*\* · (\d{4}-\d\d-\d\d \d\d:\d\d:\d\d) UTC.*\n+((?:>.*(?:\n|$))*)/gm;
 
-export function parseMarkdownFile(source: string): ParsedContent {
+export function parseMarkdownFile(markdown: string): ParsedContent {
   const content = createParsedContent('doc');
-  const markdown = source.replace(/\r\n?/g, '\n');
   const [frontMatter = '', fields = ''] = FRONT_MATTER.exec(markdown) ?? [];
   content.title = /^title: *(["']?)(.+?)\1 *$/m.exec(fields)?.[2];
   if (/^(?!title:)[\w-]+:/m.test(fields)) {
@@ -59,15 +58,13 @@ export function parseMarkdownFile(source: string): ParsedContent {
   return content;
 }
 
-export function parseMarkdownComments(source: string): ParsedMessage[] {
-  return [...source.replace(/\r\n?/g, '\n').matchAll(COMMENT)].map(
-    ([, authorName, time, quote]) => ({
-      authorName,
-      text: quote.replace(/^> ?/gm, ''),
-      createdAt: new Date(`${time.replace(' ', 'T')}Z`),
-      anchorIds: [],
-    }),
-  );
+export function parseMarkdownComments(markdown: string): ParsedMessage[] {
+  return [...markdown.matchAll(COMMENT)].map(([, authorName, time, quote]) => ({
+    authorName,
+    text: quote.replace(/^> ?/gm, ''),
+    createdAt: new Date(`${time.replace(' ', 'T')}Z`),
+    anchorIds: [],
+  }));
 }
 
 /** CommonMark would take a footnote of one word for a link's address, and drop it. */

@@ -1,17 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from '@protobi/exceljs';
-import { getFormatInfo } from 'numfmt';
 import { ZipFile } from 'yazl';
-import {
-  SECONDS_PER_DAY,
-  UNIX_EPOCH_SERIAL,
-} from '../../content/formula/functions/calendar.ts';
-import {
-  convertValueToRaw,
-  isUsableNumberFormat,
-} from '../../content/formula/input.ts';
+import { MAX_TAB_COUNT } from '../../content/limits.ts';
 import { convertCharactersToPoints } from '../../content/sheet/column-widths.ts';
 import type { ImportedCell } from '../../content/sheet/import-tabs.ts';
+import { assertWithinLimit } from '../../content/sheet/sheet-edit-error.ts';
 import { DAMAGED_FILE_MESSAGE, ImportError } from '../import-error.ts';
 import {
   listLossNotes,
@@ -24,15 +17,11 @@ import {
   type ParsedContent,
   type ParsedTab,
 } from './parsed-content.ts';
+import { readCell } from './xlsx-cells.ts';
 import { type CellNote, readCellNotes } from './xlsx-notes.ts';
 
-const MS_PER_DAY = SECONDS_PER_DAY * 1000;
-/** The serial number at which the date system of old Mac files starts. */
-const EPOCH_1904_SERIAL = 1462;
 /** Shown for a formula that Sheaf cannot evaluate when the file stores no results, as Quip's export. */
 const MISSING_VALUE = '#N/A';
-/** Strings, which stay, or the prefix that Excel gives its newer functions. */
-const FUNCTION_PREFIX = /("[^"]*")|_xl(?:fn|ws)\./g;
 /** The library would read the date 2027-01-31 as the number 2027. */
 const ISO_DATE_CELL = /<(\w+:)?c [^<>]*\bt="d"/;
 const WORKSHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
@@ -93,11 +82,14 @@ export async function parseXlsx(bytes: Buffer): Promise<ParsedContent> {
   if (workbook.worksheets.length === 0) {
     throw new ImportError(DAMAGED_FILE_MESSAGE);
   }
+  assertWithinLimit(
+    workbook.worksheets.length <= MAX_TAB_COUNT,
+    'MAX_TAB_COUNT',
+  );
   content.exactTitle = workbook.title;
-  const cellNotes = readCellNotes(parts);
   content.tabs = workbook.worksheets.map(worksheet => ({
     ...readWorksheet(worksheet, content.notes),
-    anchorPositions: addComments(content, cellNotes.get(worksheet.name) ?? []),
+    anchorPositions: addComments(content, readCellNotes(parts, worksheet.name)),
   }));
   // The library reads an empty result and a missing one alike.
   const formulaCells = content.tabs
@@ -172,86 +164,6 @@ function readWorksheet(
     notes.add('Hidden tabs are now visible.');
   }
   return { name: worksheet.name, cells, columnWidths };
-}
-
-function readCell(
-  cell: ExcelJS.Cell,
-): Omit<ImportedCell, 'rowIndex' | 'columnIndex'> {
-  const format = {
-    isBold: cell.font?.bold === true,
-    numberFormat: readNumberFormat(cell.numFmt),
-  };
-  if (cell.type === ExcelJS.ValueType.Formula && cell.formula) {
-    return {
-      ...format,
-      raw: `=${cell.formula.replace(FUNCTION_PREFIX, '$1')}`,
-      cachedValue: readValue(cell, cell.result) ?? '',
-      hasSeveralResults: isSpilledFormula(cell.value),
-    };
-  }
-  const value = readValue(cell, cell.value) ?? null;
-  return {
-    ...format,
-    raw:
-      cell.type === ExcelJS.ValueType.Error
-        ? String(value)
-        : convertValueToRaw(value),
-  };
-}
-
-function isSpilledFormula(value: ExcelJS.CellValue): boolean {
-  return (
-    typeof value === 'object' &&
-    value !== null &&
-    'shareType' in value &&
-    value.shareType === 'array' &&
-    'ref' in value &&
-    String(value.ref).includes(':')
-  );
-}
-
-function readValue(
-  cell: ExcelJS.Cell,
-  value: ExcelJS.CellValue,
-): number | string | boolean | undefined {
-  if (value instanceof Date) {
-    return Number.isNaN(value.getTime()) ? undefined : readSerial(cell, value);
-  }
-  if (typeof value !== 'object' || value === null) {
-    return value ?? undefined;
-  }
-  if ('richText' in value) {
-    return value.richText.map(run => run.text).join('');
-  }
-  if ('error' in value) {
-    return value.error;
-  }
-  return readValue(cell, 'hyperlink' in value ? value.text : value.result);
-}
-
-/** The library turns times and durations into dates too, counted from the workbook's epoch. */
-function readSerial({ workbook, numFmt }: ExcelJS.Cell, date: Date): number {
-  const isTimeFrom1904 =
-    workbook.properties.date1904 &&
-    isUsableNumberFormat(numFmt) &&
-    getFormatInfo(numFmt).type === 'time';
-  const epochSerial =
-    UNIX_EPOCH_SERIAL - (isTimeFrom1904 ? EPOCH_1904_SERIAL : 0);
-  // Dividing last keeps 9:30 equal to a typed 9:30.
-  return (date.getTime() + epochSerial * MS_PER_DAY) / MS_PER_DAY;
-}
-
-function readNumberFormat(pattern: string | undefined): string | null {
-  // The library's name for Excel's built-in short date, which follows the reader's locale.
-  if (pattern === 'mm-dd-yy') {
-    return 'm/d/yyyy';
-  }
-  return pattern &&
-    pattern !== 'General' &&
-    pattern !== '@' &&
-    isUsableNumberFormat(pattern)
-    ? pattern
-    : null;
 }
 
 function hasUnsupportedStyle({ font, fill }: ExcelJS.Cell): boolean {

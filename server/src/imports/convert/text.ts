@@ -3,12 +3,12 @@ import { sanitizeText, truncateText } from '../../content/text.ts';
 import type { UniqueNames } from '../../content/unique-names.ts';
 import { ImportError } from '../import-error.ts';
 
-/** Drops a byte order mark. */
+/** Drops a byte order mark, and ends every line with `\n`. */
 export function decodeText(bytes: Uint8Array): string {
   try {
     return sanitizeText(
       new TextDecoder('utf-8', { fatal: true }).decode(bytes),
-    );
+    ).replace(/\r\n?/g, '\n');
   } catch {
     throw new ImportError(
       'The file’s text isn’t in the UTF-8 encoding. Save it again as UTF-8 (in Excel, “CSV UTF-8”).',

@@ -17,20 +17,19 @@ export interface CellNote {
   text: string;
 }
 
-/** The notes of each worksheet by its name. */
-export function readCellNotes(parts: PackageParts): Map<string, CellNote[]> {
-  const worksheetParts = listRelatedParts(parts, WORKBOOK_PART, 'worksheet');
-  return new Map(
-    listPartElements(parts, WORKBOOK_PART, 'sheet').map(sheet => [
-      sheet.getAttribute('name') ?? '',
-      worksheetParts
-        .filter(({ id }) => id === sheet.getAttribute('r:id'))
-        .flatMap(({ partName }) =>
-          listRelatedParts(parts, partName, 'comments'),
-        )
-        .flatMap(({ partName }) => readNotesPart(parts, partName)),
-    ]),
+export function readCellNotes(
+  parts: PackageParts,
+  worksheetName: string,
+): CellNote[] {
+  const relationshipId = listPartElements(parts, WORKBOOK_PART, 'sheet')
+    .find(sheet => sheet.getAttribute('name') === worksheetName)
+    ?.getAttribute('r:id');
+  const worksheet = listRelatedParts(parts, WORKBOOK_PART, 'worksheet').find(
+    ({ id }) => id === relationshipId,
   );
+  const comments =
+    worksheet && listRelatedParts(parts, worksheet.partName, 'comments').at(0);
+  return comments ? readNotesPart(parts, comments.partName) : [];
 }
 
 function listRelatedParts(

@@ -49,7 +49,7 @@ export interface RootFolder {
   unreadablePaths: string[][];
 }
 
-export interface AccountTree {
+interface AccountTree {
   name: string;
   /** Shared folders come first. */
   roots: RootFolder[];

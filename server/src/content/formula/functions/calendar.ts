@@ -3,7 +3,7 @@ import { convertToNumber } from '../coercion.ts';
 import type { Operand } from '../matrix.ts';
 import { assertArgument } from '../values.ts';
 
-export interface CalendarDate {
+interface CalendarDate {
   year: number;
   month: number;
   day: number;

@@ -5,7 +5,7 @@ import { COMPARISONS } from '../operators.ts';
 import { type CellValue, FormulaError, parseErrorLiteral } from '../values.ts';
 import { createWildcardTest, hasWildcards } from './wildcards.ts';
 
-export type ValueTest = (value: CellValue) => boolean;
+type ValueTest = (value: CellValue) => boolean;
 
 const OPERATOR_PREFIX = /^(?:<>|<=|>=|[<>=])/;
 

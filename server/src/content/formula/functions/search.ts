@@ -11,7 +11,7 @@ export interface Vector {
   isVertical: boolean;
 }
 
-export interface SearchOptions {
+interface SearchOptions {
   allowsWildcards: boolean;
   isReversed?: boolean;
 }

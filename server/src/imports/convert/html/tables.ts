@@ -8,16 +8,9 @@ import {
   flattenBlocks,
   getInlineText,
 } from '../../../content/document/blocks.ts';
-import {
-  getImpliedNumberFormat,
-  isFormula,
-  parseBooleanText,
-  parseNumberText,
-} from '../../../content/formula/input.ts';
-import type { ImportedCell } from '../../../content/sheet/import-tabs.ts';
+import { isFormula } from '../../../content/formula/input.ts';
 import { ImportError } from '../../import-error.ts';
-import { convertTextToRaw } from '../cell-text.ts';
-import { createParagraph, type ParsedTab } from '../parsed-content.ts';
+import { createParagraph } from '../parsed-content.ts';
 import {
   findElements,
   getAttribute,
@@ -27,14 +20,9 @@ import {
   listChildren,
 } from './dom.ts';
 import type { HtmlContext } from './html-context.ts';
+import { createTab, type GridCell } from './table-tab.ts';
 
 const MAX_GRID_CELL_COUNT = 500_000;
-
-interface GridCell extends TableCell {
-  sourceId?: string;
-  formula?: string;
-  text: string;
-}
 
 /** Returns the table, followed by the images of its cells, which hold text only. */
 export function convertTable(
@@ -206,53 +194,4 @@ function trimPadding(rows: GridCell[][]): GridCell[][] {
     0,
     trimmedRows.findLastIndex(row => row.length > 0) + 1,
   );
-}
-
-function createTab(
-  rows: GridCell[][],
-  hasTitleRow: boolean,
-): Omit<ParsedTab, 'name'> {
-  const anchorPositions: ParsedTab['anchorPositions'] = new Map();
-  const cells = rows.slice(Number(hasTitleRow)).flatMap((row, rowIndex) =>
-    row.flatMap(
-      (
-        { sourceId, formula, text, isHeader, children },
-        columnIndex,
-      ): ImportedCell[] => {
-        const position = { rowIndex, columnIndex };
-        if (sourceId) {
-          anchorPositions.set(sourceId, position);
-        }
-        const isBold =
-          isHeader ||
-          (text !== '' &&
-            children.every(({ inlines }) =>
-              inlines.every(
-                inline => inline.type !== 'text' || inline.marks.bold,
-              ),
-            ));
-        if (formula) {
-          const cachedValue =
-            parseNumberText(text)?.value ?? parseBooleanText(text) ?? text;
-          return [
-            {
-              ...position,
-              isBold,
-              raw: formula,
-              cachedValue,
-              numberFormat: getImpliedNumberFormat(text),
-            },
-          ];
-        }
-        return text
-          ? [{ ...position, isBold, raw: convertTextToRaw(text) }]
-          : [];
-      },
-    ),
-  );
-  return {
-    cells,
-    anchorPositions,
-    headerTexts: hasTitleRow ? rows[0].map(cell => cell.text) : undefined,
-  };
 }
