@@ -6,6 +6,7 @@ import {
 import { getMessageRow, sendFromComposer } from '../support/chat';
 import { createItem, expect, test } from '../support/fixtures';
 import { clickButton } from '../support/home';
+import { enterAirplaneMode } from '../support/offline';
 import { captureScreen } from '../support/screenshots';
 import {
   captureWithText,
@@ -104,7 +105,7 @@ test('chat when empty, offline and refused', async ({ team, openApp }) => {
   });
   await sendFromComposer(page, 'Here’s the plan.');
   await expect(page.getByText('Not sent. Tap to retry.')).toBeVisible();
-  await page.context().setOffline(true);
+  await enterAirplaneMode(page);
   await sendFromComposer(page, 'Great, I’ll tell the carriers today.');
   await expect(getMessageRow(page, 'Pending')).toBeInViewport();
   await captureScreen(page, 'chat-outbox');

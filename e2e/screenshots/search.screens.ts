@@ -6,7 +6,7 @@ test('search', async ({ demo, openApp }) => {
   await expect(page.getByText('Search your workspace')).toBeVisible();
   await captureScreen(page, 'search-empty');
 
-  await page.getByRole('searchbox').fill('mo');
+  await page.getByRole('searchbox').fill('freight');
   await expect(page.getByRole('group', { name: 'Docs' })).toBeVisible();
   await captureScreen(page, 'search');
 

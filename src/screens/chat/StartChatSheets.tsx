@@ -4,7 +4,6 @@ import { describeError, hasErrorReason } from '../../api/errors';
 import { useParticipants } from '../../api/participants';
 import { isRoomJoined, useCreateRoom, useRooms } from '../../api/rooms';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -108,11 +107,9 @@ export function BrowseRoomsSheet({ onClose }: StartChatSheetProps) {
               key={room.id}
               leading={<TeamRoomTile />}
               title={room.name}
-              subtitle={formatCount(room.memberIds.length, 'member')}
-              trailing={
-                isRoomJoined(room, user.id) && (
-                  <Badge label="Joined" icon="checkmark" />
-                )
+              subtitle={
+                formatCount(room.memberIds.length, 'member') +
+                (isRoomJoined(room, user.id) ? ' · Joined' : '')
               }
               hasChevron
               onPress={() => {

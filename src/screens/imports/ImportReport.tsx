@@ -24,6 +24,7 @@ export function ImportReport({
   const navigation = useNavigation();
   const rows = useMemo(() => createReportRows(job.report), [job.report]);
   const overLimitCount = job.report.filter(isOverPlanLimit).length;
+  const hasImported = job.imported > 0;
   const openSources = () =>
     navigation.navigate('Import', undefined, { pop: true });
   return (
@@ -55,10 +56,15 @@ export function ImportReport({
         }
       />
       <ScreenFooter>
-        {job.imported > 0 ? (
+        {hasImported && (
           <Button label="See imported items" onPress={onOpenHome} />
-        ) : (
-          <Button label="Start another import" onPress={openSources} />
+        )}
+        {(!hasImported || job.status !== 'done') && (
+          <Button
+            label="Start another import"
+            variant={hasImported ? 'outline' : 'primary'}
+            onPress={openSources}
+          />
         )}
       </ScreenFooter>
     </>

@@ -55,13 +55,13 @@ export function AdminControlsSection({ workspace }: { workspace: Workspace }) {
         <Card>
           <ListRow
             title="Member roles"
-            subtitle="Upgrade to choose admins"
+            subtitle="Choose admins"
             icon="shield-checkmark-outline"
             {...upgradeProps}
           />
           <ListRow
             title="Guest links"
-            subtitle="Upgrade to set who shares"
+            subtitle="Set who can share"
             icon="link-outline"
             {...upgradeProps}
           />
