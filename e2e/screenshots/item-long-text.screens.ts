@@ -98,6 +98,7 @@ test('a sheet and a deck with the longest names and text', async ({
   await page.getByLabel('Tab name').fill(LONG_NAME);
   await captureScreen(page, 'sheet-rename-tab');
   await clickButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await clickButton(page, 'Row 2');
   await captureWithText(page, 'Average', 'sheet-long-text');
   await getCell(page, 'A3').click();

@@ -12,7 +12,7 @@ import {
   openLiveTableFlow,
   openRangePicker,
 } from '../support/sheet';
-import { captureWithText } from '../support/states';
+import { captureWithText, closeSheet } from '../support/states';
 
 const BUDGET_ROWS = [
   ['Item', 'Cost', 'Units', 'Per unit'],
@@ -40,7 +40,7 @@ test('the sheet editor', async ({ team, openApp }) => {
   await captureScreen(page, 'sheet-actions');
   await page.getByRole('radio', { name: 'Format' }).click();
   await captureScreen(page, 'sheet-format');
-  await clickButton(page, 'Close');
+  await closeSheet(page);
 
   await getCell(page, 'D6').click();
   await captureScreen(page, 'sheet-formula-error');

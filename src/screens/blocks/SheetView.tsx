@@ -63,7 +63,12 @@ function TabGrid({ tab: { rows } }: { tab: Tab }) {
     [rows, textScale],
   );
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.grid}>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.grid}
+      contentContainerStyle={styles.gridContent}
+    >
       <View
         role="table"
         style={{
@@ -157,7 +162,8 @@ function listCellSpans({
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    grid: { flex: 1, borderTopWidth: 1, borderTopColor: colors.separator },
+    grid: { flex: 1 },
+    gridContent: { paddingHorizontal: gutters.document },
     row: { flexDirection: 'row' },
     cell: {
       minHeight: TAP_TARGET_SIZE,

@@ -2,7 +2,7 @@ import type { Schemas } from '../../api/types';
 
 const MIN_COLUMN_WIDTH = 96;
 const MAX_COLUMN_WIDTH = 240;
-const CHARACTER_WIDTH = 9.5;
+const CHARACTER_WIDTH = 10;
 export const CELL_PADDING = 10;
 
 /** The filled columns, each as wide as its longest text up to MAX_COLUMN_WIDTH, beyond which the text wraps. */

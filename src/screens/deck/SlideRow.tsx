@@ -134,7 +134,7 @@ function createStyles({ colors }: Theme) {
       gap: 6,
       paddingLeft: 4,
     },
-    fill: { flex: 1 },
+    fill: { flex: 1, minWidth: 0 },
     buttons: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -37,38 +37,22 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const { heightStyle, dragGesture, isDragging } = usePanelHeight(
+  const { heightStyle, dragGesture, isDragging } = usePanelHeight({
+    isWide,
     isKeyboardVisible,
-    headerProps.onClose,
-  );
+    onClose: headerProps.onClose,
+  });
   const isFocused = useIsFocused();
   useAnnounceSidePanel(isWide && isFocused);
-  // Under a pushed screen, the back button belongs to that screen.
-  const dismissHandler = isFocused && (
-    <DismissHandler onDismiss={headerProps.onClose} />
-  );
   const paddingBottom = isKeyboardVisible ? KEYBOARD_GAP : bottomInset;
+  const frameStyle = isWide
+    ? [
+        styles.sidePanel,
+        { paddingTop: Math.max(insets.top, 4), paddingRight: insets.right },
+      ]
+    : styles.sheet;
 
-  if (isWide) {
-    return (
-      <View
-        role="complementary"
-        aria-label={headerProps.title}
-        style={[
-          styles.sidePanel,
-          {
-            paddingTop: Math.max(insets.top, 4),
-            paddingRight: insets.right,
-            paddingBottom,
-          },
-        ]}
-      >
-        {dismissHandler}
-        <SheetHeader {...headerProps} />
-        <View style={styles.content}>{children}</View>
-      </View>
-    );
-  }
+  // Both layouts share one tree, so that a resized window keeps what the children hold.
   return (
     <>
       {/* The editor page would otherwise take a pointer that moves over it. */}
@@ -77,13 +61,14 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
         role="complementary"
         aria-label={headerProps.title}
         onAccessibilityEscape={headerProps.onClose}
-        style={[styles.sheet, { paddingBottom }, heightStyle]}
+        style={[frameStyle, { paddingBottom }, heightStyle]}
       >
-        {dismissHandler}
-        <SheetBackground />
+        {/* Under a pushed screen, the back button belongs to that screen. */}
+        {isFocused && <DismissHandler onDismiss={headerProps.onClose} />}
+        {!isWide && <SheetBackground />}
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
-            <SheetHandle />
+            {!isWide && <SheetHandle />}
             <SheetHeader {...headerProps} />
           </View>
         </GestureDetector>
@@ -102,7 +87,6 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     sheet: { position: 'absolute', left: 0, right: 0, bottom: 0 },
     sidePanel: {
-      flex: 1,
       width: SIDE_PANEL_WIDTH,
       borderLeftWidth: 1,
       borderLeftColor: colors.separator,

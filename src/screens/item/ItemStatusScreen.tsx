@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useGoBack } from '../../hooks/useGoBack';
+import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 
 /** An item's screen before its editor can be shown. */
 export function ItemStatusScreen({ children }: { children: ReactNode }) {
@@ -9,9 +11,19 @@ export function ItemStatusScreen({ children }: { children: ReactNode }) {
   return (
     <Screen
       background="surfaceEditor"
+      isFullWidth
       header={<ScreenHeader onBack={goBack} />}
     >
-      {children}
+      <View style={styles.content}>{children}</View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
+});

@@ -15,11 +15,18 @@ const DISMISS_HEIGHT_RATIO = 0.38;
 const VELOCITY_PROJECTION_SECONDS = 0.15;
 const DRAG_THRESHOLD = 8;
 
-/** The height of the panel on a phone, which follows a drag of its header and the keyboard. */
-export function usePanelHeight(
-  isKeyboardVisible: boolean,
-  onClose: () => void,
-) {
+interface PanelHeightOptions {
+  isWide: boolean;
+  isKeyboardVisible: boolean;
+  onClose(): void;
+}
+
+/** A side panel has the full height. On a phone the height follows a drag of the header, and the keyboard. */
+export function usePanelHeight({
+  isWide,
+  isKeyboardVisible,
+  onClose,
+}: PanelHeightOptions) {
   const { height: windowHeight } = useWindowDimensions();
   const [isDragging, setIsDragging] = useState(false);
   // Large text leaves the collapsed sheet no room for content.
@@ -37,6 +44,7 @@ export function usePanelHeight(
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
+    .enabled(!isWide)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onBegin(() => setIsDragging(true))
     .onFinalize(() => setIsDragging(false))
@@ -62,7 +70,7 @@ export function usePanelHeight(
       );
     });
   const heightStyle = useAnimatedStyle(() => ({
-    height: `${heightRatio.get() * 100}%`,
+    height: `${isWide ? 100 : heightRatio.get() * 100}%`,
   }));
   return { heightStyle, dragGesture, isDragging };
 }

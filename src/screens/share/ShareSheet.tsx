@@ -8,6 +8,7 @@ import { useCurrentWorkspace } from '../../hooks/useCurrentWorkspace';
 import { PanelLoadError } from '../item/PanelLoadError';
 import { GuestLinkSection } from './GuestLinkSection';
 import { TeammatesSection } from './TeammatesSection';
+import { useRecipientSelection } from './useRecipientSelection';
 import { VisibilitySection } from './VisibilitySection';
 
 export function ShareSheet({
@@ -19,6 +20,8 @@ export function ShareSheet({
 }) {
   const { data: item = initialItem } = useItem(initialItem.id);
   const { data: sharing, error, refetch } = useSharing(item.id);
+  // Held here, because the sheet mounts its children again when it becomes a dialog.
+  const selection = useRecipientSelection();
   const workspaceName = useCurrentWorkspace()?.name ?? 'the workspace';
 
   function renderContent() {
@@ -33,6 +36,7 @@ export function ShareSheet({
           <TeammatesSection
             item={item}
             sharedUserIds={sharing.userIds}
+            selection={selection}
             onSent={onClose}
           />
           <GuestLinkSection

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useParticipants } from '../../api/participants';
 import { useShareItem } from '../../api/sharing';
@@ -15,25 +14,27 @@ import { showToast } from '../../components/Toast';
 import { formatCount } from '../../formatting/formatCount';
 import { useCurrentUser } from '../../store/hooks';
 import { CARD_GAP } from '../../theme/layout';
+import type { RecipientSelection } from './useRecipientSelection';
 
 const SUGGESTION_COUNT = 3;
 
 interface TeammatesSectionProps {
   item: Item;
   sharedUserIds: string[];
+  selection: RecipientSelection;
   onSent(): void;
 }
 
 export function TeammatesSection({
   item,
   sharedUserIds,
+  selection: { selectedIds, toggleRecipient, query, setQuery },
   onSent,
 }: TeammatesSectionProps) {
   const user = useCurrentUser();
   const { participants } = useParticipants();
   const { mutate: shareItem, isPending } = useShareItem(item.id);
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [query, setQuery] = useState<string>();
+
   const teammates = participants.filter(
     ({ id, isAgent }) => !isAgent && id !== user.id,
   );
@@ -50,14 +51,6 @@ export function TeammatesSection({
         displayName.toLowerCase().includes((query ?? '').trim().toLowerCase()),
       );
   const recipientLabel = formatCount(selectedIds.length, 'person', 'people');
-
-  function toggleSelection(id: string) {
-    setSelectedIds(ids =>
-      ids.includes(id)
-        ? ids.filter(selectedId => selectedId !== id)
-        : [...ids, id],
-    );
-  }
 
   function sendToSelection() {
     shareItem(selectedIds, {
@@ -102,7 +95,7 @@ export function TeammatesSection({
               leading={<Avatar subject={member} />}
               minHeight={56}
               isChecked={selectedIds.includes(member.id)}
-              onPress={() => toggleSelection(member.id)}
+              onPress={() => toggleRecipient(member.id)}
             />
           ))}
           {Boolean(query) && matches.length === 0 && (

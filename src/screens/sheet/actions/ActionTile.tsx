@@ -46,7 +46,7 @@ function createStyles({ colors, shadows }: Theme) {
     tile: {
       flex: 1,
       minHeight: 64,
-      paddingHorizontal: 4,
+      paddingHorizontal: 2,
       paddingVertical: 11,
       gap: 2,
       alignItems: 'center',

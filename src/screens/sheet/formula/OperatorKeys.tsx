@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { radii, TAP_TARGET_SIZE } from '../../../theme/layout';
 import type { Theme } from '../../../theme/theme';
@@ -29,9 +29,13 @@ export function OperatorKeys({ onPress }: { onPress(operator: string): void }) {
           role="button"
           aria-label={label}
           onPress={() => onPress(operator)}
-          style={({ pressed }) => [styles.key, pressed && styles.pressedKey]}
+          style={styles.target}
         >
-          <Text variant="button">{symbol}</Text>
+          {({ pressed }) => (
+            <View style={[styles.key, pressed && styles.pressedKey]}>
+              <Text variant="button">{symbol}</Text>
+            </View>
+          )}
         </Pressable>
       ))}
     </ScrollView>
@@ -40,10 +44,10 @@ export function OperatorKeys({ onPress }: { onPress(operator: string): void }) {
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    keys: { flexGrow: 1, gap: 4 },
+    keys: { flexGrow: 1 },
+    // The gap is inside the target, so that all keys fit a window of 360 points.
+    target: { flexGrow: 1, minWidth: TAP_TARGET_SIZE, paddingHorizontal: 2 },
     key: {
-      flexGrow: 1,
-      minWidth: TAP_TARGET_SIZE,
       minHeight: TAP_TARGET_SIZE,
       alignItems: 'center',
       justifyContent: 'center',

@@ -41,6 +41,7 @@ export function RangePickerSheet({
   onClose,
 }: RangePickerSheetProps) {
   const openSheet = useOpenSheet(itemId);
+  const [reference, setReference] = useState(initialReference);
   return (
     <BottomSheet
       title="Choose cells"
@@ -52,8 +53,11 @@ export function RangePickerSheet({
       {openSheet.status === 'ready' ? (
         <RangePicker
           sheet={openSheet.sheet}
-          initialReference={initialReference}
-          onSelect={reference => onSelect({ itemId, ...reference })}
+          reference={reference}
+          onChange={setReference}
+          onSelect={selectedReference =>
+            onSelect({ itemId, ...selectedReference })
+          }
         />
       ) : openSheet.status === 'loading' ? (
         <SkeletonPage />
@@ -66,7 +70,8 @@ export function RangePickerSheet({
 
 interface RangePickerProps {
   sheet: CalculatedSheet;
-  initialReference?: RangeReference;
+  reference: RangeReference | undefined;
+  onChange(reference: RangeReference): void;
   onSelect(reference: RangeReference): void;
 }
 
@@ -84,9 +89,13 @@ function suggestRange(sheet: CalculatedSheet, tabId: string): CellRange {
   );
 }
 
-function RangePicker({ sheet, initialReference, onSelect }: RangePickerProps) {
+function RangePicker({
+  sheet,
+  reference,
+  onChange,
+  onSelect,
+}: RangePickerProps) {
   const { model } = sheet;
-  const [reference, setReference] = useState(initialReference);
   const [focus, setFocus] = useState<CellPosition>();
   const tab = useTabSnapshot(sheet, reference?.tabId);
 
@@ -94,14 +103,12 @@ function RangePicker({ sheet, initialReference, onSelect }: RangePickerProps) {
     (reference && model.findRange(reference)) ?? suggestRange(sheet, tab.id);
 
   function selectRange(anchor: CellPosition, corner: CellPosition) {
-    setReference(
-      model.createRangeReference(tab.id, createRange(anchor, corner)),
-    );
+    onChange(model.createRangeReference(tab.id, createRange(anchor, corner)));
     setFocus(corner);
   }
 
   function selectTab(tabId: string) {
-    setReference(model.createRangeReference(tabId, suggestRange(sheet, tabId)));
+    onChange(model.createRangeReference(tabId, suggestRange(sheet, tabId)));
     setFocus(undefined);
   }
 
