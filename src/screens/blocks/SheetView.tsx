@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { RecyclingList } from '../../lists/RecyclingList';
-import { TAP_TARGET_SIZE } from '../../theme/layout';
+import { gutters, TAP_TARGET_SIZE } from '../../theme/layout';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/ThemeProvider';
 import { CELL_PADDING, listSheetColumns } from './listSheetColumns';
