@@ -7,6 +7,9 @@ import {
 } from './channels.ts';
 import { invalidateEventSchema } from './realtime.schemas.ts';
 
+// A starting process can miss the answers to its announcement; the adapter repeats them every 5 s.
+const DISCOVERY_DURATION_MS = 10_000;
+
 type ClusterHandler<Payload> = (payload: Payload) => void | Promise<void>;
 
 /** Sends events to sockets on every server process. Call it after the commit. */
@@ -17,9 +20,11 @@ export class RealtimeService {
     [];
   // Undefined in an operator command, which has no sockets.
   private server?: SocketServer;
+  private discoveryEndMs = Infinity;
 
   attachServer(server: SocketServer): void {
     this.server = server;
+    this.discoveryEndMs = Date.now() + DISCOVERY_DURATION_MS;
     for (const subscribe of this.clusterSubscriptions) {
       subscribe(server);
     }
@@ -112,14 +117,18 @@ export class RealtimeService {
     };
     this.clusterSubscriptions.push(server => server.on(name, runHandler));
     return async payload => {
-      // A process announces itself before it accepts a socket, so a single one can skip the NOTIFY.
-      if (
-        this.server &&
-        (await this.server.sockets.adapter.serverCount()) > 1
-      ) {
-        this.server.serverSideEmit(name, payload);
+      if (await this.mayHaveOtherProcesses()) {
+        this.server?.serverSideEmit(name, payload);
       }
       return runHandler(payload);
     };
+  }
+
+  /** A process announces itself before it accepts a socket, so a single one can skip the NOTIFY. */
+  private async mayHaveOtherProcesses(): Promise<boolean> {
+    return (
+      Date.now() < this.discoveryEndMs ||
+      (await this.server?.sockets.adapter.serverCount()) !== 1
+    );
   }
 }
