@@ -10,7 +10,7 @@ import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Pick<
   PressableProps,
-  'role' | 'aria-checked' | 'aria-label' | 'aria-expanded'
+  'role' | 'aria-checked' | 'aria-label' | 'aria-expanded' | 'aria-selected'
 > {
   title: ReactNode;
   subtitle?: ReactNode;

@@ -98,18 +98,27 @@ export function Sidebar({ focusedRoute: { name, params } }: SidebarProps) {
         ))}
       </ScrollView>
       {workspace && (
-        <View role="tablist" style={styles.footer}>
-          <ListRow
-            role="tab"
-            title={workspace.name}
-            subtitle="Workspace"
-            leading={
-              <WorkspaceTile name={workspace.name} isCurrent size={40} />
-            }
-            trailing={<Icon name="settings-outline" />}
-            minHeight={76}
-            onPress={workspaceTab.onPress}
-          />
+        <View
+          role="tablist"
+          style={[
+            styles.footer,
+            workspaceTab.isSelected && styles.selectedFooter,
+          ]}
+        >
+          <View style={styles.footerRow}>
+            <ListRow
+              role="tab"
+              aria-selected={workspaceTab.isSelected}
+              title={workspace.name}
+              subtitle="Workspace"
+              leading={
+                <WorkspaceTile name={workspace.name} isCurrent size={40} />
+              }
+              trailing={<Icon name="settings-outline" />}
+              minHeight={76}
+              onPress={workspaceTab.onPress}
+            />
+          </View>
         </View>
       )}
       {sheets}
@@ -149,6 +158,13 @@ function createStyles({ colors }: Theme) {
     },
     rows: { paddingHorizontal: gutters.list, paddingVertical: 2 },
     heading: { paddingTop: 18, paddingBottom: 8, paddingHorizontal: 12 },
-    footer: { paddingHorizontal: 8 },
+    footer: {
+      overflow: 'hidden',
+      borderTopWidth: 1,
+      borderTopColor: colors.separator,
+    },
+    selectedFooter: { backgroundColor: colors.surface },
+    // The footer clips the row's own, inset separator.
+    footerRow: { marginTop: -1, paddingHorizontal: 8 },
   });
 }
