@@ -85,6 +85,15 @@ describe('xlsx', () => {
     expect(notes).toContain('last value');
   });
 
+  it('keeps a number that is stored as text, and names its cell', async () => {
+    const { tabs, notes } = await convertWorkbook({
+      A: [['007', 5, '1,234.50']],
+    });
+
+    expect(tabs[0].values).toEqual([['007', 5, '1,234.50']]);
+    expect(notes).toContain('as text, such as A!C1');
+  });
+
   it('refuses a 51st tab by name', async () => {
     const rowsByTab = Object.fromEntries(
       Array.from({ length: 51 }, (_, index) => [`T${index}`, []]),

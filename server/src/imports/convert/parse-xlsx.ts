@@ -1,11 +1,14 @@
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from '@protobi/exceljs';
 import { ZipFile } from 'yazl';
+import { formatCellName } from '../../content/formula/address.ts';
+import { parseNumberText } from '../../content/formula/input.ts';
 import { MAX_TAB_COUNT } from '../../content/limits.ts';
 import { convertCharactersToPoints } from '../../content/sheet/column-widths.ts';
 import type { ImportedCell } from '../../content/sheet/import-tabs.ts';
 import { assertWithinLimit } from '../../content/sheet/sheet-edit-error.ts';
 import { DAMAGED_FILE_MESSAGE, ImportError } from '../import-error.ts';
+import { convertTextToRaw } from './cell-text.ts';
 import {
   listLossNotes,
   type LossRule,
@@ -91,6 +94,7 @@ export async function parseXlsx(bytes: Buffer): Promise<ParsedContent> {
     ...readWorksheet(worksheet, content.notes),
     anchorPositions: addComments(content, readCellNotes(parts, worksheet.name)),
   }));
+  noteTextNumbers(content);
   // The library reads an empty result and a missing one alike.
   const formulaCells = content.tabs
     .flatMap(tab => tab.cells)
@@ -164,6 +168,22 @@ function readWorksheet(
     notes.add('Hidden tabs are now visible.');
   }
   return { name: worksheet.name, cells, columnWidths };
+}
+
+/** They stay text, as in Excel. A code such as `007` is not reported. */
+function noteTextNumbers({ tabs, notes }: ParsedContent): void {
+  const isTextNumber = ({ raw }: ImportedCell) =>
+    raw.startsWith("'") &&
+    parseNumberText(convertTextToRaw(raw.slice(1))) !== null;
+  const [cellName] = tabs.flatMap(({ name, cells }) => {
+    const cell = cells.find(isTextNumber);
+    return cell ? `${name}!${formatCellName(cell)}` : [];
+  });
+  if (cellName) {
+    notes.add(
+      `The file stores some numbers or dates as text, such as ${cellName}, so totals leave them out.`,
+    );
+  }
 }
 
 function hasUnsupportedStyle({ font, fill }: ExcelJS.Cell): boolean {
