@@ -183,6 +183,16 @@ test('an item that cannot be opened', async ({
   await page.goto(`items/${trashedItem.id}`);
   await captureWithText(page, 'This item was deleted', 'item-deleted');
 
+  await createItem(sam, workspaceId, { title: 'Dock rules' });
+  await page.goto('');
+  await expect(
+    page.getByRole('button', { name: /Dock rules/ }).last(),
+  ).toBeVisible();
+  await enterAirplaneMode(page);
+  await clickButton(page, /Dock rules/);
+  await captureWithText(page, 'Not available offline', 'item-offline');
+  await leaveAirplaneMode(page);
+
   await page.route(
     url => url.pathname.startsWith('/guest/'),
     route => route.abort(),

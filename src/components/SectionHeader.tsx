@@ -61,7 +61,13 @@ const styles = StyleSheet.create({
     alignContent: 'flex-end',
     columnGap: 12,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingTop: 12, paddingBottom: 8 },
+  title: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    paddingTop: 12,
+    paddingBottom: 8,
+  },
   detail: { paddingBottom: 8 },
   action: {
     minWidth: TAP_TARGET_SIZE,

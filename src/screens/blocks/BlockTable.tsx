@@ -9,7 +9,7 @@ import { fonts } from '../../theme/typography';
 import { Spans } from './Spans';
 import { useTextScale } from './useTextScale';
 
-const MIN_COLUMN_WIDTH = 112;
+const MIN_COLUMN_WIDTH = 104;
 
 interface BlockTableProps {
   rows: Schemas['RenderedTableCell'][][];

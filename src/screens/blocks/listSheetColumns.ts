@@ -25,7 +25,7 @@ export function listSheetColumns(
   return [...widthByIndex]
     .map(([index, width]) => ({
       index,
-      width: Math.round(Math.min(width, MAX_COLUMN_WIDTH) * textScale),
+      width: Math.round(Math.min(width * textScale, MAX_COLUMN_WIDTH)),
     }))
     .sort((left, right) => left.index - right.index);
 }

@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: SELECTION_BAR_HEIGHT, paddingRight: 2 },
   name: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 14 },
   hint: { justifyContent: 'center', padding: 12 },
-  summary: { flex: 1, paddingLeft: 12 },
+  summary: { flex: 1, paddingVertical: 4, paddingLeft: 12 },
   summaryRow: { flexDirection: 'row', gap: 16 },
   inlineValue: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   value: { flexShrink: 1 },

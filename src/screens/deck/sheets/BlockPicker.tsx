@@ -123,7 +123,7 @@ export function BlockPicker({
   return (
     <BottomSheet
       title="Link a block"
-      subtitle="The slide updates when the source changes"
+      subtitle="It updates when the source changes"
       height="92%"
       onClose={onClose}
     >

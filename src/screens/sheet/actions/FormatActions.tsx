@@ -7,6 +7,7 @@ import { ChoiceRow } from '../../../components/ChoiceRow';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import type { SheetCommands } from '../sheetCommands';
 
 const COLUMN_WIDTH_STEP = 24;
@@ -32,6 +33,7 @@ export function FormatActions({
   columnWidth,
   commands,
 }: FormatActionsProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <Card>
@@ -59,7 +61,7 @@ export function FormatActions({
             key={label}
             role="radio"
             title={label}
-            value={sample}
+            {...(isLargeText ? { subtitle: sample } : { value: sample })}
             isChecked={cell.numberFormat === pattern}
             onPress={() => commands.formatCells({ numberFormat: pattern })}
           />
