@@ -13,6 +13,7 @@ import {
   captureWithText,
   chooseMenuAction,
   closeSheet,
+  openLoadedScreen,
 } from '../support/states';
 
 async function createLongContent(serverUrl, { maya, sam, workspaceId }) {
@@ -92,7 +93,7 @@ test('the longest names and text', async ({ backend, team, openApp }) => {
     workspace: 'workspace',
   };
   for (const [screenName, path] of Object.entries(pathsByScreen)) {
-    await page.goto(path, { waitUntil: 'networkidle' });
+    await openLoadedScreen(page, path);
     await captureScreen(page, `${screenName}-long-text`);
   }
   await chooseMenuAction(page, 'Workspace options', 'Delete workspace');

@@ -6,7 +6,11 @@ import { createItem, expect, test } from '../support/fixtures';
 import { clickButton } from '../support/home';
 import { captureScreen } from '../support/screenshots';
 import { getWorkspaceRow, signInThroughScreens } from '../support/signIn';
-import { captureWithText, SERVER_ERROR } from '../support/states';
+import {
+  captureWithText,
+  SERVER_ERROR,
+  openLoadedScreen,
+} from '../support/states';
 import { waitForSavedWorkspace } from '../support/storage';
 
 /** The screens that load their content when they open. */
@@ -113,7 +117,7 @@ test('offline', async ({ demo: { maya, items }, openApp }) => {
   };
   for (const [screenName, path] of Object.entries(pathsByScreen)) {
     await page.context().setOffline(false);
-    await page.goto(path, { waitUntil: 'networkidle' });
+    await openLoadedScreen(page, path);
     await page.context().setOffline(true);
     await captureWithText(
       page,

@@ -19,6 +19,15 @@ export async function captureWithText(
   await captureScreen(page, name);
 }
 
+/** Resolves once the screen at `path` has no skeleton left. */
+export async function openLoadedScreen(page: Page, path: string) {
+  await page.goto(path, { waitUntil: 'networkidle' });
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
+    0,
+  );
+}
+
 export async function closeSheet(page: Page) {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
