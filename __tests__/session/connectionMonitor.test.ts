@@ -142,6 +142,27 @@ describe('a network that is lost', () => {
     expect(getProblem()).toBe('noNetwork');
   });
 
+  it('is noticed when the first check after the change still succeeds', async () => {
+    const { environment, monitor, getProblem } = await startMonitor({
+      isHealthy: true,
+    });
+    await monitor.reportNetworkChange();
+
+    Object.assign(environment, { isHealthy: false, hasNetwork: false });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getProblem()).toBe('noNetwork');
+  });
+
+  it('is noticed again when an earlier response arrives after the check', async () => {
+    const { monitor, getProblem } = await startMonitor({ hasNetwork: false });
+
+    monitor.reportResponse();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getProblem()).toBe('noNetwork');
+  });
+
   it('is noticed when an earlier response arrives during the check', async () => {
     const { environment, monitor, getProblem } = await startMonitor({
       isHealthy: true,

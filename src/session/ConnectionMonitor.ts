@@ -37,21 +37,28 @@ export class ConnectionMonitor implements ConnectionListener {
     return this.runningCheck;
   };
 
-  /** A check that is running began on the previous network, so another follows it. */
+  /** A running check began on the previous network, which can also carry requests for a moment longer. */
   async reportNetworkChange(): Promise<void> {
     await this.runningCheck;
     await this.checkConnection();
+    if (!this.checkTimer && !this.isStopped) {
+      this.scheduleCheck(RETRY_DELAYS_MS[0]);
+    }
   }
 
   reportResponse(): void {
     this.responseCount += 1;
     this.failureCount = 0;
-    this.cancelScheduledCheck();
+    // The response may have been sent before the connection failed, so only a check ends the checks.
+    if (this.checkTimer) {
+      this.scheduleCheck(RETRY_DELAYS_MS[0]);
+    }
     this.setReachability('reachable');
   }
 
+  /** During an outage a check is already scheduled. */
   reportNetworkError(): void {
-    if (!this.checkTimer && !this.isStopped) {
+    if (this.getReachability() === 'reachable' && !this.isStopped) {
       this.checkConnection();
     }
   }
@@ -87,6 +94,7 @@ export class ConnectionMonitor implements ConnectionListener {
   private async runCheck(): Promise<void> {
     const previousResponseCount = this.responseCount;
     if (await this.probes.isServerHealthy()) {
+      this.cancelScheduledCheck();
       this.reportResponse();
       return;
     }
@@ -95,7 +103,6 @@ export class ConnectionMonitor implements ConnectionListener {
       return;
     }
     if (this.responseCount !== previousResponseCount) {
-      // The response may have been sent before the connection failed.
       this.scheduleCheck(RETRY_DELAYS_MS[0]);
       return;
     }
