@@ -4,7 +4,7 @@ import { useApi } from './client';
 import { unwrapResponse } from './unwrapResponse';
 
 /** Keeps the previous results on screen while the next ones load. */
-export function useSearch(query: string) {
+export function useSearch(query: string, isEnabled = true) {
   const api = useApi();
   const workspaceId = useWorkspaceId();
   return useQuery({
@@ -16,6 +16,7 @@ export function useSearch(query: string) {
           signal,
         }),
       ),
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
     // A result must not outlive the access to it.
     staleTime: 0,

@@ -44,6 +44,20 @@ describe('editing a document', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers an item beyond the first page for a mention', async () => {
+    const oldItem = { itemId: 'old', type: 'doc', title: 'Zoning permit' };
+    const { page } = await renderEditingDocument({
+      routes: {
+        'GET /items': { data: [createTestItem()], nextCursor: 'next' },
+        'GET /search': { docs: [oldItem], messages: [], people: [] },
+      },
+    });
+
+    act(() => page.sendMessage({ type: 'mentionQuery', query: 'Zon' }));
+
+    expect(await screen.findByText('Zoning permit')).toBeOnTheScreen();
+  });
+
   it('offers to share with a mentioned member who has no access', async () => {
     const item = createTestItem({ visibility: 'restricted' });
     const { page } = await renderEditingDocument({

@@ -15,6 +15,9 @@ import { useStyles } from '../../theme/ThemeProvider';
 const ROW_HEIGHT = 52;
 const VISIBLE_ROW_COUNT = 3.5;
 
+export type MentionCandidate =
+  Participant | Pick<Item, 'id' | 'type' | 'title'>;
+
 /** The other members and the agents whose name matches `query`; none without a query. */
 export function useMentionCandidates(query: string | undefined): Participant[] {
   const user = useCurrentUser();
@@ -32,7 +35,7 @@ interface MentionPickerProps<Candidate> {
   onSelect(candidate: Candidate): void;
 }
 
-export function MentionPicker<Candidate extends Participant | Item>({
+export function MentionPicker<Candidate extends MentionCandidate>({
   candidates,
   activeIndex = 0,
   onSelect,
@@ -65,11 +68,11 @@ export function MentionPicker<Candidate extends Participant | Item>({
   );
 }
 
-function getCandidateName(candidate: Participant | Item): string {
+function getCandidateName(candidate: MentionCandidate): string {
   return 'title' in candidate ? candidate.title : candidate.displayName;
 }
 
-function CandidateContent({ candidate }: { candidate: Participant | Item }) {
+function CandidateContent({ candidate }: { candidate: MentionCandidate }) {
   const styles = useStyles(createStyles);
   const isItem = 'title' in candidate;
   return (

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { filterMentionCandidates } from '#content/mentions';
 import type { MentionTarget } from '../../../editor/messages';
-import { useItems } from '../../api/items';
-import type { Item, Participant } from '../../api/types';
-import { useMentionCandidates } from '../conversation/MentionPicker';
+import type { Item } from '../../api/types';
+import {
+  type MentionCandidate,
+  useMentionCandidates,
+} from '../conversation/MentionPicker';
 import { useOfferToShare } from '../share/useOfferToShare';
 import { usePageMessage, usePageState } from './bridgeHooks';
 import type { EditorBridge } from './EditorBridge';
-
-const MAX_ITEM_CANDIDATE_COUNT = 8;
+import { useItemCandidates } from './useItemCandidates';
 
 /** The props of the picker for the mention that is being typed in the page. */
 export function useMentionPicker(bridge: EditorBridge, item: Item) {
@@ -17,18 +17,9 @@ export function useMentionPicker(bridge: EditorBridge, item: Item) {
   const [isEnterPending, setIsEnterPending] = useState(false);
   const offerToShare = useOfferToShare(item);
   const participants = useMentionCandidates(query);
-  const { data: items = [] } = useItems();
-  const otherItems = items
-    .filter(({ id }) => id !== item.id)
-    .map(other => ({ ...other, displayName: other.title }));
-  const matchingItems =
-    query === undefined ? [] : filterMentionCandidates(otherItems, query);
-  const candidates: (Participant | Item)[] = [
-    ...participants,
-    ...matchingItems.slice(0, MAX_ITEM_CANDIDATE_COUNT),
-  ];
+  const candidates = [...participants, ...useItemCandidates(query, item.id)];
 
-  const onSelect = (candidate?: Participant | Item) =>
+  const onSelect = (candidate?: MentionCandidate) =>
     bridge.sendFocusedMessage({
       type: 'insertMention',
       target: candidate && getMentionTarget(candidate),
@@ -67,7 +58,7 @@ export function useMentionPicker(bridge: EditorBridge, item: Item) {
   return { candidates, activeIndex, onSelect };
 }
 
-function getMentionTarget(candidate: Participant | Item): MentionTarget {
+function getMentionTarget(candidate: MentionCandidate): MentionTarget {
   if ('title' in candidate) {
     return { kind: 'item', targetId: candidate.id };
   }
