@@ -6,6 +6,7 @@ import {
   clickButton,
   createItems,
 } from './support/home';
+import { chooseMenuAction } from './support/states';
 
 test('a member files an item, deletes it and takes that back', async ({
   team,
@@ -83,28 +84,24 @@ test('an owner buys admin controls, uses them, hands over and leaves', async ({
   openApp,
 }) => {
   const page = await openApp(team.maya, 'workspace/members');
-  const chooseMenuAction = async (menuName: string, name: string) => {
-    await clickButton(page, menuName);
-    await page.getByRole('menuitem', { name }).click();
-  };
 
-  await chooseMenuAction('Options for Sam Okafor', 'Make admin');
+  await chooseMenuAction(page, 'Options for Sam Okafor', 'Make admin');
   await clickButton(page, 'Upgrade to Business');
   await expect(
     page.getByRole('heading', { name: 'Business plan' }),
   ).toBeVisible();
-  await chooseMenuAction('Options for Sam Okafor', 'Make admin');
+  await chooseMenuAction(page, 'Options for Sam Okafor', 'Make admin');
   await expect(page.getByText('Admin', { exact: true })).toBeVisible();
   await clickButton(page, /Guest links/);
   await page.getByRole('radio', { name: /Off/ }).click();
   await expect(
     page.getByRole('button', { name: 'Guest links Off' }),
   ).toBeVisible();
-  await chooseMenuAction('Options for Sam Okafor', 'Transfer ownership');
+  await chooseMenuAction(page, 'Options for Sam Okafor', 'Transfer ownership');
   await clickButton(page, 'Transfer ownership');
   await expect(page.getByLabel('Options for Sam Okafor')).toBeHidden();
   await page.goto('workspace');
-  await chooseMenuAction('Workspace options', 'Leave workspace');
+  await chooseMenuAction(page, 'Workspace options', 'Leave workspace');
   await clickButton(page, 'Leave workspace');
 
   await expect(page.getByText('A place for your team')).toBeVisible();

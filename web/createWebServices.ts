@@ -35,6 +35,7 @@ export function createWebServices(serverUrl: string): Services {
     push: unavailablePush,
     hardwareKeyboard: browserKeyboard,
     trapFocus,
+    reloadApp: () => location.reload(),
     billing: unavailableBilling,
     passkeys: webPasskeys,
     imagePicker: webImagePicker,

@@ -1,3 +1,4 @@
+import { unavailableBilling } from '../../src/services/Billing';
 import { createWebServices } from '../../web/createWebServices';
 import { renderApp } from '../../web/renderApp';
 import { FakeBilling } from '../fakes/FakeBilling';
@@ -13,10 +14,13 @@ const serverUrl = isServedByVite
 
 // The query string chooses the fakes' outcomes, such as ?push=denied.
 const query = new URLSearchParams(location.search);
-const billing = new FakeBilling({
-  outcome: query.get('billing'),
-  plan: query.get('storePlan'),
-});
+const billing =
+  query.get('billing') === 'unavailable'
+    ? unavailableBilling
+    : new FakeBilling({
+        outcome: query.get('billing'),
+        plan: query.get('storePlan'),
+      });
 const push = new FakePush(
   query.get('push') === 'denied' ? 'denied' : undefined,
 );

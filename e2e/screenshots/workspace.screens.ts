@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   chooseCreateAction,
   chooseRowAction,
@@ -91,8 +91,22 @@ test('the upgrade prompt', async ({ team, openApp }) => {
   const ownerPage = await openApp(team.maya);
   await chooseCreateAction(ownerPage, 'New doc');
   await captureWithText(ownerPage, 'Restore purchase', 'upgrade');
+  await ownerPage.goto('?billing=unavailable');
+  await chooseCreateAction(ownerPage, 'New doc');
+  await captureWithText(ownerPage, /whoever runs/, 'upgrade-no-store');
 
   const memberPage = await openApp(team.sam);
   await chooseCreateAction(memberPage, 'New doc');
   await captureWithText(memberPage, 'Got it', 'upgrade-member');
+});
+
+test('the Business plan', async ({ team, openApp }) => {
+  const page = await openApp(team.maya, 'workspace/members');
+  await chooseMenuAction(page, 'Options for Sam Okafor', 'Make admin');
+  await clickButton(page, 'Upgrade to Business');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await chooseMenuAction(page, 'Options for Sam Okafor', 'Make admin');
+  await captureWithText(page, /^Admin$/, 'plan-members-business');
+  await clickButton(page, /Guest links/);
+  await captureWithText(page, /^Off$/, 'plan-guest-links');
 });

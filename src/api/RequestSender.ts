@@ -21,12 +21,13 @@ export class RequestSender {
     request: Request,
     isIdempotent: boolean,
   ): Promise<Response> {
-    const send = () => this.sendWithRetries(request, isIdempotent);
+    const sendRequest = () => this.sendWithRetries(request, isIdempotent);
     if (request.method === 'GET') {
-      return send();
+      return sendRequest();
     }
     const write =
-      this.lastWriteByUrl.get(request.url)?.then(send, send) ?? send();
+      this.lastWriteByUrl.get(request.url)?.then(sendRequest, sendRequest) ??
+      sendRequest();
     this.lastWriteByUrl.set(request.url, write);
     try {
       return await write;

@@ -37,6 +37,8 @@ export interface Services {
   hardwareKeyboard?: HardwareKeyboard;
   /** Keeps the browser's keyboard focus in `dialog`. Returns the function that gives it back. */
   trapFocus?(dialog: View): () => void;
+  /** Loads the current version. Absent on a phone, whose store installs updates. */
+  reloadApp?(): void;
   billing: Billing;
   passkeys: Passkeys;
   imagePicker: ImagePicker;
