@@ -26,6 +26,12 @@ body {
   margin: 0 auto;
   padding: 12px 20px 0;
 }
+@media (min-width: 560px) {
+  body {
+    max-width: 760px;
+    padding-inline: 40px;
+  }
+}
 
 #title {
   display: block;

@@ -22,7 +22,7 @@ export const SidePanelContext = createContext<
 >(null);
 
 /** Lets the sidebar make room while a side panel is showing. */
-export function useAnnounceSidePanel(isShowing: boolean): void {
+export function useReserveSidePanelSpace(isShowing: boolean): void {
   const setIsSidePanelOpen = useContext(SidePanelContext);
   useEffect(() => {
     if (!isShowing) {

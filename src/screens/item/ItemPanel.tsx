@@ -13,7 +13,7 @@ import {
 import { useBottomInset } from '../../components/useBottomInset';
 import { useDismissHandler } from '../../components/useDismissHandler';
 import {
-  useAnnounceSidePanel,
+  useReserveSidePanelSpace,
   useResponsiveLayout,
 } from '../../components/useResponsiveLayout';
 import type { Theme } from '../../theme/theme';
@@ -43,7 +43,7 @@ export function ItemPanel({ children, ...headerProps }: ItemPanelProps) {
     onClose: headerProps.onClose,
   });
   const isFocused = useIsFocused();
-  useAnnounceSidePanel(isWide && isFocused);
+  useReserveSidePanelSpace(isWide && isFocused);
   const paddingBottom = isKeyboardVisible ? KEYBOARD_GAP : bottomInset;
   const frameStyle = isWide
     ? [
