@@ -8,20 +8,17 @@ import { type AgentActivity, useAgentActivity } from '../../api/agents';
 import { loadNextPage } from '../../api/loadNextPage';
 import { useParticipants } from '../../api/participants';
 import { Badge } from '../../components/Badge';
-import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
-import { useBottomInset } from '../../components/useBottomInset';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { formatClockTime, formatDay } from '../../formatting/formatTime';
+import { formatClockTime } from '../../formatting/formatTime';
 import { useGoBack } from '../../hooks/useGoBack';
-import { RecyclingList } from '../../lists/RecyclingList';
+import { DayList } from '../../lists/DayList';
 import { gutters } from '../../theme/layout';
 import { QueryFallback } from '../connection/QueryFallback';
 import { describeAction, describeRefusal } from './agentLabels';
@@ -68,7 +65,6 @@ export function AgentActivityScreen({
 }
 
 function ActivityList({ agentId, outcome }: ActivityParams) {
-  const paddingBottom = useBottomInset();
   const query = useAgentActivity(agentId, outcome);
   const entries = query.data;
   if (!entries) {
@@ -97,28 +93,11 @@ function ActivityList({ agentId, outcome }: ActivityParams) {
       />
     );
   }
-  const days = entries.map(entry => formatDay(entry.createdAt));
   return (
-    <RecyclingList
-      data={entries}
-      keyExtractor={entry => entry.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: gutters.list, paddingBottom }}
+    <DayList
+      entries={entries}
+      renderRow={entry => <ActivityRow entry={entry} />}
       onEndReached={() => loadNextPage(query)}
-      renderItem={({ item: entry, index }) => {
-        const isFirstOfDay = days[index] !== days[index - 1];
-        return (
-          <>
-            {isFirstOfDay && <SectionHeader title={days[index]} />}
-            <CardSegment
-              isFirst={isFirstOfDay}
-              isLast={days[index] !== days[index + 1]}
-            >
-              <ActivityRow entry={entry} />
-            </CardSegment>
-          </>
-        );
-      }}
     />
   );
 }
