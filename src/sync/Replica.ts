@@ -58,15 +58,6 @@ export class Replica {
   ) {
     this.log = new ItemLog(environment.storage, itemId);
     this.cursorSender = new CursorSender(itemId, environment.socket);
-    this.doc.on('update', (update, origin) => {
-      if (origin === SERVER_ORIGIN) {
-        this.log.appendUpdate(update);
-      } else if (origin !== STORAGE_ORIGIN) {
-        this.log.enqueueUpdate(update);
-        this.updateSaveStatus();
-        this.flushQueue();
-      }
-    });
   }
 
   setCursor(cursor: string | null): void {
@@ -135,6 +126,16 @@ export class Replica {
     this.doc.destroy();
   }
 
+  private readonly recordUpdate = (update: Uint8Array, origin: unknown) => {
+    if (origin === SERVER_ORIGIN) {
+      this.log.appendUpdate(update);
+    } else if (origin !== STORAGE_ORIGIN) {
+      this.log.enqueueUpdate(update);
+      this.updateSaveStatus();
+      this.flushQueue();
+    }
+  };
+
   private async runSynchronization(): Promise<void> {
     const { socket, isAwaitingCreation, isSocketDown } = this.environment;
     await this.applyStoredUpdates();
@@ -170,6 +171,8 @@ export class Replica {
     } catch (error) {
       this.environment.onReadError(error);
     }
+    // Not before the first load, which Yjs would encode again for the listener. Adding it twice has no effect.
+    this.doc.on('update', this.recordUpdate);
     if (this.log.hasState && this.loadStatus.getValue() !== 'unavailable') {
       this.loadStatus.setValue('ready');
     }
