@@ -77,7 +77,7 @@ function openDocument(state: Uint8Array): Editor {
 /** Otherwise the first key would replace an image or a live table that starts the document. */
 function moveCaretToFirstText({ state, view }: Editor): void {
   const selection = Selection.findFrom(state.doc.resolve(0), 1, true);
-  if (selection) {
+  if (selection && !selection.eq(state.selection)) {
     view.dispatch(state.tr.setSelection(selection));
   }
 }
