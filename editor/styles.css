@@ -29,7 +29,7 @@ body {
 @media (min-width: 560px) {
   body {
     max-width: 760px;
-    padding-inline: 40px;
+    padding: 36px 40px 0;
   }
 }
 

@@ -88,12 +88,21 @@ function ModalSheet({
     >
       <CanFocusContext value={isOpened}>
         {height ? (
-          <ModalDialog {...modal} style={styles.fixedContent}>
+          <ModalDialog
+            {...modal}
+            style={[
+              styles.fixedContent,
+              isDialog && [styles.dialogContent, styles.clipped],
+            ]}
+          >
             <SheetHeader {...headerProps} />
             {children}
           </ModalDialog>
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            style={isDialog && styles.dialogContent}
+          >
             <ModalDialog {...modal}>
               <SheetHeader {...headerProps} />
               <View style={[styles.content, { paddingBottom }]}>
@@ -155,6 +164,11 @@ function createStyles({ colors, shadows }: Theme) {
       ...shadows.sheet,
     },
     dialogBackground: { borderRadius: radii.sheet },
+    dialogContent: {
+      borderBottomLeftRadius: radii.sheet,
+      borderBottomRightRadius: radii.sheet,
+    },
+    clipped: { overflow: 'hidden' },
     handle: {
       alignSelf: 'center',
       width: 36,
