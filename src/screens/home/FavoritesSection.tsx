@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useFavorites } from '../../api/favorites';
 import { Card } from '../../components/Card';
@@ -9,13 +8,14 @@ import { Text } from '../../components/Text';
 import { gutters, radii } from '../../theme/layout';
 import { LoadErrorRow } from '../connection/LoadErrorRow';
 import { FAVORITE_CARD_SIZE, FavoriteCard } from './FavoriteCard';
-import { ReorderFavoritesSheet } from './ReorderFavoritesSheet';
 import type { RowHandlers } from './useRowHandlers';
 
 export function FavoritesSection({
   rowHandlers,
+  onReorder,
 }: {
   rowHandlers: RowHandlers;
+  onReorder(): void;
 }) {
   const {
     data: items = [],
@@ -23,7 +23,6 @@ export function FavoritesSection({
     isLoadingError,
     refetch,
   } = useFavorites();
-  const [isReordering, setIsReordering] = useState(false);
   const skeletons = [0, 1, 2].map(index => (
     <Skeleton
       key={index}
@@ -39,7 +38,7 @@ export function FavoritesSection({
           title="Favorites"
           action={
             items.length > 1
-              ? { label: 'Reorder', onPress: () => setIsReordering(true) }
+              ? { label: 'Reorder', onPress: onReorder }
               : undefined
           }
         />
@@ -77,12 +76,6 @@ export function FavoritesSection({
               )}
             />
           )}
-        />
-      )}
-      {isReordering && (
-        <ReorderFavoritesSheet
-          items={items}
-          onClose={() => setIsReordering(false)}
         />
       )}
     </>

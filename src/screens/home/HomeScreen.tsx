@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CreateButton } from '../../components/CreateButton';
@@ -17,6 +18,7 @@ import { ContentList } from './ContentList';
 import { FavoritesSection } from './FavoritesSection';
 import { FirstDocumentIllustration } from './FirstDocumentIllustration';
 import { RecentSection } from './RecentSection';
+import { ReorderFavoritesSheet } from './ReorderFavoritesSheet';
 import { useCreateActions } from './useCreateActions';
 import { useFolderContent } from './useFolderContent';
 import { type RowHandlers, useRowHandlers } from './useRowHandlers';
@@ -24,15 +26,21 @@ import { type RowHandlers, useRowHandlers } from './useRowHandlers';
 export function HomeScreen() {
   const { actions, sheets, createAndOpenItem } = useCreateActions(null);
   const { rowHandlers, rowMenu } = useRowHandlers();
+  // Not in FavoritesSection, which remounts when the list below it loads.
+  const [isReordering, setIsReordering] = useState(false);
   return (
     <Screen header={<HomeHeader />}>
       <HomeContent
         rowHandlers={rowHandlers}
         onCreateDocument={() => createAndOpenItem('doc')}
+        onReorderFavorites={() => setIsReordering(true)}
       />
       <CreateButton bottomOffset={useTabBarClearance()} actions={actions} />
       {sheets}
       {rowMenu}
+      {isReordering && (
+        <ReorderFavoritesSheet onClose={() => setIsReordering(false)} />
+      )}
     </Screen>
   );
 }
@@ -51,16 +59,24 @@ function HomeHeader() {
 interface HomeContentProps {
   rowHandlers: RowHandlers;
   onCreateDocument(): void;
+  onReorderFavorites(): void;
 }
 
-function HomeContent({ rowHandlers, onCreateDocument }: HomeContentProps) {
+function HomeContent({
+  rowHandlers,
+  onCreateDocument,
+  onReorderFavorites,
+}: HomeContentProps) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const { content, isEmpty, error, refetch, fetchNextPage } =
     useFolderContent(null);
   const sections = (
     <>
-      <FavoritesSection rowHandlers={rowHandlers} />
+      <FavoritesSection
+        rowHandlers={rowHandlers}
+        onReorder={onReorderFavorites}
+      />
       <RecentSection rowHandlers={rowHandlers} />
     </>
   );

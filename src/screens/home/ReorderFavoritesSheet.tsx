@@ -1,17 +1,11 @@
 import { reorderItems } from 'react-native-reorderable-list';
-import { useReorderFavorites } from '../../api/favorites';
-import type { Item } from '../../api/types';
+import { useFavorites, useReorderFavorites } from '../../api/favorites';
 import { ListRow } from '../../components/ListRow';
 import { ItemTile } from '../../components/Tile';
 import { ReorderSheet } from './ReorderSheet';
 
-export function ReorderFavoritesSheet({
-  items,
-  onClose,
-}: {
-  items: Item[];
-  onClose(): void;
-}) {
+export function ReorderFavoritesSheet({ onClose }: { onClose(): void }) {
+  const { data: items = [] } = useFavorites();
   const reorderFavorites = useReorderFavorites();
   return (
     <ReorderSheet
